@@ -1,0 +1,4 @@
+import type { FastifyPluginAsync } from 'fastify';
+import type { Settings } from '../settings';
+
+export const weatherRoutes: FastifyPluginAsync<Settings> = async () => {};

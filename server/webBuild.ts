@@ -1,0 +1,20 @@
+import { fileURLToPath } from 'node:url';
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+import { HttpError } from './errors';
+
+/** Serves the browser build, which stands beside the built server. */
+export async function serveWebBuild(app: FastifyInstance): Promise<void> {
+  await app.register(fastifyStatic, {
+    root: fileURLToPath(new URL('../web', import.meta.url)),
+    preCompressed: true,
+  });
+
+  app.setNotFoundHandler((request, reply) => {
+    // Any link of the app opens the one page, which routes it.
+    if (request.method === 'GET' && request.headers.accept?.includes('text/html')) {
+      return reply.sendFile('index.html');
+    }
+    throw new HttpError(404, 'notFound', 'There is no such route.');
+  });
+}

@@ -1,0 +1,25 @@
+import { accountRoutes } from './account';
+import { calculatorRoutes } from './calculator';
+import { route, type Route } from './route';
+import { trackerRoutes } from './tracker';
+import { weatherRoutes } from './weather';
+import { yardRoutes } from './yard';
+
+const TAB_NAMES = ['Home', 'Calculator', 'Weather', 'Log', 'More'];
+
+const ROUTES: Route[] = [
+  ...calculatorRoutes,
+  ...weatherRoutes,
+  ...trackerRoutes,
+  ...yardRoutes,
+  ...accountRoutes,
+  route({
+    name: 'More',
+    path: 'more',
+    title: 'More',
+    load: async () => (await import('../../screens/more/MoreScreen')).MoreScreen,
+  }),
+];
+
+export const TAB_ROUTES = TAB_NAMES.flatMap(tab => ROUTES.filter(({ name }) => name === tab));
+export const STACKED_ROUTES = ROUTES.filter(({ name }) => !TAB_NAMES.includes(name));

@@ -1,0 +1,20 @@
+import MaterialDesignIcons, {
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons';
+import React, { memo } from 'react';
+import type { Tone } from './Text';
+import { useColors } from './theme';
+
+export type IconName = MaterialDesignIconsIconName;
+
+interface Props {
+  /** Write it as one string literal: the browser build ships only the names that it finds. */
+  name: IconName;
+  tone?: Tone;
+  size?: number;
+}
+
+/** Decoration. The words beside it, or its button's label, carry the meaning. */
+export const Icon = memo(({ name, tone = 'text', size = 22 }: Props) => (
+  <MaterialDesignIcons aria-hidden name={name} size={size} color={useColors()[tone]} />
+));

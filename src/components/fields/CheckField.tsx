@@ -1,0 +1,37 @@
+import React, { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../Icon';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { space } from '../theme';
+
+export interface CheckFieldProps {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange(checked: boolean): void;
+}
+
+export const CheckField = memo(({ label, hint, value, onChange }: CheckFieldProps) => (
+  <Tappable
+    role="checkbox"
+    aria-checked={value}
+    onPress={() => onChange(!value)}
+    style={styles.row}
+  >
+    <Icon name={value ? 'checkbox-marked' : 'checkbox-blank-outline'} tone="action" size={28} />
+    <View style={styles.words}>
+      <Text>{label}</Text>
+      {hint ? (
+        <Text variant="small" tone="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  </Tappable>
+));
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  words: { flex: 1 },
+});

@@ -1,0 +1,55 @@
+import React, { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Typed } from '../../types/entry';
+import { readTyped, textOf } from '../../utils/units/entries';
+import { formatNumber } from '../../utils/units/formatNumber';
+import { Text } from '../Text';
+import { space } from '../theme';
+import type { FieldWords } from './FieldFrame';
+import { TextField } from './TextField';
+
+export interface NumberFieldProps extends FieldWords {
+  value: Typed;
+  onChange(text: string): void;
+  /** A fixed unit, or a picker of units. */
+  suffix?: ReactNode;
+  placeholder?: string;
+  /** Asks for a keypad with a slash, where people write fractions. */
+  fractions?: boolean;
+}
+
+const UNREADABLE = 'Type a number, such as 12, 0.5 or 1 1/2.';
+
+export const NumberField = memo(
+  ({ value, error, hint, suffix, fractions, ...rest }: NumberFieldProps) => {
+    const reading = readTyped(value);
+    const readAs =
+      reading.kind === 'number' && reading.ambiguous && !Number.isInteger(reading.value)
+        ? `Read as a decimal, between ${Math.floor(reading.value)} and ${formatNumber(Math.ceil(reading.value))}.`
+        : undefined;
+    return (
+      <TextField
+        {...rest}
+        value={textOf(value)}
+        keyboardType={fractions ? 'numbers-and-punctuation' : 'decimal-pad'}
+        returnKeyType="done"
+        autoComplete="off"
+        autoCorrect={false}
+        selectTextOnFocus={typeof value === 'number'}
+        hint={readAs ?? hint}
+        error={reading.kind === 'invalid' ? UNREADABLE : error}
+        suffix={
+          typeof suffix === 'string' ? (
+            <Text tone="muted" style={styles.unit}>
+              {suffix}
+            </Text>
+          ) : (
+            suffix
+          )
+        }
+      />
+    );
+  },
+);
+
+const styles = StyleSheet.create({ unit: { alignSelf: 'center', paddingRight: space.m } });

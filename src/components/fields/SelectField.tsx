@@ -1,0 +1,35 @@
+import React, { type ReactElement } from 'react';
+import { OptionPicker, type Option } from '../../utils/device/OptionPicker';
+import { FieldFrame, PickerFace, type FieldWords } from './FieldFrame';
+
+export interface SelectFieldProps<Value extends string> extends FieldWords {
+  value: Value | null;
+  options: readonly Option<Value>[];
+  onChange(value: Value): void;
+}
+
+export function SelectField<Value extends string>({
+  value,
+  options,
+  onChange,
+  ...words
+}: SelectFieldProps<Value>): ReactElement {
+  const chosen = options.find(option => option.value === value);
+  return (
+    <FieldFrame {...words}>
+      <OptionPicker
+        label={words.label}
+        value={chosen?.value ?? null}
+        options={options}
+        onChange={onChange}
+      >
+        <PickerFace text={chosen?.label} prompt="Choose…" icon="menu-down" />
+      </OptionPicker>
+    </FieldFrame>
+  );
+}
+
+/** Options from a table of labels, in the table's order. */
+export function optionsOf<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
+  return Object.entries<string>(labels).map(([value, label]) => ({ value: value as Value, label }));
+}

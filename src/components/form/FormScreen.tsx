@@ -1,0 +1,89 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import React, { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { Button, IconButton } from '../Button';
+import { useConfirm } from '../Confirm';
+import { Notice } from '../Notice';
+import { Screen } from '../Screen';
+
+/** Resolves to false to stay on the screen, as when the user cancels a question. */
+type Job<Given extends unknown[]> = (...given: Given) => Promise<boolean | void>;
+
+interface Props<Values extends FieldValues, Saved> {
+  title: string;
+  form: UseFormReturn<Values, unknown, Saved>;
+  onSave: Job<[Saved]>;
+  /** Adds a Delete button. It asks its own question. */
+  onDelete?: Job<[]>;
+  /** Why the server refused this record: `useRefusal`. */
+  refusal?: string;
+  saveLabel?: string;
+  /** Where to go afterwards, if not back. */
+  onDone?(): void;
+  children: ReactNode;
+}
+
+/** Edits one record: shows a failed save, and asks before typed text is lost. */
+export function FormScreen<Values extends FieldValues, Saved>(
+  props: Props<Values, Saved>,
+): ReactElement {
+  const { title, form, onSave, onDelete, refusal, saveLabel = 'Save', children } = props;
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const [failure, setFailure] = useState<string>();
+  const finished = useRef(false);
+
+  usePreventRemove(form.formState.isDirty, async ({ data }) => {
+    const discard = {
+      title: 'Discard changes?',
+      text: 'What you typed has not been saved.',
+      confirm: 'Discard',
+      cancel: 'Keep editing',
+      destructive: true,
+    };
+    if (finished.current || (await confirm(discard))) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  const run = async (job: Job<[]>): Promise<void> => {
+    setFailure(undefined);
+    try {
+      if ((await job()) !== false) {
+        finished.current = true;
+        (props.onDone ?? navigation.goBack)();
+      }
+    } catch (error) {
+      setFailure((error as Error).message);
+    }
+  };
+  const save = form.handleSubmit(
+    saved => run(() => onSave(saved)),
+    () => setFailure('Not saved yet. Check the marked fields.'),
+  );
+
+  return (
+    <Screen
+      title={title}
+      actions={
+        onDelete && (
+          <IconButton
+            icon="delete-outline"
+            label="Delete"
+            tone="onEnamel"
+            onPress={() => run(onDelete)}
+          />
+        )
+      }
+      footer={
+        <>
+          {failure && <Notice tone="danger" text={failure} />}
+          <Button kind="main" label={saveLabel} busy={form.formState.isSubmitting} onPress={save} />
+        </>
+      }
+    >
+      {refusal && <Notice tone="danger" text={`The server refused this: ${refusal}`} />}
+      <FormProvider {...form}>{children}</FormProvider>
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { StyleSheet, useColorScheme } from 'react-native';
+
+const light = {
+  enamel: '#14502C',
+  enamelInset: '#0C3A1E',
+  onEnamel: '#FFFFFF',
+  onEnamelMuted: '#C9E3D0',
+  marking: '#FFD23F',
+  onMarking: '#1B1A10',
+  ground: '#F3F5EF',
+  surface: '#FFFFFF',
+  text: '#15201A',
+  muted: '#4C5B51',
+  edge: '#6F8074',
+  rule: '#D3DACF',
+  action: '#17602F',
+  onAction: '#FFFFFF',
+  good: '#17602F',
+  goodGround: '#DCEEDD',
+  caution: '#7A4B00',
+  cautionGround: '#FCEBC8',
+  danger: '#A8231A',
+  dangerGround: '#FBE2DE',
+  water: '#14598C',
+  waterGround: '#DCEBF6',
+  /** For things that only need telling apart: products in a mix, categories. */
+  series: ['#2C7A3F', '#1F6FAE', '#B4540A', '#7B4BB0', '#A8326B', '#5F6B62'],
+};
+
+export type Colors = typeof light;
+
+const dark: Colors = {
+  ...light,
+  enamel: '#123D23',
+  enamelInset: '#0A2815',
+  ground: '#0E1410',
+  surface: '#19221B',
+  text: '#E9F0E8',
+  muted: '#A9B8AC',
+  edge: '#75877A',
+  rule: '#2D3A30',
+  action: '#8FD9A0',
+  onAction: '#0A2815',
+  good: '#8FD9A0',
+  goodGround: '#173622',
+  caution: '#F5C56B',
+  cautionGround: '#3A2C0C',
+  danger: '#FFB0A6',
+  dangerGround: '#451A15',
+  water: '#8EC8F2',
+  waterGround: '#122E42',
+  series: ['#7CCB8E', '#7DBBEE', '#F2A566', '#C3A2EE', '#F297C1', '#B3BFB6'],
+};
+
+export const PALETTES = { light, dark };
+
+export const DISPLAY_FONT = 'BarlowSemiCondensed-Bold';
+/** For SVG text, which a browser would otherwise set in a serif. */
+export const CHART_FONT = 'system-ui, sans-serif';
+export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
+export const shape = { radius: 8, edge: 2, target: 48, column: 640 } as const;
+
+export function useScheme(): keyof typeof PALETTES {
+  return useColorScheme() === 'dark' ? 'dark' : 'light';
+}
+
+export function useColors(): Colors {
+  return PALETTES[useScheme()];
+}
+
+/** Builds a sheet once for each palette, and returns the hook that picks between them. */
+export function themedStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(
+  build: (colors: Colors) => Sheet,
+): () => Sheet {
+  const sheets = { light: StyleSheet.create(build(light)), dark: StyleSheet.create(build(dark)) };
+  return function useStyles() {
+    return sheets[useScheme()];
+  };
+}

@@ -1,0 +1,36 @@
+import React, { type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { IconName } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { useGo } from '../../components/useGo';
+
+const PLACES = [
+  ['Zones', 'Zones', 'The parts of your lawn and their sizes', 'vector-square'],
+  ['Products', 'Product Library', 'Your bags and bottles', 'sack'],
+  ['SoilPh', 'Soil pH', 'Readings and their trend', 'test-tube'],
+  ['Trees', 'Trees', 'Care log, reminders and photos', 'tree'],
+  ['Tools', 'Tools', 'Area converter and sprinkler test', 'tools'],
+  ['Seasons', 'Seasons', 'Close a year and export it', 'calendar-check'],
+  ['Backup', 'Backup', 'Save or restore everything', 'archive-arrow-down'],
+  ['Settings', 'Settings', 'ZIP code, units and account', 'cog'],
+] as const satisfies [route: string, title: string, detail: string, icon: IconName][];
+
+export function MoreScreen(): ReactElement {
+  const go = useGo();
+  return (
+    <Screen title="More">
+      <View>
+        {PLACES.map(([name, title, detail, icon]) => (
+          <ListRow
+            key={name}
+            title={title}
+            detail={detail}
+            icon={icon}
+            onPress={() => go.navigate(name)}
+          />
+        ))}
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import * as z from 'zod';
+
+export const errorReplySchema = z.object({
+  error: z.string(),
+  message: z.string(),
+  /** What is wrong with each named field. */
+  fields: z.record(z.string(), z.string()).optional(),
+});
+export type ErrorReply = z.infer<typeof errorReplySchema>;

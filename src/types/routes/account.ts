@@ -1,0 +1,5 @@
+export type AccountRoutes = {
+  SignIn: undefined;
+  Onboarding: undefined;
+  Settings: undefined;
+};

@@ -1,0 +1,25 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { AccountRoutes } from './account';
+import type { CalculatorModeRoutes, CalculatorRoutes } from './calculator';
+import type { TrackerRoutes } from './tracker';
+import type { WeatherRoutes, WeatherTabParams } from './weather';
+import type { YardRoutes } from './yard';
+
+export type TabRoutes = {
+  Home: undefined;
+  Calculator: NavigatorScreenParams<CalculatorModeRoutes> | undefined;
+  Weather: WeatherTabParams;
+  Log: undefined;
+  More: undefined;
+};
+
+export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AccountRoutes &
+  CalculatorRoutes &
+  WeatherRoutes &
+  TrackerRoutes &
+  YardRoutes;
+
+/** The props of a stacked screen or a tab. */
+export interface ScreenProps<Name extends keyof (RootRoutes & TabRoutes & CalculatorModeRoutes)> {
+  route: { params: (RootRoutes & TabRoutes & CalculatorModeRoutes)[Name] };
+}

@@ -1,0 +1,5 @@
+export type TrackerRoutes = {
+  Products: undefined;
+  LogApplication: undefined;
+  Paywall: undefined;
+};

@@ -1,0 +1,40 @@
+import moment from 'moment';
+import type { Day } from '../types/records/fields';
+
+const DAY = 'YYYY-MM-DD';
+const MS_PER_DAY = 86_400_000;
+
+// Days are counted in UTC, where none is 23 or 25 hours long. Date.parse reads a bare day as UTC,
+// and is fast enough for loops over years of records.
+export function addDays(day: Day, count: number): Day {
+  return new Date(Date.parse(day) + count * MS_PER_DAY).toISOString().slice(0, 10);
+}
+
+/** Negative when `to` is the earlier day. */
+export function daysBetween(from: Day, to: Day): number {
+  return (Date.parse(to) - Date.parse(from)) / MS_PER_DAY;
+}
+
+/** 0 for Sunday. */
+export function weekdayOf(day: Day): number {
+  return new Date(day).getUTCDay();
+}
+
+export function yearOf(day: Day): number {
+  return Number(day.slice(0, 4));
+}
+
+/** The day on this device's calendar. */
+export function deviceDay(at: Date | number): Day {
+  return moment(at).format(DAY);
+}
+
+/** That hour of that day on this device's clock. */
+export function deviceTime(day: Day, hour: number): Date {
+  return moment(day, DAY).hour(hour).toDate();
+}
+
+/** `pattern` takes moment's tokens. */
+export function formatDay(day: Day, pattern = 'MMM D, YYYY'): string {
+  return moment.utc(day, DAY).format(pattern);
+}

@@ -1,0 +1,4 @@
+import type { Change } from '../../types/records';
+import type { AppState } from './store';
+
+export function assertWritable(_state: AppState, _changes: readonly Change[], _now: number): void {}

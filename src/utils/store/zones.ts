@@ -1,0 +1,14 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { Zone } from '../../types/records/zone';
+import { selectRecords } from './records';
+import { useAppSelector, type AppState } from './store';
+
+const selectActiveZones = createSelector(
+  [(state: AppState) => selectRecords(state, 'zone')],
+  zones => zones.filter(zone => !zone.archived).sort((a, b) => a.name.localeCompare(b.name)),
+);
+
+/** The zones that can be picked, by name. */
+export function useActiveZones(): readonly Zone[] {
+  return useAppSelector(selectActiveZones);
+}

@@ -1,0 +1,51 @@
+import type { Entry, Typed } from '../../types/entry';
+import type { UnitSystem } from '../../types/records/profile';
+import { locale } from '../device/locale';
+import { formatNumber } from './formatNumber';
+import { readNumber, type Reading } from './readNumber';
+import { fromStored, toStored, UNITS, type UnitId } from './units';
+
+export function readTyped(typed: Typed): Reading {
+  return typeof typed === 'number'
+    ? { kind: 'number', value: typed }
+    : readNumber(typed, locale.decimalMark);
+}
+
+/** Null when blank, NaN when unreadable. */
+export function numberOf(typed: Typed): number | null {
+  const reading = readTyped(typed);
+  return reading.kind === 'number' ? reading.value : reading.kind === 'blank' ? null : NaN;
+}
+
+/** The text for a field. An exact number is rounded here only; calculations keep all of it. */
+export function textOf(typed: Typed): string {
+  return typeof typed === 'number' ? formatNumber(typed, { digits: 4, grouped: false }) : typed;
+}
+
+export function unitOf(entry: Entry): UnitId | null {
+  return entry.unit !== null && Object.hasOwn(UNITS, entry.unit) ? (entry.unit as UnitId) : null;
+}
+
+/** The entry's value in stored units: null when it is blank or has no unit, NaN when unreadable. */
+export function storedOf(entry: Entry): number | null {
+  const value = numberOf(entry.typed);
+  const unit = unitOf(entry);
+  return value === null || unit === null ? null : toStored(value, unit);
+}
+
+/** An entry for a stored value. A metric user sees it converted. */
+export function entryOf(stored: number | null | undefined, unit: UnitId | null): Entry {
+  const typed = stored == null || unit === null ? '' : fromStored(stored, unit);
+  return { typed, unit, system: 'imperial' };
+}
+
+/** The entry as it is shown after a change of unit system. Its stored value stays the same. */
+export function inSystem(entry: Entry, system: UnitSystem): Entry {
+  const unit = unitOf(entry);
+  const stored = storedOf(entry);
+  const fits = unit === null || UNITS[unit].metric === (system === 'metric');
+  if (entry.system === system || fits || Number.isNaN(stored)) {
+    return entry;
+  }
+  return { ...entryOf(stored, UNITS[unit].twin as UnitId), system };
+}

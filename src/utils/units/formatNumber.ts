@@ -1,0 +1,47 @@
+import { locale } from '../device/locale';
+
+interface Options {
+  /** Significant figures. Whole digits are never rounded away. */
+  digits?: number;
+  grouped?: boolean;
+}
+
+function withMarks(fixed: string, grouped: boolean): string {
+  const [whole = '', fraction] = fixed.split('.');
+  const groups = grouped ? whole.replace(/\B(?=(\d{3})+$)/g, locale.groupMark) : whole;
+  return fraction ? `${groups}${locale.decimalMark}${fraction}` : groups;
+}
+
+export function formatNumber(value: number, { digits = 3, grouped = true }: Options = {}): string {
+  const magnitude = value === 0 ? 0 : Math.floor(Math.log10(Math.abs(value)));
+  const decimals = Math.min(12, Math.max(0, digits - 1 - magnitude));
+  const fixed = value.toFixed(decimals);
+  return withMarks(decimals > 0 ? fixed.replace(/\.?0+$/, '') : fixed, grouped);
+}
+
+export function formatFixed(value: number, decimals: number): string {
+  // Through Number, so that −0.2 prints as 0 and not as −0.
+  return withMarks(Number(value.toFixed(decimals)).toFixed(decimals), true);
+}
+
+/** The significant figures at which `value` reads differently from `limit`. */
+export function digitsToDiffer(value: number, limit: number): number {
+  let digits = 3;
+  while (digits < 12 && value.toPrecision(digits) === limit.toPrecision(digits)) {
+    digits += 1;
+  }
+  return digits;
+}
+
+export function formatMoney(amount: number): string {
+  return `$${formatFixed(amount, 2)}`;
+}
+
+export function plural(count: number, one: string, many = `${one}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? one : many}`;
+}
+
+/** "A", "A and B", "A, B and C". */
+export function listOf(items: readonly string[]): string {
+  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}

@@ -1,0 +1,56 @@
+export type DecimalMark = '.' | ',';
+
+export type Reading =
+  | { kind: 'blank' }
+  | { kind: 'invalid' }
+  /** `ambiguous` marks text such as `1,250`, which the locale had to decide. */
+  | { kind: 'number'; value: number; ambiguous?: boolean };
+
+const MAX_LENGTH = 24;
+const FRACTION = /^(?:(\d+)[ -])?(\d+)\/(\d+)$/;
+const AMBIGUOUS = /^([1-9]\d{0,2})([.,])(\d{3})$/;
+const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
+const GROUPED = /^([1-9]\d{0,2}([ .,'])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
+
+function tidy(text: string): string {
+  return text
+    .replace(/[¼-¾⅐-⅞]/g, ' $&') // Or 1½ would unfold into 11/2.
+    .replace(/[²³¹]/g, '?') // A pasted "m²" is no digit.
+    .normalize('NFKC')
+    .replace(/⁄/g, '/')
+    .replace(/\s+/g, ' ')
+    .replace(/ ?([.,/-]) ?/g, '$1')
+    .trim();
+}
+
+function decimal(whole = '', fraction = ''): Reading {
+  return { kind: 'number', value: Number(`0${whole.replace(/\D/g, '')}.${fraction}`) };
+}
+
+/** The one reader of typed numbers. What it can't read for certain is invalid, never a guess. */
+export function readNumber(typed: string, decimalMark: DecimalMark): Reading {
+  const text = tidy(typed);
+  if (/^[.,]?$/.test(text)) {
+    return { kind: 'blank' };
+  }
+  if (text.length > MAX_LENGTH) {
+    return { kind: 'invalid' };
+  }
+  const fraction = FRACTION.exec(text);
+  if (fraction && Number(fraction[3]) > 0) {
+    const [, whole = 0, top, bottom] = fraction;
+    return { kind: 'number', value: Number(whole) + Number(top) / Number(bottom) };
+  }
+  const ambiguous = AMBIGUOUS.exec(text);
+  if (ambiguous) {
+    const [, before, mark, after] = ambiguous;
+    const value = Number(`${before}${mark === decimalMark ? '.' : ''}${after}`);
+    return { kind: 'number', value, ambiguous: true };
+  }
+  const plain = PLAIN.exec(text);
+  if (plain) {
+    return decimal(plain[1], plain[2]);
+  }
+  const grouped = GROUPED.exec(text);
+  return grouped ? decimal(grouped[1], grouped[3]) : { kind: 'invalid' };
+}

@@ -1,0 +1,4 @@
+declare module 'virtual:glyphs' {
+  const glyphs: Record<string, number>;
+  export default glyphs;
+}
