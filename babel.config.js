@@ -5,10 +5,7 @@ module.exports = {
   // Jest can't run import(), which loads each screen.
   env: {
     test: {
-      plugins: [
-        '@babel/plugin-transform-dynamic-import',
-        '@babel/plugin-transform-modules-commonjs',
-      ],
+      plugins: ['@babel/plugin-transform-dynamic-import'],
     },
   },
 };
