@@ -1,11 +1,43 @@
 import * as z from 'zod';
-import { between, day, id } from './fields';
+import { jobSchema } from '../job';
+import { between, day, id, instant } from './fields';
 
-export const wateringSchema = z.object({
-  id,
-  kind: z.enum(['watered']),
-  zoneId: id,
-  date: day,
-  inches: between(0, 30),
+const TOO_DEEP = 'That is too much. Check the number and its unit.';
+const inches = z.number('Enter a depth.').min(0, 'Enter 0 or more.').max(30, TOO_DEEP);
+
+const inZone = z.object({ id, zoneId: id, date: day, inches });
+const wholeLawn = z.object({ id, zoneId: z.undefined().optional(), date: day });
+
+export const wateredSchema = inZone.extend({ kind: z.literal('watered') });
+
+/** What a zone's timer really put down on one of its days: 0 for a skipped run. */
+const timerRunSchema = inZone.extend({ kind: z.literal('timerRun') });
+
+/** The rain of the days `from` to `date`. Rain that fell after `readAt` is not in it. */
+export const gaugeSchema = wholeLawn.extend({
+  kind: z.literal('gauge'),
+  from: day,
+  readAt: instant,
+  inches,
 });
+
+/** "I'll spray then". `hour` is on the lawn's clock. */
+const plannedSpraySchema = wholeLawn.extend({
+  kind: z.literal('plannedSpray'),
+  hour: between(0, 23).int(),
+  jobs: z.array(jobSchema).min(1).max(jobSchema.options.length),
+});
+
+/** The answer "no" to the first-use question, "Was the lawn watered this week?" */
+const notWateredSchema = wholeLawn.extend({ kind: z.literal('notWatered') });
+
+/** Whatever the user tells the watering plan. */
+export const wateringSchema = z.discriminatedUnion('kind', [
+  wateredSchema,
+  timerRunSchema,
+  gaugeSchema,
+  plannedSpraySchema,
+  notWateredSchema,
+]);
 export type Watering = z.infer<typeof wateringSchema>;
+export type WateringOf<Kind extends Watering['kind']> = Extract<Watering, { kind: Kind }>;
