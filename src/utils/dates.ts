@@ -2,7 +2,8 @@ import moment from 'moment';
 import type { Day } from '../types/records/fields';
 
 const DAY = 'YYYY-MM-DD';
-const MS_PER_DAY = 86_400_000;
+export const HOUR_MS = 3_600_000;
+const MS_PER_DAY = 24 * HOUR_MS;
 
 // Days are counted in UTC, where none is 23 or 25 hours long. Date.parse reads a bare day as UTC,
 // and is fast enough for loops over years of records.
@@ -15,6 +16,11 @@ export function daysBetween(from: Day, to: Day): number {
   return (Date.parse(to) - Date.parse(from)) / MS_PER_DAY;
 }
 
+/** Each day of a span, both ends included. None when `last` is the earlier day. */
+export function daysFrom(first: Day, last: Day): Day[] {
+  return Array.from({ length: daysBetween(first, last) + 1 }, (_, count) => addDays(first, count));
+}
+
 /** 0 for Sunday. */
 export function weekdayOf(day: Day): number {
   return new Date(day).getUTCDay();
@@ -22,6 +28,11 @@ export function weekdayOf(day: Day): number {
 
 export function yearOf(day: Day): number {
   return Number(day.slice(0, 4));
+}
+
+/** January 1 of that day's year. */
+export function newYearsDay(day: Day): Day {
+  return `${day.slice(0, 4)}-01-01`;
 }
 
 /** The day on this device's calendar. */
@@ -37,4 +48,9 @@ export function deviceTime(day: Day, hour: number): Date {
 /** `pattern` takes moment's tokens. */
 export function formatDay(day: Day, pattern = 'MMM D, YYYY'): string {
   return moment.utc(day, DAY).format(pattern);
+}
+
+/** "5 minutes", "8 hours", "2 days". */
+export function formatDuration(ms: number): string {
+  return moment.duration(ms).humanize();
 }
