@@ -21,6 +21,9 @@ export function daysFrom(first: Day, last: Day): Day[] {
   return Array.from({ length: daysBetween(first, last) + 1 }, (_, count) => addDays(first, count));
 }
 
+/** Short names, from Sunday. */
+export const WEEKDAYS: readonly string[] = moment.weekdaysShort();
+
 /** 0 for Sunday. */
 export function weekdayOf(day: Day): number {
   return new Date(day).getUTCDay();

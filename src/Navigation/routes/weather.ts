@@ -1,3 +1,16 @@
-import type { Route } from './route';
+import { route, type Route } from './route';
 
-export const weatherRoutes: Route[] = [];
+export const weatherRoutes: Route[] = [
+  route({
+    name: 'Weather',
+    path: 'forecast',
+    title: 'Weather',
+    load: async () => (await import('../../screens/weather/WeatherScreen')).WeatherScreen,
+  }),
+  route({
+    name: 'Gdd',
+    path: 'gdd',
+    title: 'Growing degree days',
+    load: async () => (await import('../../screens/weather/GddScreen')).GddScreen,
+  }),
+];

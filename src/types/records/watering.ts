@@ -14,12 +14,17 @@ export const wateredSchema = inZone.extend({ kind: z.literal('watered') });
 const timerRunSchema = inZone.extend({ kind: z.literal('timerRun') });
 
 /** The rain of the days `from` to `date`. Rain that fell after `readAt` is not in it. */
-export const gaugeSchema = wholeLawn.extend({
-  kind: z.literal('gauge'),
-  from: day,
-  readAt: instant,
-  inches,
-});
+export const gaugeSchema = wholeLawn
+  .extend({
+    kind: z.literal('gauge'),
+    from: day,
+    readAt: instant,
+    inches,
+  })
+  .refine(({ from, date }) => from <= date, {
+    path: ['from'],
+    message: 'The first day can’t come after the last.',
+  });
 
 /** "I'll spray then". `hour` is on the lawn's clock. */
 const plannedSpraySchema = wholeLawn.extend({

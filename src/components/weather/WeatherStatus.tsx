@@ -1,0 +1,111 @@
+import React, { type ReactElement } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+import type { Weather } from '../../types/weather';
+import { formatDuration } from '../../utils/dates';
+import { ageOf, isStale } from '../../utils/lawn/weather/lawnTime';
+import type { WeatherState } from '../../utils/services/weather';
+import { Button } from '../Button';
+import { Card } from '../Layout';
+import { Notice } from '../Notice';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { space } from '../theme';
+import { useAttempt } from '../Toast';
+import { useGo } from '../useGo';
+
+export const CREDIT = 'Weather data by Open-Meteo.com';
+
+/** "Patchogue, NY · Updated 5 minutes ago" */
+export function placeAndAge(weather: Weather, now: number): string {
+  const age = `${formatDuration(ageOf(weather, now))} ago`;
+  return [
+    `${weather.city}, ${weather.state}`,
+    isStale(weather, now) ? `Stale, from ${age}` : `Updated ${age}`,
+    ...(weather.sample ? ['Sample weather'] : []),
+  ].join(' · ');
+}
+
+/** What the one-line parts add to their words when the weather isn't real and fresh. */
+export function caveatOf(weather: Weather, now: number): string {
+  return `${weather.sample ? ' Sample weather.' : ''}${isStale(weather, now) ? ' From an old forecast.' : ''}`;
+}
+
+function Retry({ state }: { state: WeatherState }): ReactElement {
+  return (
+    <Button
+      kind="plain"
+      icon="refresh"
+      label="Retry"
+      busy={state.refreshing}
+      onPress={state.refresh}
+    />
+  );
+}
+
+/** Stands in the weather's place while there is none. */
+export function NoWeather({ state }: { state: WeatherState }): ReactElement {
+  const go = useGo();
+  if (state.unknownZip) {
+    return (
+      <Card>
+        <Text variant="heading">Check your ZIP code</Text>
+        <Text>{state.failure}</Text>
+        <Button label="Change ZIP code" onPress={() => go.navigate('Settings')} />
+      </Card>
+    );
+  }
+  return state.failure ? (
+    <Card>
+      <Text variant="heading">Weather unavailable</Text>
+      <Text>{state.failure}</Text>
+      <Retry state={state} />
+    </Card>
+  ) : (
+    <Text tone="muted" role="status">
+      Getting the weather…
+    </Text>
+  );
+}
+
+export function StaleNotice({ state }: { state: WeatherState }): ReactElement | null {
+  const { weather, now, failure } = state;
+  if (!weather || !isStale(weather, now)) {
+    return null;
+  }
+  const age = formatDuration(ageOf(weather, now));
+  return (
+    <Notice
+      tone="caution"
+      text={`This weather is ${age} old, and may have changed. ${failure ?? ''}`}
+    >
+      <Retry state={state} />
+    </Notice>
+  );
+}
+
+function Link({ label, url }: { label: string; url: string }): ReactElement {
+  const attempt = useAttempt();
+  return (
+    <Tappable role="link" onPress={() => attempt(() => Linking.openURL(url))} style={styles.link}>
+      <Text variant="small" tone="action" style={styles.underlined}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+/** Open-Meteo's licence asks for these links beside its data. */
+export function Attribution(): ReactElement {
+  return (
+    <View style={styles.links}>
+      <Link label={CREDIT} url="https://open-meteo.com/" />
+      <Link label="CC BY 4.0, adapted" url="https://creativecommons.org/licenses/by/4.0/" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.m },
+  link: { maxWidth: '100%' },
+  underlined: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,76 @@
+import React, { type ReactElement } from 'react';
+import { AnyOf, OneOf } from '../../../components/fields/Choices';
+import { optionsOf } from '../../../components/fields/SelectField';
+import { Fold } from '../../../components/Fold';
+import { ListRow } from '../../../components/ListRow';
+import { useAttempt } from '../../../components/Toast';
+import { useGo } from '../../../components/useGo';
+import type { Profile } from '../../../types/records/profile';
+import { WEEKDAYS } from '../../../utils/dates';
+import { WEEKLY_TARGET_IN, type MethodName } from '../../../utils/lawn/watering/methods';
+import { WHOLE_LAWN } from '../../../utils/lawn/watering/planWatering';
+import type { PlanZone } from '../../../utils/lawn/watering/zoneLedger';
+import { useFormat, useProfile } from '../../../utils/store/profile';
+import { useWrite } from '../../../utils/store/write';
+
+const DAY_OPTIONS = WEEKDAYS.map((label, weekday) => ({ value: String(weekday), label }));
+
+const METHOD_HINTS: Record<MethodName, string> = {
+  weeklyInch: 'The rule of thumb, less rain and watering.',
+  followWeather: 'Replaces what the grass really uses: more in heat and wind, less under cloud.',
+};
+
+const daysWord = (weekdays: readonly number[]): string =>
+  weekdays.length === WEEKDAYS.length
+    ? 'any day'
+    : WEEKDAYS.filter((_, weekday) => weekdays.includes(weekday)).join(', ') || 'no day';
+
+export function WaterSettings({ zone }: { zone: PlanZone }): ReactElement | null {
+  const profile = useProfile();
+  const format = useFormat();
+  const write = useWrite();
+  const attempt = useAttempt();
+  const go = useGo();
+  if (!profile) {
+    return null;
+  }
+  const { wateringMethod = 'weeklyInch', wateringDays = [...WEEKDAYS.keys()] } = profile;
+  const methods = {
+    weeklyInch: `${format.depth(WEEKLY_TARGET_IN)} a week`,
+    followWeather: 'Follow the weather',
+  };
+  const save = (change: Partial<Profile>): unknown =>
+    attempt(() => write({ type: 'profile', data: { ...profile, ...change } }));
+  return (
+    <Fold
+      title="Watering settings"
+      summary={`${methods[wateringMethod]}, on ${daysWord(wateringDays)}`}
+    >
+      <OneOf
+        label="Method"
+        hint={METHOD_HINTS[wateringMethod]}
+        options={optionsOf(methods)}
+        value={wateringMethod}
+        onChange={method => save({ wateringMethod: method })}
+      />
+      <AnyOf
+        label="Days on which you may water"
+        options={DAY_OPTIONS}
+        value={wateringDays.map(String)}
+        onChange={days => save({ wateringDays: days.map(Number).sort() })}
+      />
+      {zone !== WHOLE_LAWN && (
+        <ListRow
+          icon="timer-outline"
+          title={`Timer and soil of ${zone.name}`}
+          detail={
+            zone.timer
+              ? `Runs ${zone.timer.minutes} min on ${daysWord(zone.timer.weekdays)}`
+              : 'A timer’s schedule counts by itself. The soil decides on cycles.'
+          }
+          onPress={() => go.navigate('ZoneEdit', { id: zone.id })}
+        />
+      )}
+    </Fold>
+  );
+}

@@ -1,0 +1,36 @@
+import type { Calibration } from '../../../types/records/calibration';
+import type { Soil } from '../../../types/records/zone';
+
+/** Intake is NMSU's. Surface storage is common practice, with no source that we could check. */
+const SOILS: Record<Soil, { intakeInPerHr: number; storageIn: number }> = {
+  clay: { intakeInPerHr: 0.08, storageIn: 0.15 },
+  loam: { intakeInPerHr: 0.41, storageIn: 0.3 },
+  sandyLoam: { intakeInPerHr: 1.06, storageIn: 0.3 },
+  sand: { intakeInPerHr: 3.8, storageIn: 0.4 },
+};
+
+export interface RunTime {
+  minutes: number;
+  /** More than one where the soil can't take the sprinkler's rate for the whole run. */
+  cycles: number;
+  cycleMinutes: number;
+}
+
+export function runTime(inches: number, rateInPerHr: number, soil?: Soil): RunTime {
+  const exact = (inches / rateInPerHr) * 60;
+  const minutes = Math.max(1, Math.round(exact));
+  const { intakeInPerHr = Infinity, storageIn = 0 } = soil ? SOILS[soil] : {};
+  const excess = rateInPerHr - intakeInPerHr;
+  const cycles = excess > 0 ? Math.max(1, Math.ceil(exact / ((60 * storageIn) / excess))) : 1;
+  return { minutes, cycles, cycleMinutes: Math.max(1, Math.round(exact / cycles)) };
+}
+
+export function depthOfRun(minutes: number, rateInPerHr: number): number {
+  return (minutes / 60) * rateInPerHr;
+}
+
+/** The rate of each zone's latest catch-can test. Of two on one day, the later saved. */
+export function latestRates(calibrations: readonly Calibration[]): Map<string, number> {
+  const oldestFirst = [...calibrations].sort((a, b) => Date.parse(a.date) - Date.parse(b.date));
+  return new Map(oldestFirst.map(({ zoneId, rateInPerHr }) => [zoneId, rateInPerHr]));
+}
