@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import envPaths from 'env-paths';
 import * as z from 'zod';
 
@@ -10,6 +11,8 @@ const environment = z.object({
   DATA_DIR: z.string().optional(),
   DATABASE_URL: z.string().optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  MAIL_FROM: z.string().optional(),
+  TRUST_PROXY: z.string().default('loopback'),
   OPEN_METEO_URL: origin.optional(),
   OPEN_METEO_ARCHIVE_URL: origin.optional(),
   OPEN_METEO_KEY: z.string().optional(),
@@ -19,13 +22,27 @@ const environment = z.object({
 
 export type Settings = z.infer<typeof environment> & { DATA_DIR: string; demo: boolean };
 
+export function isLoopback(host: string): boolean {
+  return /^(localhost|::1|(::ffff:)?127(\.\d+){3})$/.test(host);
+}
+
 export function readSettings(env: NodeJS.ProcessEnv, demo = false): Settings {
   const given = Object.entries(env).filter(([, value]) => value !== '');
   const parsed = environment.safeParse(Object.fromEntries(given));
   if (!parsed.success) {
     throw new Error(`A setting is wrong.\n${z.prettifyError(parsed.error)}`);
   }
-  const name = demo ? 'lawn-calculator-demo' : 'lawn-calculator';
-  const DATA_DIR = parsed.data.DATA_DIR ?? envPaths(name, { suffix: '' }).data;
-  return { ...parsed.data, DATA_DIR, demo };
+  const {
+    HOST,
+    SMTP_URL,
+    PUBLIC_URL,
+    DATA_DIR = envPaths('lawn-calculator', { suffix: '' }).data,
+  } = parsed.data;
+  if (SMTP_URL && !PUBLIC_URL && !isLoopback(HOST)) {
+    throw new Error('Set PUBLIC_URL too: the links in e-mails have to name this server’s address.');
+  }
+  // The demo never touches real accounts.
+  return demo
+    ? { ...parsed.data, DATA_DIR: join(DATA_DIR, 'demo'), DATABASE_URL: undefined, demo }
+    : { ...parsed.data, DATA_DIR, demo };
 }

@@ -8,6 +8,13 @@ export async function serveWebBuild(app: FastifyInstance): Promise<void> {
   await app.register(fastifyStatic, {
     root: fileURLToPath(new URL('../web', import.meta.url)),
     preCompressed: true,
+    cacheControl: false,
+    // A file under assets/ has its content's hash in its name.
+    setHeaders: (reply, path) =>
+      reply.header(
+        'cache-control',
+        /[\\/]assets[\\/][^\\/]+$/.test(path) ? 'max-age=31536000, immutable' : 'no-cache',
+      ),
   });
 
   app.setNotFoundHandler((request, reply) => {

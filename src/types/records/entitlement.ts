@@ -1,6 +1,9 @@
 import * as z from 'zod';
 import { id, instant, text } from './fields';
 
+/** An account has one. */
+export const ENTITLEMENT_ID = 'entitlement';
+
 export const entitlementSchema = z.object({
   id,
   trialStartedAt: instant.nullable().default(null),

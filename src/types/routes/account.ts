@@ -1,5 +1,5 @@
 export type AccountRoutes = {
-  SignIn: undefined;
-  Onboarding: undefined;
   Settings: undefined;
+  ZipEdit: undefined;
+  PasswordEdit: undefined;
 };

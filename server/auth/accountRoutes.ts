@@ -1,0 +1,50 @@
+import type { FastifyInstance } from 'fastify';
+import { newPasswordSchema } from '../../src/types/auth';
+import type { Database } from '../database/tables';
+import { parseBody } from '../errors';
+import { limitOf } from './limits';
+import { accountGone, tokenHashOf, userIdOf } from './sessions';
+import { hashPassword } from './signInRoutes';
+
+export function accountRoutes(app: FastifyInstance, db: Database): void {
+  const newPasswords = limitOf(app, { max: 10, keyGenerator: request => request.userId });
+
+  app.post('/auth/signout', async (request, reply) => {
+    await db.deleteFrom('sessions').where('token_hash', '=', tokenHashOf(request)).execute();
+    return reply.status(204).send();
+  });
+
+  app.put('/auth/password', async (request, reply) => {
+    const { password } = parseBody(newPasswordSchema, request.body);
+    await newPasswords.take(request);
+    const passwordHash = await hashPassword(password);
+    await db.transaction().execute(async tx => {
+      await tx
+        .updateTable('users')
+        .set({ password_hash: passwordHash })
+        .where('id', '=', request.userId)
+        .execute();
+      // Now that the row is locked: this session may have been ended while the password was hashed.
+      await userIdOf(tx, request);
+      await tx
+        .deleteFrom('sessions')
+        .where('user_id', '=', request.userId)
+        .where('token_hash', '!=', tokenHashOf(request))
+        .execute();
+    });
+    return reply.status(204).send();
+  });
+
+  app.delete('/account', async (request, reply) => {
+    await db.transaction().execute(async tx => {
+      // Its records go with it, and its sessions stay as bare hashes that answer 410.
+      const { email } = await tx
+        .deleteFrom('users')
+        .where('id', '=', request.userId)
+        .returning('email')
+        .executeTakeFirstOrThrow(accountGone);
+      await tx.deleteFrom('magic_links').where('email', '=', email).execute();
+    });
+    return reply.status(204).send();
+  });
+}

@@ -1,0 +1,52 @@
+import type { FastifyInstance } from 'fastify';
+import { createTransport } from 'nodemailer';
+import type { LinkSent } from '../../src/types/auth';
+import { isLoopback, type Settings } from '../settings';
+
+export const LINK_MINUTES = 15;
+
+export interface LinkSender extends LinkSent {
+  send(email: string, token: string, purpose: 'signIn' | 'verify'): Promise<void>;
+}
+
+const SUBJECTS = {
+  signIn: 'Sign in to Lawn Calculator',
+  verify: 'Confirm your address for Lawn Calculator',
+};
+
+/** Null where a link has no safe way to reach its owner. */
+export function linkSender(
+  app: FastifyInstance,
+  { SMTP_URL, MAIL_FROM, PUBLIC_URL, HOST }: Settings,
+): LinkSender | null {
+  // The origin never comes from a request, and the token stands after #, which no server logs.
+  const origin = (): string => PUBLIC_URL ?? app.listeningOrigin;
+  const links = (token: string): string =>
+    `In the phone app:\nlawncalculator://sign-in#token=${token}\n\nIn a browser:\n${origin()}/sign-in#token=${token}`;
+
+  if (SMTP_URL) {
+    const transport = createTransport({
+      url: SMTP_URL,
+      connectionTimeout: 8000,
+      greetingTimeout: 8000,
+    });
+    return {
+      delivery: 'mail',
+      async send(address, token, purpose) {
+        await transport.sendMail({
+          from: MAIL_FROM ?? `Lawn Calculator <no-reply@${new URL(origin()).hostname}>`,
+          to: { name: '', address },
+          subject: SUBJECTS[purpose],
+          text: `${links(token)}\n\nThe link works once, for ${LINK_MINUTES} minutes. If you didn’t ask for it, ignore this message.`,
+        });
+      },
+    };
+  }
+  if (PUBLIC_URL || !isLoopback(HOST)) {
+    return null;
+  }
+  return {
+    delivery: 'console',
+    send: async (email, token) => console.log(`Sign-in link for ${email}\n${links(token)}`),
+  };
+}

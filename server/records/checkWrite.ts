@@ -1,0 +1,33 @@
+import type { ErrorReply } from '../../src/types/api';
+import { checkNewRecord, fieldsOf, isRecordType, sentenceOf } from '../../src/types/records/check';
+import { ENTITLEMENT_ID } from '../../src/types/records/entitlement';
+import { writeSchema, type Write } from '../../src/types/sync';
+
+function refusal(fields: Record<string, string>): ErrorReply {
+  return { error: 'invalid', message: sentenceOf(fields), fields };
+}
+
+/** The write as it will be stored, or why it is refused. */
+export function checkWrite(given: unknown, userId: string): Write | ErrorReply {
+  const parsed = writeSchema.safeParse(given);
+  if (!parsed.success) {
+    return refusal(fieldsOf(parsed.error));
+  }
+  const write = parsed.data;
+  const { type, id } = write;
+  if (!isRecordType(type)) {
+    return refusal({ type: 'There is no such record type.' });
+  }
+  const onlyId = type === 'profile' ? userId : type === 'entitlement' ? ENTITLEMENT_ID : undefined;
+  if (onlyId && (id !== onlyId || write.deleted)) {
+    return refusal({
+      id: `An account has one ${type}, with the id ${onlyId}, and it can’t be deleted.`,
+    });
+  }
+  if (!write.data) {
+    return write.deleted ? write : refusal({ data: 'Send the record, or deleted: true.' });
+  }
+  // The owner comes from the token and the id from the write, whatever the data says.
+  const checked = checkNewRecord(type, { ...write.data, id, userId: undefined });
+  return checked.fields ? refusal(checked.fields) : { ...write, data: checked.data };
+}
