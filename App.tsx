@@ -3,11 +3,11 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { AppShell } from './src/components/AppShell';
 import { RootNavigator } from './src/Navigation/RootNavigator';
-import { createStore } from './src/utils/store/store';
+import { createStore, type AppStore } from './src/utils/store/store';
 
-const store = createStore();
+const appStore = createStore();
 
-export default function App(): ReactElement {
+export function App({ store = appStore }: { store?: AppStore }): ReactElement {
   return (
     <Provider store={store}>
       <SafeAreaProvider>

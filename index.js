@@ -1,7 +1,7 @@
 import 'react-native-gesture-handler';
 import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
-import App from './App';
+import { App } from './App';
 import { name } from './app.json';
 
 AppRegistry.registerComponent(name, () => App);

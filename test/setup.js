@@ -1,4 +1,4 @@
-/* global jest */
+/* global jest, __dirname */
 require('fast-check').configureGlobal({ seed: 20270106 });
 
 jest.mock('react-native-localize', () => require('react-native-localize/mock'));
@@ -15,3 +15,7 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-date-picker', () => 'DatePicker');
+
+for (const mock of require('fs').readdirSync(`${__dirname}/mocks`)) {
+  require(`./mocks/${mock}`);
+}

@@ -1,26 +1,91 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
-import React, { type ReactElement } from 'react';
-import { useScheme } from '../components/theme';
-import { linking } from './linking';
-import { STACKED_ROUTES } from './routes';
-import { STACK_OPTIONS } from './stackOptions';
+import React, { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Button } from '../components/Button';
+import { Standstill } from '../components/Standstill';
+import { useToast } from '../components/Toast';
+import { signOut, start } from '../utils/store/account';
+import { selectProfile } from '../utils/store/profile';
+import { useSession } from '../utils/store/session';
+import { useAppDispatch, useAppSelector } from '../utils/store/store';
+import { GuestTabs } from './GuestTabs';
+import { GUEST_LINKING, LINKING } from './linking';
+import { Navigator } from './Navigator';
+import { GUEST_ROUTES, STACKED_ROUTES } from './routes';
+import { onDemand } from './routes/route';
 import { Tabs } from './Tabs';
+import { useStartAndMagicLinks } from './useMagicLinks';
 
-const Stack = createStackNavigator();
+const door = (
+  name: string,
+  title: string,
+  load: Parameters<typeof onDemand>[1],
+): [{ name: string; title: string; component: ReturnType<typeof onDemand> }] => [
+  { name, title, component: onDemand(title, load) },
+];
 
-export function RootNavigator(): ReactElement {
-  return (
-    <NavigationContainer
-      linking={linking}
-      theme={useScheme() === 'dark' ? DarkTheme : DefaultTheme}
-    >
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
-        <Stack.Screen name="Tabs" component={Tabs} />
-        {STACKED_ROUTES.map(({ name, title, component }) => (
-          <Stack.Screen key={name} name={name} component={component} options={{ title }} />
-        ))}
-      </Stack.Navigator>
-    </NavigationContainer>
+const SIGN_IN = door(
+  'SignIn',
+  'Lawn Calculator',
+  async () => (await import('../Screens/SignInScreen')).SignInScreen,
+);
+const ONBOARDING = door(
+  'Onboarding',
+  'Set up your lawn',
+  async () => (await import('../Screens/OnboardingScreen')).OnboardingScreen,
+);
+const APP = [{ name: 'Tabs', title: 'Lawn Calculator', component: Tabs }, ...STACKED_ROUTES];
+const GUEST = [{ name: 'Tabs', title: 'Calculator', component: GuestTabs }, ...GUEST_ROUTES];
+
+function SignedIn(): ReactElement {
+  // Only the server's word makes an account new, or a second device could overwrite the real profile.
+  const needsOnboarding = useAppSelector(state => state.ledger.isNew && !selectProfile(state));
+  return needsOnboarding ? (
+    <Navigator key="onboarding" screens={ONBOARDING} />
+  ) : (
+    <Navigator key="app" screens={APP} linking={LINKING} />
   );
+}
+
+/** The gate: Sign in, Onboarding on the first run, and then Home or the link that was opened. */
+export function RootNavigator(): ReactNode {
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const session = useSession();
+  const checkingLink = useStartAndMagicLinks();
+  const draftFailure = useAppSelector(state => state.session.draftFailure);
+  useEffect(
+    () => void (draftFailure && toast(`What you typed could not be saved. ${draftFailure}`)),
+    [draftFailure, toast],
+  );
+
+  const restart = (): void => void dispatch(start());
+  switch (checkingLink ? 'starting' : session.status) {
+    case 'starting':
+      return null;
+    case 'signedOut':
+      return <Navigator key="signIn" screens={SIGN_IN} />;
+    case 'guest':
+      return <Navigator key="guest" screens={GUEST} linking={GUEST_LINKING} />;
+    case 'signedIn':
+      return <SignedIn />;
+    case 'elsewhere':
+      return (
+        <Standstill
+          title="Open in another tab"
+          text="The app runs in one tab at a time, so that nothing is overwritten."
+          action="Use it here"
+          onPress={restart}
+        />
+      );
+    case 'unreadable':
+      return (
+        <Standstill
+          title="Your records can’t be read"
+          text={`Nothing has been changed. ${'reason' in session && session.reason}`}
+          action="Try again"
+          onPress={restart}
+        >
+          <Button label="Sign out" onPress={() => dispatch(signOut())} />
+        </Standstill>
+      );
+  }
 }

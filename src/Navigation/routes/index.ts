@@ -23,3 +23,4 @@ const ROUTES: Route[] = [
 
 export const TAB_ROUTES = TAB_NAMES.flatMap(tab => ROUTES.filter(({ name }) => name === tab));
 export const STACKED_ROUTES = ROUTES.filter(({ name }) => !TAB_NAMES.includes(name));
+export const GUEST_ROUTES = calculatorRoutes.filter(({ name }) => !TAB_NAMES.includes(name));

@@ -1,9 +1,11 @@
-import React, { lazy, Suspense, type ComponentType } from 'react';
+import React, { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { Screen } from '../../components/Screen';
+import { ScreenBoundary } from '../../components/Standstill';
 import type { RootRoutes, ScreenProps, TabRoutes } from '../../types/routes';
 import { ProGate } from '../ProGate';
 
 type Name = keyof RootRoutes | keyof TabRoutes;
+type AnyScreen = ComponentType<object>;
 
 interface Definition<N extends Name> {
   name: N;
@@ -18,19 +20,47 @@ export interface Route {
   name: Name;
   path: string;
   title: string;
-  component: ComponentType<object>;
+  component: AnyScreen;
 }
 
-/** A screen's code is loaded when it is first opened, which keeps the first load small. */
+/**
+ * Loads a screen's code when it is first opened, which keeps the first load small. React.lazy
+ * would hold its fallback for 300 ms, and never try again after a failure.
+ */
+export function onDemand(title: string, load: () => Promise<ComponentType<never>>): AnyScreen {
+  let Loaded: AnyScreen | undefined;
+  function Loader(props: object): ReactElement {
+    const [, settle] = useState(false);
+    useEffect(() => {
+      if (!Loaded) {
+        load().then(
+          screen => {
+            Loaded = screen as AnyScreen;
+            settle(true);
+          },
+          // Thrown while rendering, where the boundary catches it.
+          error =>
+            settle(() => {
+              throw error;
+            }),
+        );
+      }
+    }, []);
+    return Loaded ? <Loaded {...props} /> : <Screen title={title} />;
+  }
+  return props => (
+    <ScreenBoundary>
+      <Loader {...props} />
+    </ScreenBoundary>
+  );
+}
+
 export function route<N extends Name>({ name, path, title, pro, load }: Definition<N>): Route {
-  const Loaded = lazy(async () => ({ default: (await load()) as ComponentType<object> }));
-  const RouteScreen: ComponentType<object> = props => {
-    const screen = (
-      <Suspense fallback={<Screen title={title} />}>
-        <Loaded {...props} />
-      </Suspense>
-    );
-    return pro ? <ProGate>{screen}</ProGate> : screen;
-  };
-  return { name, path, title, component: RouteScreen };
+  const Free = onDemand(title, load as () => Promise<ComponentType<never>>);
+  const Pro: AnyScreen = props => (
+    <ProGate>
+      <Free {...props} />
+    </ProGate>
+  );
+  return { name, path, title, component: pro ? Pro : Free };
 }

@@ -34,15 +34,42 @@ function failureOf(error: unknown): ApiFailure {
   return new ApiFailure(status >= 500 ? 'server' : 'refused', message, status, reply?.fields);
 }
 
+interface Caller {
+  token: string;
+  /** The server has ended this session (401) or deleted its account (410). */
+  onEnded(status: 401 | 410): void;
+}
+
+let caller: Caller | null = null;
+
+/** Whose token goes with each call from now on. */
+export function actAs(next: Caller | null): void {
+  caller = next;
+}
+
+export function bearer(token: string | undefined): { Authorization: string | null } {
+  return { Authorization: token ? `Bearer ${token}` : null };
+}
+
 /** Calls the backend and checks its reply. Rejects only with an ApiFailure. */
 export async function callApi<Reply>(
   request: AxiosRequestConfig,
   schema: z.ZodType<Reply>,
 ): Promise<Reply> {
+  const headers = { ...bearer(caller?.token), ...request.headers };
   try {
-    const response = await axios({ baseURL: serverUrl, timeout: TIMEOUT_MS, ...request });
+    const response = await axios({ baseURL: serverUrl, timeout: TIMEOUT_MS, ...request, headers });
     return schema.parse(response.data);
   } catch (error) {
-    throw failureOf(error);
+    const failure = failureOf(error);
+    // A late reply to an earlier account's call must not end the present one.
+    if (
+      (failure.status === 401 || failure.status === 410) &&
+      caller &&
+      headers.Authorization === bearer(caller.token).Authorization
+    ) {
+      caller.onEnded(failure.status);
+    }
+    throw failure;
   }
 }

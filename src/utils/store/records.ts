@@ -1,12 +1,29 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { RecordOf, RecordType } from '../../types/records';
-import type { Table } from './recordsSlice';
+import type { Stored, Table } from '../services/ledger/entries';
 import { useAppSelector, type AppState } from './store';
 
-const dataOf = weakMapMemoize((table: Table<RecordType>, deleted: boolean) =>
-  Object.values(table)
-    .filter(stored => stored.deleted === deleted)
+const EMPTY: Table = new Map();
+
+const dataOf = weakMapMemoize((table: Table, deleted: boolean): unknown[] =>
+  [...table.values()]
+    .filter(stored => stored.deleted === deleted && !stored.unreadable)
     .map(stored => stored.data),
+);
+
+/** Sync marks a record as sent without changing it, and that must not redraw or recompute anything. */
+const lastLists = new Map<string, unknown[]>();
+const steadyDataOf = weakMapMemoize(
+  (table: Table, type: RecordType, deleted: boolean): unknown[] => {
+    const list = dataOf(table, deleted);
+    const last = lastLists.get(`${type}/${deleted}`);
+    const steady =
+      last?.length === list.length && last.every((data, index) => data === list[index])
+        ? last
+        : list;
+    lastLists.set(`${type}/${deleted}`, steady);
+    return steady;
+  },
 );
 
 /** The same array until a record of that type changes. Deleted records are left out. */
@@ -14,14 +31,29 @@ export function selectRecords<T extends RecordType>(
   state: AppState,
   type: T,
 ): readonly RecordOf<T>[] {
-  return dataOf(state.records[type], false) as RecordOf<T>[];
+  return steadyDataOf(state.ledger.tables[type] ?? EMPTY, type, false) as RecordOf<T>[];
 }
 
 export function selectDeleted<T extends RecordType>(
   state: AppState,
   type: T,
 ): readonly RecordOf<T>[] {
-  return dataOf(state.records[type], true) as RecordOf<T>[];
+  return steadyDataOf(state.ledger.tables[type] ?? EMPTY, type, true) as RecordOf<T>[];
+}
+
+function storedOf(state: AppState, type: RecordType, id: string | undefined): Stored | undefined {
+  return id === undefined ? undefined : state.ledger.tables[type]?.get(id);
+}
+
+export function selectRecord<T extends RecordType>(
+  state: AppState,
+  type: T,
+  id: string | undefined,
+): RecordOf<T> | undefined {
+  const stored = storedOf(state, type, id);
+  return stored?.deleted || stored?.unreadable
+    ? undefined
+    : (stored?.data as RecordOf<T> | undefined);
 }
 
 export function useRecords<T extends RecordType>(type: T): readonly RecordOf<T>[] {
@@ -36,12 +68,9 @@ export function useRecord<T extends RecordType>(
   type: T,
   id: string | undefined,
 ): RecordOf<T> | undefined {
-  return useAppSelector(state => {
-    const stored = id === undefined ? undefined : state.records[type][id];
-    return stored?.deleted ? undefined : stored?.data;
-  });
+  return useAppSelector(state => selectRecord(state, type, id));
 }
 
 export function useRefusal(type: RecordType, id: string | undefined): string | undefined {
-  return useAppSelector(state => (id === undefined ? undefined : state.records[type][id]?.refusal));
+  return useAppSelector(state => storedOf(state, type, id)?.refusal);
 }

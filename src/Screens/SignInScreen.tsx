@@ -1,0 +1,141 @@
+import React, { useEffect, useState, type ReactElement } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import type * as z from 'zod';
+import { Button } from '../components/Button';
+import { FormText } from '../components/form/FormFields';
+import { Stack } from '../components/Layout';
+import { Notice } from '../components/Notice';
+import { Screen } from '../components/Screen';
+import { Text } from '../components/Text';
+import { addressSchema, signInSchema, signUpSchema } from '../types/auth';
+import { fieldsOf } from '../types/records/check';
+import type { ApiFailure } from '../utils/services/api';
+import { askForLink, isServerReachable, signInWithPassword } from '../utils/services/auth';
+import { enter, enterAsGuest } from '../utils/store/account';
+import { useSession } from '../utils/store/session';
+import { useAppDispatch } from '../utils/store/store';
+
+const SENT = {
+  mail: 'Check your e-mail. The link works once, for 15 minutes.',
+  console:
+    'This server sends no e-mail, so the link is printed on its console. It works once, for 15 minutes.',
+};
+
+type Way = 'signin' | 'signup' | 'link';
+
+export function SignInScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const session = useSession();
+  const form = useForm({ defaultValues: { email: '', password: '' } });
+  const [busy, setBusy] = useState<Way>();
+  const [said, setSaid] = useState<{ tone: 'good' | 'danger'; text: string }>();
+  const [reachable, setReachable] = useState(true);
+  useEffect(() => void isServerReachable().then(setReachable), []);
+
+  const showFields = (fields: Record<string, string>): void =>
+    Object.entries(fields).forEach(([name, message]) =>
+      form.setError(name as 'email' | 'password', { message }),
+    );
+
+  async function submit<Given>(
+    way: Way,
+    schema: z.ZodType<Given>,
+    send: (given: Given) => Promise<void>,
+  ): Promise<void> {
+    form.clearErrors();
+    setSaid(undefined);
+    const given = schema.safeParse(form.getValues());
+    if (!given.success) {
+      return showFields(fieldsOf(given.error));
+    }
+    setBusy(way);
+    await send(given.data).catch((failure: ApiFailure) => {
+      setReachable(failure.kind !== 'unreachable' && failure.kind !== 'server');
+      return failure.fields
+        ? showFields(failure.fields)
+        : setSaid({ tone: 'danger', text: failure.message });
+    });
+    setBusy(undefined);
+  }
+  const withPassword = (way: 'signin' | 'signup'): Promise<void> =>
+    submit(way, way === 'signin' ? signInSchema : signUpSchema, async given =>
+      dispatch(enter(await signInWithPassword(way, given))),
+    );
+  const withLink = (): Promise<void> =>
+    submit('link', addressSchema, async ({ email }) =>
+      setSaid({ tone: 'good', text: SENT[(await askForLink(email)).delivery] }),
+    );
+
+  return (
+    <Screen
+      title="Lawn Calculator"
+      panel={
+        <>
+          <Text variant="answer" tone="marking">
+            The right amount, on the right day
+          </Text>
+          <Text tone="onEnamel">
+            How much to put down, when to spray and water, and the record of it. Your data is never
+            sold or shared.
+          </Text>
+        </>
+      }
+    >
+      {session.status === 'signedOut' && session.notice && (
+        <Notice tone="water" text={session.notice} />
+      )}
+      {!reachable && (
+        <Notice tone="caution" text="The server can’t be reached. The calculator works without it.">
+          <Button
+            kind="plain"
+            label="Open the calculator"
+            onPress={() => dispatch(enterAsGuest())}
+          />
+        </Notice>
+      )}
+      <FormProvider {...form}>
+        <FormText
+          name="email"
+          label="E-mail"
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <FormText
+          name="password"
+          label="Password"
+          secureTextEntry
+          autoComplete="current-password"
+          autoCapitalize="none"
+          onSubmitEditing={() => withPassword('signin')}
+        />
+      </FormProvider>
+      {said && <Notice {...said} />}
+      <Stack>
+        <Button
+          kind="main"
+          label="Sign in"
+          busy={busy === 'signin'}
+          onPress={() => withPassword('signin')}
+        />
+        <Button
+          label="Create an account"
+          busy={busy === 'signup'}
+          onPress={() => withPassword('signup')}
+        />
+        <Button
+          kind="plain"
+          icon="link-variant"
+          label="Send me a magic link"
+          busy={busy === 'link'}
+          onPress={withLink}
+        />
+        <Text variant="small" tone="muted">
+          A link needs no password. If you have forgotten yours, use a link and then set a new one
+          in Settings.
+        </Text>
+      </Stack>
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import React, { type ReactElement } from 'react';
+import { IconButton } from '../../components/Button';
+import { ListRow } from '../../components/ListRow';
+import { useAttempt } from '../../components/Toast';
+import { selectRefusal, selectUnsentCount, syncNow } from '../../utils/store/session';
+import { useAppDispatch, useAppSelector } from '../../utils/store/store';
+import { plural } from '../../utils/units/formatNumber';
+
+export function SyncRow(): ReactElement {
+  const dispatch = useAppDispatch();
+  const attempt = useAttempt();
+  const sync = useAppSelector(state => state.session.sync);
+  const unsent = useAppSelector(selectUnsentCount);
+  const refusal = useAppSelector(selectRefusal);
+  const waiting = unsent > 0 && `${plural(unsent, 'change')} waiting.`;
+  const state =
+    sync.kind === 'failed'
+      ? sync.message
+      : sync.kind === 'syncing'
+        ? 'Syncing…'
+        : !waiting && 'Everything is synced.';
+  return (
+    <ListRow
+      title="Sync"
+      detail={[waiting, state, refusal && `The server refused a record. ${refusal}`]
+        .filter(Boolean)
+        .join(' ')}
+      icon={sync.kind === 'failed' || refusal ? 'cloud-alert' : 'cloud-check'}
+      trailing={
+        <IconButton
+          icon="sync"
+          label="Sync now"
+          onPress={() => attempt(() => dispatch(syncNow()))}
+        />
+      }
+    />
+  );
+}
