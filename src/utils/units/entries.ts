@@ -33,6 +33,12 @@ export function storedOf(entry: Entry): number | null {
   return value === null || unit === null ? null : toStored(value, unit);
 }
 
+/** For a record: a number with no unit, or with one that its field doesn't offer, is NaN and not dropped. */
+export function requiredIn(entry: Entry, units: readonly UnitId[]): number | null {
+  const value = numberOf(entry.typed);
+  return value === null ? null : units.some(unit => unit === entry.unit) ? storedOf(entry) : NaN;
+}
+
 /** An entry for a stored value. A metric user sees it converted. */
 export function entryOf(stored: number | null | undefined, unit: UnitId | null): Entry {
   const typed = stored == null || unit === null ? '' : fromStored(stored, unit);

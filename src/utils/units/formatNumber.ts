@@ -12,16 +12,23 @@ function withMarks(fixed: string, grouped: boolean): string {
   return fraction ? `${groups}${locale.decimalMark}${fraction}` : groups;
 }
 
+/** toFixed turns to an exponent from 1e21, which a slip of the finger can reach. */
+function toFixed(value: number, decimals: number): string {
+  return Number.isFinite(value) && value >= 1e21
+    ? BigInt(value).toString()
+    : value.toFixed(decimals);
+}
+
 export function formatNumber(value: number, { digits = 3, grouped = true }: Options = {}): string {
   const magnitude = value === 0 ? 0 : Math.floor(Math.log10(Math.abs(value)));
   const decimals = Math.min(12, Math.max(0, digits - 1 - magnitude));
-  const fixed = value.toFixed(decimals);
+  const fixed = toFixed(value, decimals);
   return withMarks(decimals > 0 ? fixed.replace(/\.?0+$/, '') : fixed, grouped);
 }
 
 export function formatFixed(value: number, decimals: number): string {
   // Through Number, so that −0.2 prints as 0 and not as −0.
-  return withMarks(Number(value.toFixed(decimals)).toFixed(decimals), true);
+  return withMarks(toFixed(Number(value.toFixed(decimals)), decimals), true);
 }
 
 /** The significant figures at which `value` reads differently from `limit`. */

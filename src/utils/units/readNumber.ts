@@ -15,7 +15,7 @@ const GROUPED = /^([1-9]\d{0,2}([ .,'])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 function tidy(text: string): string {
   return text
     .replace(/[¼-¾⅐-⅞]/g, ' $&') // Or 1½ would unfold into 11/2.
-    .replace(/[²³¹]/g, '?') // A pasted "m²" is no digit.
+    .replace(/[²³¹⁰-₟]/g, '?') // A pasted "m²" is no digit.
     .normalize('NFKC')
     .replace(/⁄/g, '/')
     .replace(/\s+/g, ' ')

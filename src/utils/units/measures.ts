@@ -1,0 +1,127 @@
+import type { Form } from '../../types/records/product';
+import { formatIn, type Format } from './format';
+import { formatMoney, formatNumber } from './formatNumber';
+import { fromStored, toStored, type UnitId } from './units';
+
+const TSP_PER_FL_OZ = 6;
+const TSP_PER_TBSP = 3;
+/** A spoon is named only when it is this close, so that rounding never changes a dose. */
+const SPOON_TOLERANCE = 0.025;
+const BAG_TOLERANCE = 0.07;
+
+type Fractions = readonly (readonly [value: number, glyph: string])[];
+
+// prettier-ignore
+const FRACTIONS = {
+  tsp: [[0, ''], [1 / 8, '⅛'], [1 / 4, '¼'], [1 / 2, '½'], [3 / 4, '¾'], [1, '']],
+  tbsp: [[0, ''], [1 / 2, '½'], [1, '']],
+  bag: [[0, ''], [1 / 8, '⅛'], [1 / 4, '¼'], [1 / 3, '⅓'], [1 / 2, '½'], [2 / 3, '⅔'], [3 / 4, '¾'], [1, '']],
+} satisfies Record<string, Fractions>;
+
+/** "1½", or null when no such fraction is close enough. */
+function asFraction(value: number, fractions: Fractions, tolerance: number): string | null {
+  const whole = Math.floor(value);
+  const missBy = ([part]: Fractions[number]): number => Math.abs(whole + part - value);
+  const nearest = fractions.reduce((best, next) => (missBy(next) < missBy(best) ? next : best));
+  const wholes = Math.floor(whole + nearest[0]);
+  return value > 0 && missBy(nearest) <= value * tolerance
+    ? `${wholes ? formatNumber(wholes) : ''}${nearest[1]}`
+    : null;
+}
+
+function inSpoons(flOz: number): string | null {
+  const tsp = flOz * TSP_PER_FL_OZ;
+  const tablespoons =
+    tsp > TSP_PER_TBSP * 0.9 && asFraction(tsp / TSP_PER_TBSP, FRACTIONS.tbsp, SPOON_TOLERANCE);
+  const teaspoons = tsp < 2 * TSP_PER_TBSP && asFraction(tsp, FRACTIONS.tsp, SPOON_TOLERANCE);
+  return tablespoons ? `${tablespoons} tbsp` : teaspoons ? `${teaspoons} tsp` : null;
+}
+
+/** An amount of product in units that can be measured out: lb when dry, gal when not. */
+export function formatMeasure(amount: number, dry: boolean, format: Format): string {
+  const flOz = fromStored(amount, 'floz');
+  if (dry || format.system === 'metric' || amount === 0 || flOz >= 2) {
+    return dry ? format.weight(amount) : format.volume(amount);
+  }
+  return `${inSpoons(flOz) ?? formatIn(amount, 'floz')} (${formatIn(amount, 'mL')})`;
+}
+
+/** For those with no scale: "about ⅔ of the bag". */
+export function formatBagShare(bags: number, bag: 'bag' | 'bottle'): string {
+  const fraction = asFraction(bags, FRACTIONS.bag, BAG_TOLERANCE);
+  if (Math.abs(bags - 1) < 0.005) {
+    return `the whole ${bag}`;
+  }
+  if (bags < 1) {
+    return fraction && fraction !== '1'
+      ? `about ${fraction} of the ${bag}`
+      : `${formatNumber(bags * 100, { digits: 2 })}% of the ${bag}`;
+  }
+  return `about ${fraction && fraction !== '1' ? fraction : formatNumber(bags)} ${bag}s`;
+}
+
+export interface Measured {
+  dry: boolean;
+  form: Form;
+}
+
+/** The unit in which a rate per area reads best. Metric counts spreading per m², and tanks per 100 m². */
+export function rateUnitFor(per1k: number, { dry, form }: Measured, format: Format): UnitId {
+  if (format.system === 'metric') {
+    return !dry ? 'mL_100m2' : form === 'granular' ? 'g_m2' : 'g_100m2';
+  }
+  return !dry ? 'floz_1k' : per1k < 0.5 ? 'oz_1k' : 'lb_1k';
+}
+
+/** "4.17 lb per 1,000 sq ft". */
+export function formatPer(stored: number, unit: UnitId, digits?: number): string {
+  return formatIn(stored, unit, digits)
+    .replace(/\/gal$/, '/gallon')
+    .replace(/\/L$/, '/litre')
+    .replace('/', ' per ');
+}
+
+export function formatRate(
+  per1k: number,
+  product: Measured,
+  format: Format,
+  digits?: number,
+): string {
+  return formatPer(per1k, rateUnitFor(per1k, product, format), digits);
+}
+
+/** "16 fl oz per gallon". */
+export function formatStrength(
+  perGal: number,
+  dry: boolean,
+  format: Format,
+  digits?: number,
+): string {
+  const units: [UnitId, UnitId] =
+    format.system === 'metric' ? ['g_L', 'mL_L'] : ['oz_gal', 'floz_gal'];
+  return formatPer(perGal, units[dry ? 0 : 1], digits);
+}
+
+export function formatCarrier(galPer1k: number, format: Format): string {
+  return formatPer(galPer1k, format.system === 'metric' ? 'L_100m2' : 'gal_1k');
+}
+
+/** What an application costs for each area and each weight of nitrogen. */
+export function formatUnitCosts(
+  cost: { per1k: number; perLbN: number | null },
+  format: Format,
+): { label: string; value: string }[] {
+  const metric = format.system === 'metric';
+  const [area, thousands] = metric ? ['100 m²', toStored(100, 'm2') / 1000] : ['1,000 sq ft', 1];
+  const weight = metric ? 'kg' : 'lb';
+  return [
+    { label: `Per ${area}`, value: formatMoney(cost.per1k * thousands) },
+    ...(cost.perLbN === null
+      ? []
+      : [{ label: `Per ${weight} of N`, value: formatMoney(cost.perLbN * toStored(1, weight)) }]),
+  ];
+}
+
+export function formatDensity(lbPerGal: number, format: Format): string {
+  return formatIn(lbPerGal, format.system === 'metric' ? 'kg_L' : 'lb_gal', 4);
+}
