@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">LawnCalculator</string>
+    <string name="app_name">Lawn Calculator</string>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="enamel">#14502C</color>
+</resources>
