@@ -1,5 +1,6 @@
 import React, { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Button } from '../components/Button';
+import { Notifier } from '../components/reminders/Notifier';
 import { Standstill } from '../components/Standstill';
 import { useToast } from '../components/Toast';
 import { signOut, start } from '../utils/store/account';
@@ -10,28 +11,21 @@ import { GuestTabs } from './GuestTabs';
 import { GUEST_LINKING, LINKING } from './linking';
 import { Navigator } from './Navigator';
 import { GUEST_ROUTES, STACKED_ROUTES } from './routes';
-import { onDemand } from './routes/route';
+import { onDemand } from './onDemand';
 import { Tabs } from './Tabs';
 import { useStartAndMagicLinks } from './useMagicLinks';
 
-const door = (
-  name: string,
-  title: string,
-  load: Parameters<typeof onDemand>[1],
-): [{ name: string; title: string; component: ReturnType<typeof onDemand> }] => [
-  { name, title, component: onDemand(title, load) },
-];
-
-const SIGN_IN = door(
-  'SignIn',
+const SignIn = onDemand(
   'Lawn Calculator',
   async () => (await import('../Screens/SignInScreen')).SignInScreen,
 );
-const ONBOARDING = door(
-  'Onboarding',
+const Onboarding = onDemand(
   'Set up your lawn',
   async () => (await import('../Screens/OnboardingScreen')).OnboardingScreen,
 );
+
+const SIGN_IN = [{ name: 'SignIn', title: 'Sign in', component: SignIn }];
+const ONBOARDING = [{ name: 'Onboarding', title: 'Set up your lawn', component: Onboarding }];
 const APP = [{ name: 'Tabs', title: 'Lawn Calculator', component: Tabs }, ...STACKED_ROUTES];
 const GUEST = [{ name: 'Tabs', title: 'Calculator', component: GuestTabs }, ...GUEST_ROUTES];
 
@@ -41,7 +35,10 @@ function SignedIn(): ReactElement {
   return needsOnboarding ? (
     <Navigator key="onboarding" screens={ONBOARDING} />
   ) : (
-    <Navigator key="app" screens={APP} linking={LINKING} />
+    <>
+      <Navigator screens={APP} linking={LINKING} />
+      <Notifier />
+    </>
   );
 }
 

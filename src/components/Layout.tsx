@@ -40,7 +40,7 @@ export function Section({
   title,
   action,
   children,
-}: Parent & { title: string; action?: ReactNode }): ReactElement {
+}: Partial<Parent> & { title: string; action?: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
     <Stack>

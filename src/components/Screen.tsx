@@ -4,6 +4,7 @@ import React, { memo, useContext, type ReactElement, type ReactNode } from 'reac
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
+import { LapsedNotice } from './ReadOnly';
 import { Text } from './Text';
 import { shape, space, themedStyles } from './theme';
 
@@ -17,7 +18,7 @@ interface Props {
   pinned?: ReactNode;
   /** Stays at the bottom: the main button. */
   footer?: ReactNode;
-  /** False where the child is a list that scrolls itself; give it `useListStyle()`. */
+  /** False where the child is a list that scrolls itself. */
   scroll?: boolean;
   children?: ReactNode;
 }
@@ -70,9 +71,18 @@ export function Screen({
     // Android draws edge to edge, so it no longer resizes for the keyboard by itself.
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View role="main" style={[styles.screen, insets]}>
-        <View style={[styles.enamel, { paddingTop: top }]}>
+        <View style={[styles.enamel, styles.top, { paddingTop: top }]}>
           <TitleBar title={title} actions={actions} />
-          {pinned && <View style={[styles.column, styles.panel]}>{pinned}</View>}
+          {pinned && (
+            <ScrollView
+              tabIndex={0}
+              bounces={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.column, styles.panel]}
+            >
+              {pinned}
+            </ScrollView>
+          )}
         </View>
         {scroll ? (
           <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
@@ -81,7 +91,10 @@ export function Screen({
                 <View style={[styles.column, styles.panel]}>{panel}</View>
               </View>
             )}
-            <View style={[styles.column, styles.page]}>{children}</View>
+            <View style={[styles.column, styles.page]}>
+              <LapsedNotice />
+              {children}
+            </View>
           </ScrollView>
         ) : (
           children
@@ -96,15 +109,11 @@ export function Screen({
   );
 }
 
-/** The `contentContainerStyle` of a list that takes the page's place. */
-export function useListStyle(): object {
-  const styles = useStyles();
-  return [styles.column, styles.list];
-}
-
 const useStyles = themedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   enamel: { backgroundColor: colors.enamel },
+  // Many warnings, or an open keyboard, must still leave room for the field in use.
+  top: { maxHeight: '62%' },
   column: { width: '100%', maxWidth: shape.column, alignSelf: 'center' },
   titleBar: {
     flexDirection: 'row',
@@ -116,7 +125,7 @@ const useStyles = themedStyles(colors => ({
   indent: { marginLeft: space.m },
   panel: { paddingHorizontal: space.l, paddingBottom: space.m, gap: space.s },
   page: { padding: space.l, paddingBottom: space.xl, gap: space.l },
-  list: { padding: space.l },
+
   footer: { borderTopWidth: 1, borderColor: colors.rule, backgroundColor: colors.surface },
   footerContent: { paddingHorizontal: space.l, paddingVertical: space.s, gap: space.s },
 }));

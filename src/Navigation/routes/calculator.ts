@@ -1,3 +1,37 @@
-import type { Route } from './route';
+import { route, type Route } from './route';
 
-export const calculatorRoutes: Route[] = [];
+export const calculatorRoutes: Route[] = [
+  route({
+    name: 'Calculator',
+    path: 'calculator',
+    title: 'Calculator',
+    load: async () => (await import('../CalculatorModes')).CalculatorModes,
+  }),
+  route({
+    name: 'MeasureArea',
+    path: 'calculator/measure',
+    title: 'Measure the lawn',
+    load: async () =>
+      (await import('../../screens/calculator/MeasureAreaScreen')).MeasureAreaScreen,
+  }),
+  route({
+    name: 'CalibrateSprayer',
+    path: 'calculator/sprayer',
+    title: 'Calibrate the sprayer',
+    load: async () =>
+      (await import('../../screens/calculator/CalibrateSprayerScreen')).CalibrateSprayerScreen,
+  }),
+  route({
+    name: 'CalibrateSpreader',
+    path: 'calculator/spreader',
+    title: 'Calibrate the spreader',
+    load: async () =>
+      (await import('../../screens/calculator/CalibrateSpreaderScreen')).CalibrateSpreaderScreen,
+  }),
+  route({
+    name: 'MixSheet',
+    path: 'combined/sheet',
+    title: 'Mix sheet',
+    load: async () => (await import('../../screens/combined/MixSheetScreen')).MixSheetScreen,
+  }),
+];

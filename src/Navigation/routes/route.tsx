@@ -1,11 +1,9 @@
-import React, { useEffect, useState, type ComponentType, type ReactElement } from 'react';
-import { Screen } from '../../components/Screen';
-import { ScreenBoundary } from '../../components/Standstill';
+import React, { type ComponentType } from 'react';
 import type { RootRoutes, ScreenProps, TabRoutes } from '../../types/routes';
+import { onDemand, type AnyScreen } from '../onDemand';
 import { ProGate } from '../ProGate';
 
 type Name = keyof RootRoutes | keyof TabRoutes;
-type AnyScreen = ComponentType<object>;
 
 interface Definition<N extends Name> {
   name: N;
@@ -21,38 +19,6 @@ export interface Route {
   path: string;
   title: string;
   component: AnyScreen;
-}
-
-/**
- * Loads a screen's code when it is first opened, which keeps the first load small. React.lazy
- * would hold its fallback for 300 ms, and never try again after a failure.
- */
-export function onDemand(title: string, load: () => Promise<ComponentType<never>>): AnyScreen {
-  let Loaded: AnyScreen | undefined;
-  function Loader(props: object): ReactElement {
-    const [, settle] = useState(false);
-    useEffect(() => {
-      if (!Loaded) {
-        load().then(
-          screen => {
-            Loaded = screen as AnyScreen;
-            settle(true);
-          },
-          // Thrown while rendering, where the boundary catches it.
-          error =>
-            settle(() => {
-              throw error;
-            }),
-        );
-      }
-    }, []);
-    return Loaded ? <Loaded {...props} /> : <Screen title={title} />;
-  }
-  return props => (
-    <ScreenBoundary>
-      <Loader {...props} />
-    </ScreenBoundary>
-  );
 }
 
 export function route<N extends Name>({ name, path, title, pro, load }: Definition<N>): Route {

@@ -1,3 +1,105 @@
-import type { Route } from './route';
+import { route, type Route } from './route';
 
-export const yardRoutes: Route[] = [];
+export const yardRoutes: Route[] = [
+  route({
+    name: 'Zones',
+    path: 'zones',
+    title: 'Zones',
+    load: async () => (await import('../../screens/zones/ZonesScreen')).ZonesScreen,
+  }),
+  route({
+    name: 'ZoneEdit',
+    path: 'zone',
+    title: 'Zone',
+    load: async () => (await import('../../screens/zones/ZoneEditScreen')).ZoneEditScreen,
+  }),
+  route({
+    name: 'Tools',
+    path: 'tools',
+    title: 'Tools',
+    load: async () => (await import('../../screens/tools/ToolsScreen')).ToolsScreen,
+  }),
+  route({
+    name: 'CatchCan',
+    path: 'tools/catch-can',
+    title: 'Catch-can test',
+    load: async () => (await import('../../screens/tools/CatchCanScreen')).CatchCanScreen,
+  }),
+  route({
+    name: 'SoilPh',
+    path: 'soil-ph',
+    title: 'Soil pH',
+    pro: true,
+    load: async () => (await import('../../screens/soilPh/SoilPhScreen')).SoilPhScreen,
+  }),
+  route({
+    name: 'PhEdit',
+    path: 'soil-ph/reading',
+    title: 'pH reading',
+    pro: true,
+    load: async () => (await import('../../screens/soilPh/PhEditScreen')).PhEditScreen,
+  }),
+  route({
+    name: 'Trees',
+    path: 'trees',
+    title: 'Trees',
+    pro: true,
+    load: async () => (await import('../../screens/trees/TreesScreen')).TreesScreen,
+  }),
+  route({
+    name: 'AddTree',
+    path: 'trees/add',
+    title: 'Add a tree',
+    pro: true,
+    load: async () => (await import('../../screens/trees/AddTreeScreen')).AddTreeScreen,
+  }),
+  route({
+    name: 'Species',
+    path: 'trees/species',
+    title: 'Pick the species',
+    pro: true,
+    load: async () => (await import('../../screens/trees/SpeciesScreen')).SpeciesScreen,
+  }),
+  route({
+    name: 'TreeEdit',
+    path: 'trees/edit',
+    title: 'Tree',
+    pro: true,
+    load: async () => (await import('../../screens/trees/TreeEditScreen')).TreeEditScreen,
+  }),
+  route({
+    name: 'TreeDetail',
+    path: 'tree/:id',
+    title: 'Tree',
+    pro: true,
+    load: async () => (await import('../../screens/trees/TreeDetailScreen')).TreeDetailScreen,
+  }),
+  route({
+    name: 'CareEdit',
+    path: 'tree/:treeId/care',
+    title: 'Log care',
+    pro: true,
+    load: async () => (await import('../../screens/trees/CareEditScreen')).CareEditScreen,
+  }),
+  route({
+    name: 'PhotoEdit',
+    path: 'tree-photo/:id',
+    title: 'Photo',
+    pro: true,
+    load: async () => (await import('../../screens/trees/PhotoEditScreen')).PhotoEditScreen,
+  }),
+  route({
+    name: 'Seasons',
+    path: 'seasons',
+    title: 'Seasons',
+    pro: true,
+    load: async () => (await import('../../screens/seasons/SeasonsScreen')).SeasonsScreen,
+  }),
+  route({
+    name: 'Backup',
+    path: 'backup',
+    title: 'Backup',
+    pro: true,
+    load: async () => (await import('../../screens/backup/BackupScreen')).BackupScreen,
+  }),
+];

@@ -13,7 +13,12 @@ export interface NumberFieldProps extends FieldWords {
   onChange(text: string): void;
   /** A fixed unit, or a picker of units. */
   suffix?: ReactNode;
+  /** Stands beside the box. */
+  beside?: ReactNode;
   placeholder?: string;
+  /** Text to show while `value` is only a part of what was typed. */
+  shown?: string;
+  onBlur?(): void;
   /** Asks for a keypad with a slash, where people write fractions. */
   fractions?: boolean;
 }
@@ -21,7 +26,7 @@ export interface NumberFieldProps extends FieldWords {
 const UNREADABLE = 'Type a number, such as 12, 0.5 or 1 1/2.';
 
 export const NumberField = memo(
-  ({ value, error, hint, suffix, fractions, ...rest }: NumberFieldProps) => {
+  ({ value, error, hint, suffix, fractions, shown, ...rest }: NumberFieldProps) => {
     const reading = readTyped(value);
     const readAs =
       reading.kind === 'number' && reading.ambiguous && !Number.isInteger(reading.value)
@@ -30,7 +35,7 @@ export const NumberField = memo(
     return (
       <TextField
         {...rest}
-        value={textOf(value)}
+        value={shown ?? textOf(value)}
         keyboardType={fractions ? 'numbers-and-punctuation' : 'decimal-pad'}
         returnKeyType="done"
         autoComplete="off"

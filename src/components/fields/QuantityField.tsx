@@ -32,6 +32,7 @@ export const QuantityField = memo(({ value, onChange, units, ...rest }: Quantity
   return (
     <NumberField
       {...rest}
+      error={rest.error && unit === null && shown.typed !== '' ? 'Pick its unit.' : rest.error}
       value={shown.typed}
       onChange={typed => onChange({ ...shown, typed, system })}
       suffix={

@@ -8,6 +8,8 @@ export interface TextFieldProps extends FieldWords, Omit<TextInputProps, 'onChan
   onChange(text: string): void;
   /** Stands inside the box, after the text: a unit, or a button. */
   suffix?: ReactNode;
+  /** Stands beside the box. */
+  beside?: ReactNode;
 }
 
 export function TextField({
@@ -16,6 +18,7 @@ export function TextField({
   error,
   onChange,
   suffix,
+  beside,
   ...input
 }: TextFieldProps): ReactElement {
   const box = useBoxStyles();
@@ -23,23 +26,33 @@ export function TextField({
   const [focused, setFocused] = useState(false);
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <View style={[box.box, focused && box.focused, error !== undefined && box.wrong]}>
-        <TextInput
-          aria-label={label}
-          placeholderTextColor={useColors().muted}
-          {...input}
-          onChangeText={onChange}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
-          style={[styles.input, input.multiline && styles.multiline]}
-        />
-        {suffix}
+      <View style={styles.row}>
+        <View
+          style={[styles.grow, box.box, focused && box.focused, error !== undefined && box.wrong]}
+        >
+          <TextInput
+            aria-label={label}
+            placeholderTextColor={useColors().muted}
+            {...input}
+            onChangeText={onChange}
+            onFocus={() => setFocused(true)}
+            onBlur={event => {
+              setFocused(false);
+              input.onBlur?.(event);
+            }}
+            style={[styles.input, input.multiline && styles.multiline]}
+          />
+          {suffix}
+        </View>
+        {beside}
       </View>
     </FieldFrame>
   );
 }
 
 const useStyles = themedStyles(colors => ({
+  row: { flexDirection: 'row', gap: space.xs },
+  grow: { flex: 1 },
   input: {
     flex: 1,
     minWidth: 0,

@@ -18,7 +18,7 @@ function bind<Props extends object>(Field: ComponentType<Props>): ComponentType<
       ...props,
       value: field.value,
       onChange: field.onChange,
-      error: fieldState.error?.message,
+      ...(fieldState.error && { error: fieldState.error.message }),
     };
     return <Field {...(bound as unknown as Props)} />;
   };

@@ -1,9 +1,11 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import React, { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import React, { useContext, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Button, IconButton } from '../Button';
 import { useConfirm } from '../Confirm';
 import { Notice } from '../Notice';
+import { NotFound } from '../NotFound';
+import { LapsedContext } from '../ReadOnly';
 import { Screen } from '../Screen';
 
 /** Resolves to false to stay on the screen, as when the user cancels a question. */
@@ -18,8 +20,12 @@ interface Props<Values extends FieldValues, Saved> {
   /** Why the server refused this record: `useRefusal`. */
   refusal?: string;
   saveLabel?: string;
+  readOnly?: boolean;
+  /** The record to edit isn't on this device. */
+  missing?: boolean;
+  pinned?: ReactNode;
   /** Where to go afterwards, if not back. */
-  onDone?(): void;
+  onDone?(deleted: boolean): void;
   children: ReactNode;
 }
 
@@ -32,8 +38,9 @@ export function FormScreen<Values extends FieldValues, Saved>(
   const confirm = useConfirm();
   const [failure, setFailure] = useState<string>();
   const finished = useRef(false);
+  const readOnly = useContext(LapsedContext) || props.readOnly;
 
-  usePreventRemove(form.formState.isDirty, async ({ data }) => {
+  usePreventRemove(form.formState.isDirty && !readOnly, async ({ data }) => {
     const discard = {
       title: 'Discard changes?',
       text: 'What you typed has not been saved.',
@@ -51,7 +58,7 @@ export function FormScreen<Values extends FieldValues, Saved>(
     try {
       if ((await job()) !== false) {
         finished.current = true;
-        (props.onDone ?? navigation.goBack)();
+        (props.onDone ?? (() => navigation.goBack()))(job === onDelete);
       }
     } catch (error) {
       setFailure((error as Error).message);
@@ -62,11 +69,16 @@ export function FormScreen<Values extends FieldValues, Saved>(
     () => setFailure('Not saved yet. Check the marked fields.'),
   );
 
+  if (props.missing) {
+    return <NotFound title={title} />;
+  }
   return (
     <Screen
       title={title}
+      pinned={props.pinned}
       actions={
-        onDelete && (
+        onDelete &&
+        !readOnly && (
           <IconButton
             icon="delete-outline"
             label="Delete"
@@ -76,10 +88,17 @@ export function FormScreen<Values extends FieldValues, Saved>(
         )
       }
       footer={
-        <>
-          {failure && <Notice tone="danger" text={failure} />}
-          <Button kind="main" label={saveLabel} busy={form.formState.isSubmitting} onPress={save} />
-        </>
+        !readOnly && (
+          <>
+            {failure && <Notice tone="danger" text={failure} />}
+            <Button
+              kind="main"
+              label={saveLabel}
+              busy={form.formState.isSubmitting}
+              onPress={save}
+            />
+          </>
+        )
       }
     >
       {refusal && <Notice tone="danger" text={`The server refused this: ${refusal}`} />}

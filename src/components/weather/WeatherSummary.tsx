@@ -1,4 +1,4 @@
-import React, { type ReactElement } from 'react';
+import React, { type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Weather } from '../../types/weather';
 import { bestWindow, nearestWindow, sprayDays } from '../../utils/lawn/spray/sprayDays';
@@ -16,7 +16,15 @@ import { dayWord } from './timeWords';
 import { useOpenWeather } from './useOpenWeather';
 import { Attribution, NoWeather, placeAndAge, StaleNotice } from './WeatherStatus';
 
-function Rows({ weather, now }: { weather: Weather; now: number }): ReactElement {
+function Rows({
+  weather,
+  now,
+  children,
+}: {
+  weather: Weather;
+  now: number;
+  children: ReactNode;
+}): ReactElement {
   const format = useFormat();
   const open = useOpenWeather();
   const { tempF, weatherCode, isDay } = weather.current;
@@ -48,13 +56,14 @@ function Rows({ weather, now }: { weather: Weather; now: number }): ReactElement
         trailing={nearest && <RatingBadge rating={nearest.verdict.rating} />}
         onPress={() => open({ view: 'spray' })}
       />
+      {children}
       <Attribution />
     </View>
   );
 }
 
-/** Today's weather, soil temperature and spray rating. */
-export function WeatherSummary(): ReactElement | null {
+/** Today's weather, soil temperature and spray rating, and then `children`, above the data's credit. */
+export function WeatherSummary({ children }: { children: ReactNode }): ReactElement | null {
   const state = useWeather();
   if (!state.weather) {
     return state.zip ? <NoWeather state={state} /> : null;
@@ -62,7 +71,9 @@ export function WeatherSummary(): ReactElement | null {
   return (
     <Stack gap="s">
       <StaleNotice state={state} />
-      <Rows weather={state.weather} now={state.now} />
+      <Rows weather={state.weather} now={state.now}>
+        {children}
+      </Rows>
     </Stack>
   );
 }

@@ -16,6 +16,7 @@ import { selectUnsentCount, useSession } from '../../utils/store/session';
 import { useAppDispatch, useAppSelector, type AppThunk } from '../../utils/store/store';
 import { useWrite } from '../../utils/store/write';
 import { plural } from '../../utils/units/formatNumber';
+import { NotificationsRow } from './NotificationsRow';
 import { SyncRow } from './SyncRow';
 
 export function SettingsScreen(): ReactElement {
@@ -86,6 +87,13 @@ export function SettingsScreen(): ReactElement {
             <ListRow title="Signed in as" detail={session.email} icon="account" />
           )}
           <SyncRow />
+          <NotificationsRow />
+          <ListRow
+            title="Pro"
+            detail="Plans, trial and restore"
+            icon="star"
+            onPress={() => go.navigate('Paywall')}
+          />
           <ListRow
             title="Set a password"
             detail="Add one, or replace the one you have"

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { between, day, id, intervalDays, name, notes, text } from './fields';
+import { between, day, id, intervalDays, name, notes, ph, text } from './fields';
 
 export const careTypeSchema = z.enum(['water', 'feed', 'prune', 'ph']);
 export type CareType = z.infer<typeof careTypeSchema>;
@@ -17,14 +17,20 @@ export const treeSchema = z.object({
 });
 export type Tree = z.infer<typeof treeSchema>;
 
-export const treeCareLogSchema = z.object({
-  id,
-  treeId: id,
-  type: careTypeSchema,
-  date: day,
-  value: between(0, 100_000).nullable().default(null),
-  notes,
-});
+export const treeCareLogSchema = z
+  .object({
+    id,
+    treeId: id,
+    type: careTypeSchema,
+    date: day,
+    /** gal of water, lb of feed, or the pH. */
+    value: between(0, 100_000).nullable().default(null),
+    notes,
+  })
+  .refine(({ type, value }) => type !== 'ph' || ph.safeParse(value).success, {
+    path: ['value'],
+    message: 'Enter a pH from 3 to 10.',
+  });
 export type TreeCareLog = z.infer<typeof treeCareLogSchema>;
 
 export const treePhotoSchema = z.object({

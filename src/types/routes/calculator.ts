@@ -7,7 +7,7 @@ export type CalculatorModeRoutes = {
 };
 
 export type CalculatorRoutes = {
-  MeasureArea: { for: keyof CalculatorModeRoutes };
+  MeasureArea: undefined;
   MixSheet: undefined;
   CalibrateSprayer: undefined;
   CalibrateSpreader: undefined;

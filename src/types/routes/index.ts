@@ -9,7 +9,7 @@ export type TabRoutes = {
   Home: undefined;
   Calculator: NavigatorScreenParams<CalculatorModeRoutes> | undefined;
   Weather: WeatherTabParams;
-  Log: undefined;
+  Log: { season?: string } | undefined;
   More: undefined;
 };
 
@@ -19,7 +19,10 @@ export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } 
   TrackerRoutes &
   YardRoutes;
 
+type Params = RootRoutes & TabRoutes & CalculatorModeRoutes;
+
 /** The props of a stacked screen or a tab. */
-export interface ScreenProps<Name extends keyof (RootRoutes & TabRoutes & CalculatorModeRoutes)> {
-  route: { params: (RootRoutes & TabRoutes & CalculatorModeRoutes)[Name] };
+export interface ScreenProps<Name extends keyof Params> {
+  route: { params: Params[Name] };
+  navigation: { setParams(params: Params[Name]): void };
 }

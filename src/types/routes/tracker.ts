@@ -1,5 +1,8 @@
 export type TrackerRoutes = {
   Products: undefined;
-  LogApplication: undefined;
+  ProductEdit: { id?: string } | undefined;
+  LogApplication: { from?: 'calculator'; productId?: string; zoneId?: string } | undefined;
+  LogEdit: { id: string };
+  Reminders: undefined;
   Paywall: undefined;
 };

@@ -3,11 +3,13 @@ import { credentialsSchema, type Credentials, type SignedIn } from '../../types/
 import { readSecret, writeSecret } from '../device/keychain';
 import { onReconnect } from '../device/network';
 import { claimWindow } from '../device/onlyWindow';
+import { removeFilesOf } from '../device/files';
 import { storage } from '../device/storage';
 import { actAs } from '../services/api';
 import { deleteOnServer, revoke } from '../services/auth';
 import { Ledger } from '../services/ledger/Ledger';
 import { keysUnder } from '../services/ledger/Pages';
+import { cancelNotifications } from '../services/reminderNotifications';
 import { Syncer } from '../services/sync/Syncer';
 import { keptSlice } from './keptSlice';
 import { openKept } from './keptStorage';
@@ -38,6 +40,7 @@ function leave(notice?: string): Job {
   return async dispatch => {
     await dispatch(close({ status: 'signedOut', notice }));
     await writeSecret(null);
+    await cancelNotifications();
   };
 }
 
@@ -45,6 +48,7 @@ function leave(notice?: string): Job {
 function wipe(accountId: string): Job {
   return async dispatch => {
     await dispatch(close({ status: 'starting' }));
+    await removeFilesOf(accountId);
     await storage.removeMany(await keysUnder(storage, `${accountId}/`));
     await dispatch(leave('The account and everything in it has been deleted.'));
   };

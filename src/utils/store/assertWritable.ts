@@ -1,6 +1,32 @@
-import type { Change } from '../../types/records';
+import type { Change, RecordType } from '../../types/records';
+import { statusOf } from '../services/billing';
+import { selectEntitlement } from './pro';
+import { selectRecord } from './records';
+import { selectClosedSeason } from './seasons';
 import type { AppState } from './store';
 
-export function assertPro(_state: AppState, _now: number): void {}
+const FREE: readonly RecordType[] = ['profile', 'entitlement', 'zone', 'calibration', 'watering'];
 
-export function assertWritable(_state: AppState, _changes: readonly Change[], _now: number): void {}
+export function assertPro(state: AppState, now: number): void {
+  if (statusOf(selectEntitlement(state), now).state === 'lapsed') {
+    throw new Error('Changing this needs Pro. Your records are safe.');
+  }
+}
+
+/** Here, and not in the screens, so that no link or stale screen gets round a lapse or a closed season. */
+export function assertWritable(state: AppState, changes: readonly Change[], now: number): void {
+  for (const change of changes) {
+    if (!FREE.includes(change.type)) {
+      assertPro(state, now);
+    }
+    if (change.type === 'application') {
+      const before = selectRecord(state, 'application', change.data.id);
+      const closed =
+        selectClosedSeason(state, change.data.seasonId) ??
+        selectClosedSeason(state, before?.seasonId);
+      if (closed) {
+        throw new Error(`The ${closed.year} season is closed, so its logs can’t be changed.`);
+      }
+    }
+  }
+}

@@ -43,3 +43,8 @@ export function useKept<Value>(
   );
   return [useAppSelector(kept.select), update];
 }
+
+export function useSetKept<Value>(kept: Kept<Value>): (value: Value) => void {
+  const dispatch = useAppDispatch();
+  return useCallback(value => dispatch(kept.update(() => value)), [dispatch, kept]);
+}

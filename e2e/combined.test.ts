@@ -1,0 +1,85 @@
+import { audit } from './support/audit';
+import { fill, paste, pick, result } from './support/fields';
+import { expect, test } from './support/fixtures';
+
+const press = (page, name) => page.getByRole('button', { name }).click();
+
+test('acceptance 3: two rows totalling 1.2 lb N show the over-limit warning', async ({
+  app,
+  page,
+}) => {
+  await app.open('/calculator');
+  await page.getByRole('radio', { name: 'Combined' }).click();
+  await expect(page).toHaveURL(/\/combined$/);
+  await fill(page, { Area: '5000', Rate: '2.5' });
+  await paste(page, 'N', '24-0-6');
+  await press(page, 'Add a product');
+  await expect(result(page)).toContainText('Partial total: Product 2');
+  await paste(page, 'N', '20-0-0');
+  await fill(page, { Rate: '3' });
+  await expect(result(page)).toContainText('1.2 lb N per 1,000 sq ft is over the 1.0 lb limit');
+  await audit(page);
+
+  await press(page, 'Scale down to the limit');
+  await expect(result(page)).toContainText('10.4 lb of 24-0-6 · 12.5 lb of 20-0-0');
+  await expect(result(page)).not.toContainText('over the');
+  await page.reload();
+  await expect(result(page)).toContainText('10.4 lb of 24-0-6 · 12.5 lb of 20-0-0');
+});
+
+test('the solver meets a soil test, and offers what would close a gap', async ({ app, page }) => {
+  await app.open('/combined?area=3500&rows=21-22-4,32-0-4,0-0-60&goal=1-0.5-1');
+  await expect(result(page)).toContainText(
+    '7.95 lb of 21-22-4 · 5.72 lb of 32-0-4 · 4.92 lb of 0-0-60',
+  );
+  await page.goto('/combined?area=1000&rows=32-0-4&goal=--1');
+  await expect(result(page)).toContainText('K₂O falls short by 0.875 lb');
+  await press(page, 'Add sulfate of potash');
+  await expect(result(page)).toContainText('2 lb of Sulfate of potash');
+});
+
+test('a three-product tank is mixed from the sheet', async ({ app, page }) => {
+  await app.open(
+    '/combined?area=9000&tank=4&carrier=1&rows=--:1.5:mode=liquid:pesticide=herbicide:name=Amine:is=solubleLiquid:has=amine',
+  );
+  for (const [product, rate] of [
+    ['Urea 46-0-0', '8'],
+    ['Ferrous sulfate', '2'],
+  ]) {
+    await press(page, 'Add a product');
+    await pick(page, 'Pick a product', product);
+    await fill(page, { Rate: rate });
+  }
+  await press(page, 'Mix sheet');
+  await expect(page.getByText('The iron in Ferrous sulfate is known to clash')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Calibrate the sprayer' })).toBeVisible();
+  const tasks = page.getByRole('checkbox');
+  await expect(tasks).toContainText([
+    'Add 2 lb of Urea',
+    'Add 8 oz of Ferrous sulfate',
+    'Add 6 fl oz of Amine',
+    'Fill to 4 gal',
+    '4,000 sq ft',
+    'Add 8 oz of Urea',
+    'Add 2 oz of Ferrous sulfate',
+    'Add 3 tbsp (44.4 mL) of Amine',
+    'Fill to 1 gal',
+    '1,000 sq ft',
+  ]);
+  await tasks.first().click();
+  await expect(tasks.first()).toBeChecked();
+  await press(page, 'Start fill 2');
+  await expect(tasks.first()).not.toBeChecked();
+  await audit(page);
+});
+
+test('six rows and the totals share a small phone’s screen', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open('/combined?area=5000&rows=5-0-6:2,6-4-0:2,0-0-50:2,10-10-10:2,3-15-0:2,9-0-0:2');
+  const rows = page.getByRole('button', { name: /^Row \d/ });
+  await rows.first().evaluate(row => row.scrollIntoView());
+  for (const part of [result(page), rows.first(), rows.last()]) {
+    await expect(part).toBeInViewport({ ratio: 0.99 });
+  }
+  await audit(page);
+});

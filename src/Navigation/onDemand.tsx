@@ -1,0 +1,37 @@
+import React, { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { Screen } from '../components/Screen';
+import { ScreenBoundary } from '../components/Standstill';
+
+export type AnyScreen = ComponentType<object>;
+
+/**
+ * Loads a screen's code when it is first opened, which keeps the first load small. React.lazy
+ * would hold its fallback for 300 ms, and never try again after a failure.
+ */
+export function onDemand(title: string, load: () => Promise<ComponentType<never>>): AnyScreen {
+  let Loaded: AnyScreen | undefined;
+  function Loader(props: object): ReactElement {
+    const [, settle] = useState(false);
+    useEffect(() => {
+      if (!Loaded) {
+        load().then(
+          screen => {
+            Loaded = screen as AnyScreen;
+            settle(true);
+          },
+          // Thrown while rendering, where the boundary catches it.
+          error =>
+            settle(() => {
+              throw error;
+            }),
+        );
+      }
+    }, []);
+    return Loaded ? <Loaded {...props} /> : <Screen title={title} />;
+  }
+  return props => (
+    <ScreenBoundary>
+      <Loader {...props} />
+    </ScreenBoundary>
+  );
+}

@@ -1,0 +1,115 @@
+import React, { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'react-redux';
+import { Button } from '../components/Button';
+import { useConfirm } from '../components/Confirm';
+import { Section } from '../components/Layout';
+import { ListRow } from '../components/ListRow';
+import { Notice } from '../components/Notice';
+import { Screen } from '../components/Screen';
+import { Text } from '../components/Text';
+import { useAttempt, useToast } from '../components/Toast';
+import type { BillingService, BillingStatus, Plan } from '../types/billing';
+import { deviceDay, formatDay } from '../utils/dates';
+import { localBilling, TRIAL } from '../utils/services/billing';
+import { selectEntitlement, useBillingStatus } from '../utils/store/pro';
+import { syncNow } from '../utils/store/session';
+import type { AppStore } from '../utils/store/store';
+import { writeRecords } from '../utils/store/write';
+import { formatMoney } from '../utils/units/formatNumber';
+
+const FEATURES = [
+  ['clipboard-text', 'Log and reminders', 'What went down, and when it is due again'],
+  ['sack', 'Product Library', 'Your own bags and bottles, in the calculator too'],
+  ['tree', 'Soil pH and trees', 'Trends, care logs and a photo journal'],
+  ['archive-arrow-down', 'Seasons and backups', 'A CSV for each year, and everything in one file'],
+] as const;
+
+function useBilling(): BillingService {
+  const store = useStore() as AppStore;
+  const confirm = useConfirm();
+  return useMemo(
+    () =>
+      localBilling({
+        now: Date.now,
+        read: () => selectEntitlement(store.getState()),
+        write: data => store.dispatch(writeRecords([{ type: 'entitlement', data }])),
+        async pull() {
+          await store.dispatch(syncNow());
+          const { sync } = store.getState().session;
+          if (sync.kind === 'failed') {
+            throw new Error(sync.message);
+          }
+        },
+        approve: plan =>
+          confirm({
+            title: 'Sandbox purchase',
+            text: `${plan.name}, ${formatMoney(plan.price)}. No money is taken.`,
+            confirm: 'Buy',
+          }),
+      }),
+    [confirm, store],
+  );
+}
+
+function statusWords({ state, proUntil }: BillingStatus): string {
+  const day = proUntil && formatDay(deviceDay(Date.parse(proUntil)));
+  return {
+    trial: `Your trial runs until ${day}.`,
+    active: `You have Pro until ${day}.`,
+    lapsed: day ? `Pro ended on ${day}.` : 'The calculator and the weather are always free.',
+  }[state];
+}
+
+export function PaywallScreen(): ReactElement {
+  const billing = useBilling();
+  const status = useBillingStatus();
+  const attempt = useAttempt();
+  const toast = useToast();
+  const [plans, setPlans] = useState<Plan[]>([]);
+  useEffect(() => void billing.getPlans().then(setPlans), [billing, status.proUntil]);
+
+  const restore = async (): Promise<void> => {
+    const restored = await billing.restore();
+    toast(
+      restored.state === 'lapsed' ? 'This account has no running purchase.' : statusWords(restored),
+    );
+  };
+  return (
+    <Screen
+      title="Pro"
+      panel={
+        <>
+          <Text variant="answer" tone="marking">
+            Keep the record
+          </Text>
+          <Text tone="onEnamel">{statusWords(status)}</Text>
+        </>
+      }
+    >
+      <View>
+        {FEATURES.map(([icon, title, detail]) => (
+          <ListRow key={title} icon={icon} title={title} detail={detail} />
+        ))}
+      </View>
+      <Section title="Plans">
+        {plans.map(plan => (
+          <Button
+            key={plan.id}
+            kind={plan === TRIAL ? 'main' : 'outline'}
+            label={
+              plan === TRIAL
+                ? `Start the ${plan.name}`
+                : plan.price > 0
+                  ? `${plan.name}: ${formatMoney(plan.price)}`
+                  : plan.name
+            }
+            onPress={() => attempt(() => billing.startPurchase(plan.id))}
+          />
+        ))}
+        <Notice tone="water" text="This is a sandbox. No money is taken, and nothing renews." />
+        <Button kind="plain" label="Restore purchases" onPress={() => attempt(restore)} />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import React, { useMemo, type ReactElement, type ReactNode } from 'react';
+import type { ProductDraft } from '../../types/calculatorDraft';
+import type { Job } from '../../types/job';
+import type { Zone } from '../../types/records/zone';
+import { jobOf } from '../../utils/lawn/products';
+import { logRowOf, type Applied } from '../../utils/services/calculator/toLog';
+import { useProAccess } from '../../utils/store/pro';
+import { useProfile } from '../../utils/store/profile';
+import { useRecords } from '../../utils/store/records';
+import { Button } from '../Button';
+import { Columns, Stack } from '../Layout';
+import { useStartLog } from '../useStartLog';
+import { SprayWindowLine } from '../weather/SprayWindowLine';
+import { YearlyNitrogen } from '../YearlyNitrogen';
+
+interface Props {
+  applied: (Applied & { draft: ProductDraft })[];
+  /** Null for a spot spray. */
+  areaSqFt: number | null;
+  zones: readonly Zone[];
+  nLbPer1k: number;
+  /** A button to stand beside "Log this". */
+  children: ReactNode;
+}
+
+/** The same list from one keystroke to the next, so that what takes it isn't redrawn. */
+function useSteadyList<Item extends string>(items: Item[]): Item[] {
+  const joined = items.join();
+  return useMemo(() => (joined ? (joined.split(',') as Item[]) : []), [joined]);
+}
+
+/** Joins a calculation to the weather and to the log. */
+export function NextSteps({ applied, areaSqFt, zones, nLbPer1k, children }: Props): ReactElement {
+  const startLog = useStartLog();
+  const library = useRecords('product');
+  const signedIn = useProfile() !== undefined;
+  const jobs = useSteadyList<Job>(applied.map(({ draft }) => jobOf(draft)));
+  const productIds = useSteadyList(applied.flatMap(({ draft }) => draft.productId ?? []));
+  const zoneIds = areaSqFt === null ? [] : zones.map(zone => zone.id);
+  const hasLog = useProAccess() !== 'locked';
+  const log = (): void =>
+    startLog({ zoneIds, areaSqFt, rows: applied.map(row => logRowOf(row.draft, row, library)) });
+  return (
+    <Stack>
+      <Columns>
+        {signedIn && (
+          <Button kind="main" label="Log this" icon="clipboard-check-outline" onPress={log} />
+        )}
+        {children}
+      </Columns>
+      <SprayWindowLine jobs={jobs} />
+      {hasLog && zoneIds.length > 0 && (
+        <YearlyNitrogen zones={zones} nLbPer1k={nLbPer1k} productIds={productIds} />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import React, { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
+import type { LinkParams } from '../../types/routes/calculator';
+import { BadLink } from '../../utils/services/calculator/linkValues';
+import { useAppDispatch, type AppThunk } from '../../utils/store/store';
+import { Button } from '../Button';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
+
+interface Props {
+  params: LinkParams | undefined;
+  open(params: LinkParams): AppThunk<void>;
+}
+
+/** Moves a link's values into the fields, or says why it can't. */
+export function OpenLink({ params, open }: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const [refusal, setRefusal] = useState<string>();
+  const link = params && Object.keys(params).length > 0 ? params : null;
+
+  // Before paint, so that the last calculation never flashes up as the link's answer.
+  useLayoutEffect(() => {
+    try {
+      if (link) {
+        dispatch(open(link));
+      }
+    } catch (error) {
+      if (!(error instanceof BadLink)) {
+        throw error;
+      }
+      setRefusal(error.message);
+    }
+  }, [dispatch, link, open]);
+
+  // Or a reload would undo what the user has changed since.
+  useEffect(() => {
+    if (link) {
+      navigation.replaceParams({} as never);
+    }
+  }, [link, navigation]);
+
+  const dismiss = (): void => setRefusal(undefined);
+  return (
+    refusal && (
+      <Sheet
+        title="This link can’t be opened"
+        onDismiss={dismiss}
+        buttons={<Button label="Close" onPress={dismiss} />}
+      >
+        <Text>{refusal} Your last calculation is unchanged.</Text>
+      </Sheet>
+    )
+  );
+}

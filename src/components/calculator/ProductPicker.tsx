@@ -1,0 +1,67 @@
+import React, { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ProductDraft } from '../../types/calculatorDraft';
+import type { Form } from '../../types/records/product';
+import { OptionPicker } from '../../utils/device/OptionPicker';
+import { genericsFor, type Generic } from '../../utils/lawn/calculator/generics';
+import { fromGeneric, fromLibrary } from '../../utils/services/calculator/editProduct';
+import { analysisText } from '../../utils/services/calculator/readProduct';
+import { useProAccess } from '../../utils/store/pro';
+import { useRecords } from '../../utils/store/records';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { shape, space } from '../theme';
+
+interface Props {
+  form: Form;
+  /** The id of the product now picked, if any. */
+  picked: string | null;
+  onPick(product: ProductDraft): void;
+}
+
+export function genericLabel(generic: Generic): string {
+  return `${generic.name} ${analysisText(generic)}`.trim();
+}
+
+/** Fills the fields from the user's library or from a built-in product. */
+export const ProductPicker = memo(({ form, picked, onPick }: Props) => {
+  const products = useRecords('product');
+  const library =
+    useProAccess() === 'locked'
+      ? []
+      : products.filter(product => product.form === form && !product.archived);
+  const choices = [
+    ...library
+      .sort((a, b) => a.name.localeCompare(b.name))
+      .map(product => ({
+        value: product.id,
+        label: product.name,
+        draft: () => fromLibrary(product),
+      })),
+    ...genericsFor(form).map(generic => ({
+      value: generic.id,
+      label: `${genericLabel(generic)}${library.length > 0 ? ' (built-in)' : ''}`,
+      draft: () => fromGeneric(generic, form),
+    })),
+  ];
+  const pick = (id: string): void => onPick(choices.find(choice => choice.value === id)!.draft());
+  return (
+    choices.length > 0 && (
+      <View style={styles.shrink}>
+        <OptionPicker label="Pick a product" value={picked} options={choices} onChange={pick}>
+          <View style={styles.face}>
+            <Text variant="strong" tone="action" style={styles.shrink}>
+              {choices.find(choice => choice.value === picked)?.label ?? 'Pick from a list'}
+            </Text>
+            <Icon name="menu-down" tone="action" />
+          </View>
+        </OptionPicker>
+      </View>
+    )
+  );
+});
+
+const styles = StyleSheet.create({
+  shrink: { flexShrink: 1 },
+  face: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: shape.target },
+});

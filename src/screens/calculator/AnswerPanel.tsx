@@ -1,0 +1,50 @@
+import React, { type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { NutrientBars } from '../../components/calculator/NutrientBars';
+import { blockerHeadline, blockerReason } from '../../components/calculator/problemWords';
+import { Notice } from '../../components/Notice';
+import { space } from '../../components/theme';
+import { Verdict } from '../../components/Verdict';
+import type { Outcome, Question } from '../../utils/lawn/calculator/calculate';
+import { unstatedNutrients } from '../../utils/lawn/calculator/material';
+
+import { useFormat } from '../../utils/store/profile';
+import { answerWords } from './answerWords';
+
+export function AnswerPanel({
+  outcome,
+  question,
+}: {
+  outcome: Outcome;
+  question: Question;
+}): ReactElement {
+  const format = useFormat();
+  const words = outcome.kind === 'blocked' ? null : answerWords(outcome, question, format);
+  const nutrients = outcome.kind === 'answer' ? outcome.nutrients : null;
+  return (
+    <View testID="result" style={styles.panel}>
+      {outcome.kind === 'blocked' && (
+        <Verdict
+          answered={false}
+          headline={blockerHeadline(outcome.blocker)}
+          detail={blockerReason(outcome.blocker, format) ?? 'The answer appears here as you type.'}
+        />
+      )}
+      {words && <Verdict answered headline={words.headline} detail={words.lines.join('\n')} />}
+      {outcome.kind !== 'spot' && (
+        <NutrientBars
+          total={nutrients}
+          segments={nutrients ? [{ series: 0, nutrients }] : []}
+          unstated={unstatedNutrients(question.material)}
+        />
+      )}
+      {words?.warnings.map((warning, index) => (
+        <Notice key={index} {...warning} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: space.s },
+});

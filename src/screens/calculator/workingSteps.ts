@@ -1,0 +1,105 @@
+import { NUTRIENT_NAMES } from '../../components/calculator/problemWords';
+import type { SingleDraft } from '../../types/calculatorDraft';
+import type { Entry } from '../../types/entry';
+import type { Answer, Question, SpotAnswer } from '../../utils/lawn/calculator/calculate';
+import { NUTRIENTS } from '../../utils/lawn/nutrients';
+import { inSystem, storedOf, unitOf } from '../../utils/units/entries';
+import { type Format } from '../../utils/units/format';
+import { formatNumber } from '../../utils/units/formatNumber';
+import {
+  formatCarrier,
+  formatDensity,
+  formatPer,
+  formatRate,
+  formatStrength,
+} from '../../utils/units/measures';
+
+export interface Step {
+  formula: string;
+  /** The same, with the user's own numbers. */
+  numbers: string;
+}
+
+const step = (formula: string, numbers: string): Step => ({ formula, numbers });
+const percent = (pct: number | null): string => `${formatNumber(pct ?? 0, { digits: 4 })}%`;
+
+export function workingSteps(
+  answer: Answer | SpotAnswer,
+  question: Question,
+  draft: SingleDraft,
+  format: Format,
+): Step[] {
+  const { material, dose } = question;
+  const { dry, analysis } = material;
+  const asTyped = (entry: Entry): string =>
+    formatPer(storedOf(entry)!, unitOf(inSystem(entry, format.system))!, 4);
+  const amount = dry ? format.weight(answer.amount) : format.volume(answer.amount);
+  if (answer.kind === 'spot') {
+    return [
+      step(
+        'Product = strength × tank',
+        `${asTyped(draft.rate)} × ${format.water(answer.tankGal)} = ${amount}`,
+      ),
+    ];
+  }
+
+  const { nutrients, spray, per1k } = answer;
+  const area = format.area(answer.areaSqFt);
+  const rate = formatRate(per1k, material, format);
+  const density =
+    !dry && material.densityLbPerGal ? formatDensity(material.densityLbPerGal, format) : null;
+  const byDensity = (sign: string): [string, string] =>
+    density ? [` ${sign} density`, ` ${sign} ${density}`] : ['', ''];
+
+  const rateStep = (): Step => {
+    switch (dose.by) {
+      case 'target': {
+        const [word, figure] = byDensity('÷');
+        return step(
+          `Rate = target ÷ ${NUTRIENT_NAMES[dose.nutrient]} share${word}`,
+          `${asTyped(draft.target)} ÷ ${percent(analysis[dose.nutrient])}${figure} = ${rate}`,
+        );
+      }
+      case 'rate':
+        return dose.per === 'spray'
+          ? step(
+              'Rate = strength × carrier',
+              `${asTyped(draft.rate)} × ${formatCarrier(spray!.carrierGalPer1k, format)} = ${rate}`,
+            )
+          : step('Rate, from the label', [...new Set([asTyped(draft.rate), rate])].join(' = '));
+      case 'covers':
+        return step(
+          'Rate = package ÷ what it covers',
+          `${asTyped(draft.bag)} ÷ ${asTyped(draft.covers)} = ${rate}`,
+        );
+      case 'amount':
+        return step('Rate = amount ÷ area', `${asTyped(draft.amount)} ÷ ${area} = ${rate}`);
+    }
+  };
+
+  const [word, figure] = byDensity('×');
+  return [
+    rateStep(),
+    ...(dose.by === 'amount'
+      ? []
+      : [step('Product = rate × area', `${rate} × ${area} = ${amount}`)]),
+    ...NUTRIENTS.filter(nutrient => nutrients?.[nutrient]).map(nutrient =>
+      step(
+        `${NUTRIENT_NAMES[nutrient]} = rate${word} × its share`,
+        `${rate}${figure} × ${percent(analysis[nutrient])} = ${format.nutrient(nutrients![nutrient])} per ${format.nutrientBasis}`,
+      ),
+    ),
+    ...(spray
+      ? [
+          step(
+            'Water = carrier × area',
+            `${formatCarrier(spray.carrierGalPer1k, format)} × ${area} = ${format.water(spray.sprayGal)}`,
+          ),
+          step(
+            'Strength = product ÷ water',
+            `${amount} ÷ ${format.water(spray.sprayGal)} = ${formatStrength(spray.perGal, dry, format)}`,
+          ),
+        ]
+      : []),
+  ];
+}

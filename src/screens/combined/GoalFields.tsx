@@ -1,0 +1,116 @@
+import React, { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { NUTRIENT_NAMES } from '../../components/calculator/problemWords';
+import { CheckField } from '../../components/fields/CheckField';
+import { NumberField } from '../../components/fields/NumberField';
+import { Stack } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { space } from '../../components/theme';
+import type { MixDraft } from '../../types/calculatorDraft';
+import type { Entry } from '../../types/entry';
+import { STRAIGHTS } from '../../utils/lawn/calculator/generics';
+import { MAX_ROWS } from '../../utils/lawn/mix/rows';
+import { N_LIMIT_LB_PER_1K, NUTRIENTS, type Nutrient } from '../../utils/lawn/nutrients';
+import { nextId, rowOf } from '../../utils/services/calculator/blankDrafts';
+import { fromGeneric } from '../../utils/services/calculator/editProduct';
+import { withRates } from '../../utils/services/calculator/readMix';
+import type { Change } from '../../utils/store/calculator';
+import { useFormat } from '../../utils/store/profile';
+import { inSystem } from '../../utils/units/entries';
+import type { Format } from '../../utils/units/format';
+import type { LiveMix } from './useMix';
+
+const GoalField = memo(
+  ({ nutrient, entry, change }: { nutrient: Nutrient; entry: Entry; change: Change<MixDraft> }) => {
+    const { system } = useFormat();
+    const shown = inSystem(entry, system);
+    return (
+      <View style={styles.field}>
+        <NumberField
+          label={`${NUTRIENT_NAMES[nutrient]} goal`}
+          value={shown.typed}
+          suffix={system === 'metric' ? 'g' : 'lb'}
+          onChange={typed =>
+            change(({ goal }) => ({ goal: { ...goal, [nutrient]: { ...shown, typed, system } } }))
+          }
+        />
+      </View>
+    );
+  },
+);
+
+function explanation({ solution, goalProblem }: LiveMix, format: Format): string {
+  const blanks = `Per ${format.nutrientBasis}. A blank N means at most ${format.nutrient(N_LIMIT_LB_PER_1K)}; another blank means any.`;
+  if (!solution) {
+    return `${blanks} ${goalProblem === 'missing' ? 'Enter a goal above 0' : 'Mend the goal'} to get rates.`;
+  }
+  const chosen =
+    solution.chosenBy === 'cost'
+      ? 'This is the cheapest mix.'
+      : 'This mix uses the least product. Give every row a size and price for the cheapest.';
+  const spare =
+    solution.spareKLbPer1k > 0
+      ? ` It brings ${format.nutrient(solution.spareKLbPer1k)} more K₂O than the goal.`
+      : '';
+  return `${blanks} ${chosen}${spare}`;
+}
+
+export function GoalFields({ mix }: { mix: LiveMix }): ReactElement {
+  const format = useFormat();
+  const { draft, change, solution } = mix;
+  const addStraight = (nutrient: Nutrient): void =>
+    change(({ rows }) => ({
+      rows: [...rows, rowOf(fromGeneric(STRAIGHTS[nutrient], 'granular'), nextId(rows))],
+    }));
+  return (
+    <Stack gap="s">
+      <CheckField
+        label="Find the rates for me"
+        hint="From a soil test’s goals and the products above."
+        value={draft.solving}
+        onChange={solving => change({ solving })}
+      />
+      {draft.solving && (
+        <>
+          <View style={styles.row}>
+            {NUTRIENTS.map(nutrient => (
+              <GoalField
+                key={nutrient}
+                nutrient={nutrient}
+                entry={draft.goal[nutrient]}
+                change={change}
+              />
+            ))}
+          </View>
+          <Text variant="small" tone="muted">
+            {explanation(mix, format)}
+          </Text>
+          {draft.rows.length < MAX_ROWS &&
+            solution?.short.map(({ nutrient }) => (
+              <Button
+                key={nutrient}
+                kind="plain"
+                icon="plus"
+                label={`Add ${STRAIGHTS[nutrient].name.toLowerCase()}`}
+                onPress={() => addStraight(nutrient)}
+              />
+            ))}
+          {solution && (
+            <Button
+              kind="plain"
+              icon="pencil"
+              label="Keep these rates and edit them"
+              onPress={() => change({ rows: withRates(draft.rows, solution.rows), solving: false })}
+            />
+          )}
+        </>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.s },
+  field: { flex: 1 },
+});

@@ -1,0 +1,138 @@
+import React, { type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { blockerHeadline } from '../../components/calculator/problemWords';
+import { useOpenMode } from '../../components/calculator/useOpenMode';
+import { useShare } from '../../components/calculator/useShare';
+import { ZoneCheckpoints } from '../../components/calculator/ZoneCheckpoints';
+import { EmptyState } from '../../components/EmptyState';
+import { Fold } from '../../components/Fold';
+import { Notice } from '../../components/Notice';
+import { PanelText } from '../../components/PanelText';
+import { Screen } from '../../components/Screen';
+import { Steps } from '../../components/Steps';
+import { Text } from '../../components/Text';
+import { useGo } from '../../components/useGo';
+import { ifGiven } from '../../utils/lawn/calculator/problems';
+import { sheetFor } from '../../utils/lawn/mix/sheet';
+import type { Batch } from '../../utils/lawn/mix/totals';
+import { mixParams } from '../../utils/services/calculator/mixLink';
+import { isCalibrated } from '../../utils/services/calculator/sprayer';
+import { keptSprayer } from '../../utils/store/calculator';
+import { useFormat } from '../../utils/store/profile';
+import { useAppSelector } from '../../utils/store/store';
+import { storedOf } from '../../utils/units/entries';
+import { formatMeasure } from '../../utils/units/measures';
+import { ChecklistSection } from './ChecklistSection';
+import { MixNextSteps } from './MixNextSteps';
+import { batchLine, mixNotices, nutrientsLine, overLimitNotice } from './mixWords';
+import { checklistsOf, clashNotices, jarTestSteps, LABEL_FIRST } from './sheetWords';
+import { useMix, type LiveMix } from './useMix';
+
+function FilledSheet({ mix, batch }: { mix: LiveMix; batch: Batch }): ReactElement {
+  const go = useGo();
+  const format = useFormat();
+  const share = useShare('combined');
+  const sprayer = useAppSelector(keptSprayer.select);
+  const tankGal = ifGiven(storedOf(sprayer.tank));
+  const { totals, zones } = mix;
+  const sheet = sheetFor(batch, tankGal);
+  const summary = [batchLine(batch, format), nutrientsLine(totals, format)];
+  const notices = [
+    ...(totals.overLimit ? [overLimitNotice(totals.overLimit, format)] : []),
+    ...clashNotices(sheet),
+    ...mixNotices(totals, format),
+  ];
+  const lists = checklistsOf(sheet, format);
+  const jarTest = jarTestSteps(sheet, format);
+
+  const shareSheet = (): void =>
+    share(
+      [
+        'Mix sheet',
+        ...summary,
+        ...notices.map(({ text }) => `Warning: ${text}`),
+        ...(jarTest.length > 0 ? ['', 'Jar test', ...jarTest, LABEL_FIRST] : []),
+        ...lists.flatMap(({ title, tasks }) => [
+          '',
+          title,
+          ...tasks.map(({ text, hint }) => `☐ ${text}. ${hint ?? ''}`.trim()),
+        ]),
+      ],
+      mixParams(mix.draft, mix.ground, tankGal),
+    );
+
+  return (
+    <Screen title="Mix sheet" panel={<PanelText variant="small">{summary.join('\n')}</PanelText>}>
+      {notices.map((notice, index) => (
+        <Notice key={index} {...notice} />
+      ))}
+      {sheet.tank.some(row => row.material.pesticide) && !isCalibrated(sprayer) && (
+        <Notice
+          tone="caution"
+          text="There is a pesticide in the tank, and the sprayer isn’t calibrated. The dose on the lawn depends on it."
+        >
+          <Button
+            kind="plain"
+            label="Calibrate the sprayer"
+            onPress={() => go.navigate('CalibrateSprayer')}
+          />
+        </Notice>
+      )}
+      {jarTest.length > 0 && (
+        <Fold title="First, the jar test" summary="15 minutes, before any mix that is new to you.">
+          <Steps steps={jarTest} />
+        </Fold>
+      )}
+      {lists.map(list => (
+        // Ticks don't outlive the measures that they were made against.
+        <ChecklistSection key={JSON.stringify(list)} {...list} />
+      ))}
+      {jarTest.length > 0 && (
+        <Text variant="small" tone="muted">
+          {LABEL_FIRST}
+        </Text>
+      )}
+      {sheet.spread.map(({ id, name, amount }) => (
+        <ZoneCheckpoints
+          key={id}
+          title={`${name}, zone by zone`}
+          zones={zones}
+          total={amount}
+          print={lb => formatMeasure(lb, true, format)}
+        />
+      ))}
+      {batch.sprayGal !== null && (
+        <ZoneCheckpoints
+          title="The spray, zone by zone"
+          zones={zones}
+          total={batch.sprayGal}
+          fillSize={sheet.loads[0]!.gal}
+          print={format.water}
+        />
+      )}
+      <MixNextSteps mix={mix} batch={batch}>
+        <Button label="Share" icon="share-variant" onPress={shareSheet} />
+      </MixNextSteps>
+    </Screen>
+  );
+}
+
+export function MixSheetScreen(): ReactElement {
+  const mix = useMix();
+  const openMode = useOpenMode();
+  const { batch } = mix.totals;
+  if (batch.kind === 'batch' && batch.portions.length > 0) {
+    return <FilledSheet mix={mix} batch={batch} />;
+  }
+  return (
+    <Screen title="Mix sheet">
+      <EmptyState
+        icon="format-list-checks"
+        title="No mix yet"
+        text={`${batch.kind === 'blocked' ? blockerHeadline(batch.blocker) : 'Enter a product and its rate'} in combined mode.`}
+      >
+        <Button kind="main" label="Open combined mode" onPress={() => openMode('combined')} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import React, { type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { NutrientBars } from '../../components/calculator/NutrientBars';
+import { blockerHeadline } from '../../components/calculator/problemWords';
+import { Notice } from '../../components/Notice';
+import { PanelText } from '../../components/PanelText';
+import { space } from '../../components/theme';
+import { scaledToLimit, type OverLimit } from '../../utils/lawn/mix/totals';
+import { withRates } from '../../utils/services/calculator/readMix';
+import { useFormat } from '../../utils/store/profile';
+import { formatMeasure } from '../../utils/units/measures';
+import { batchLine, mixNotices, overLimitNotice, solutionNotices } from './mixWords';
+import type { LiveMix } from './useMix';
+
+/** More amounts than this would push the rows, which show them too, off a small screen. */
+const MOST_AMOUNTS = 3;
+
+export function TotalsPanel({ mix }: { mix: LiveMix }): ReactElement {
+  const format = useFormat();
+  const { rows, totals, solution, change } = mix;
+  const { batch, dosed, overLimit } = totals;
+  const started = dosed.length > 0;
+  const segments = dosed.map(({ id, nutrients }) => ({
+    nutrients,
+    series: rows.findIndex(row => row.id === id),
+  }));
+  const portions =
+    batch.kind === 'batch' && (solution || rows.length <= MOST_AMOUNTS) ? batch.portions : [];
+  const amounts = portions.map(
+    ({ name, amount, material }) => `${formatMeasure(amount, material.dry, format)} of ${name}`,
+  );
+  const scale = (over: OverLimit): void =>
+    change(draft => ({
+      rows: withRates(withRates(draft.rows, rows), scaledToLimit(over)),
+      solving: false,
+    }));
+  const notices = [
+    ...(solution ? solutionNotices(solution, format) : []),
+    ...(started ? mixNotices(totals, format) : []),
+  ];
+  return (
+    <View testID="result" style={styles.panel}>
+      <NutrientBars large total={started ? totals.nutrients : null} segments={segments} />
+      <View aria-live="polite">
+        {amounts.length > 0 && <PanelText variant="label">{amounts.join(' · ')}</PanelText>}
+        <PanelText variant="small">
+          {batch.kind === 'blocked'
+            ? `${blockerHeadline(batch.blocker)} for the amounts.`
+            : started
+              ? batchLine(batch, format)
+              : 'Enter a product and its rate.'}
+        </PanelText>
+      </View>
+      {overLimit && (
+        <Notice {...overLimitNotice(overLimit, format)}>
+          {overLimit.scale !== null && (
+            <Button kind="plain" label="Scale down to the limit" onPress={() => scale(overLimit)} />
+          )}
+        </Notice>
+      )}
+      {notices.map((notice, index) => (
+        <Notice key={index} {...notice} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ panel: { gap: space.xs + 2 } });

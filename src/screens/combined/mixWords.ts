@@ -1,0 +1,90 @@
+import {
+  blockerHeadline,
+  blockerReason,
+  NUTRIENT_NAMES,
+  overLimitWords,
+  warningWords,
+  type Worded,
+} from '../../components/calculator/problemWords';
+import { STRAIGHTS } from '../../utils/lawn/calculator/generics';
+import type { Row } from '../../utils/lawn/mix/rows';
+import type { Solution } from '../../utils/lawn/mix/solve';
+import type { Batch, OverLimit, Totals } from '../../utils/lawn/mix/totals';
+import { NUTRIENTS } from '../../utils/lawn/nutrients';
+import { analysisText } from '../../utils/services/calculator/readProduct';
+import type { Format } from '../../utils/units/format';
+import { formatMoney, listOf } from '../../utils/units/formatNumber';
+
+export const namesOf = (rows: readonly Row[]): string => listOf(rows.map(row => row.name));
+
+export function overLimitNotice({ lbPer1k, causes, scale }: OverLimit, format: Format): Worded {
+  const pesticides = causes.filter(row => row.material.pesticide);
+  const cause =
+    scale === null
+      ? `The pesticide alone (${namesOf(pesticides)}) reaches it, and its rate is the label’s. Apply the others another day, or choose a product with less N.`
+      : `It comes from ${namesOf(causes)}.`;
+  return { tone: 'danger', text: `${overLimitWords(lbPer1k, format)} ${cause}` };
+}
+
+export function batchLine(batch: Batch, format: Format): string {
+  const unpriced = batch.portions.some(({ cost }) => cost === null);
+  return [
+    `On ${format.area(batch.areaSqFt)}`,
+    batch.sprayGal !== null && `${format.water(batch.sprayGal)} of spray`,
+    batch.cost !== null && `${formatMoney(batch.cost)}${unpriced ? ' for those with a price' : ''}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function nutrientsLine({ nutrients }: Totals, format: Format): string {
+  const each = NUTRIENTS.map(
+    nutrient => `${format.nutrient(nutrients[nutrient])} ${NUTRIENT_NAMES[nutrient]}`,
+  );
+  return `Per ${format.nutrientBasis}: ${each.join(', ')}`;
+}
+
+/** Everything but the nitrogen limit, which has a button of its own. */
+export function mixNotices(
+  { incomplete, understated, batch, warnings }: Totals,
+  format: Format,
+): Worded[] {
+  const blocked = batch.kind === 'blocked' && blockerReason(batch.blocker, format);
+  const caution = (text: string): Worded => ({ tone: 'caution', text });
+  return [
+    ...(incomplete.length > 0
+      ? [
+          caution(
+            `Partial total: ${namesOf(incomplete)} ${incomplete.length > 1 ? 'are' : 'is'} not complete.`,
+          ),
+        ]
+      : []),
+    ...(blocked
+      ? [{ tone: 'danger' as const, text: `${blockerHeadline(batch.blocker)}. ${blocked}` }]
+      : []),
+    ...warnings.map(({ row, warning }) => {
+      const { tone, text } = warningWords(
+        warning,
+        row?.material ?? { dry: false, form: 'liquid' },
+        format,
+      );
+      return { tone, text: row ? `${row.name}: ${text}` : text };
+    }),
+    ...(understated.length > 0
+      ? [caution(`A blank N, P or K is counted as none: ${namesOf(understated)}.`)]
+      : []),
+  ];
+}
+
+export function solutionNotices({ short, passedByFixed }: Solution, format: Format): Worded[] {
+  return [
+    ...passedByFixed.map(
+      ({ nutrient, rows }) =>
+        `The fixed ${rows.length > 1 ? 'rows' : 'row'} ${namesOf(rows)} already ${rows.length > 1 ? 'pass' : 'passes'} the ${NUTRIENT_NAMES[nutrient]} goal.`,
+    ),
+    ...short.map(({ nutrient, lbPer1k }) => {
+      const straight = STRAIGHTS[nutrient];
+      return `${NUTRIENT_NAMES[nutrient]} falls short by ${format.nutrient(lbPer1k)} per ${format.nutrientBasis}. ${straight.name} ${analysisText(straight)} would close the gap.`;
+    }),
+  ].map(text => ({ tone: 'caution', text }));
+}

@@ -1,0 +1,53 @@
+import React, { type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { useGo } from '../../components/useGo';
+import type { ScreenProps } from '../../types/routes';
+import { useToday } from '../../utils/services/useNow';
+import { keptLogDraft } from '../../utils/store/logDraft';
+import { selectProducts } from '../../utils/store/named';
+import { useAppSelector } from '../../utils/store/store';
+import { useActiveZones } from '../../utils/store/zones';
+import { blankRow, rowsOfDraft, treatedEntry } from './logForm';
+import { LogFormScreen } from './LogFormScreen';
+
+const TITLE = 'Log Application';
+
+export function LogApplicationScreen({
+  route: { params },
+}: ScreenProps<'LogApplication'>): ReactElement {
+  const go = useGo();
+  const today = useToday();
+  const products = useAppSelector(selectProducts);
+  const allZones = useActiveZones();
+  const draft = useAppSelector(state =>
+    params?.from === 'calculator' ? keptLogDraft.select(state) : null,
+  );
+  if (!draft && products.every(product => product.archived)) {
+    return (
+      <Screen title={TITLE}>
+        <EmptyState
+          icon="sack"
+          title="No products yet"
+          text="Add the product first, or tap “Log this” in the calculator."
+        >
+          <Button kind="main" label="Add a product" onPress={() => go.navigate('ProductEdit')} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  const wanted = draft?.zoneIds ?? [params?.zoneId];
+  const zones =
+    allZones.length === 1 ? allZones : allZones.filter(zone => wanted.includes(zone.id));
+  const start = {
+    rows: draft
+      ? rowsOfDraft(draft, products)
+      : [blankRow(products.find(product => product.id === params?.productId))],
+    zoneIds: zones.map(zone => zone.id),
+    areaSqFt: treatedEntry(draft?.areaSqFt, zones),
+    date: today,
+    notes: '',
+  };
+  return <LogFormScreen title={TITLE} start={start} />;
+}

@@ -1,0 +1,93 @@
+import React, { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { CategoryChip } from '../../components/CategoryChip';
+import { EmptyState } from '../../components/EmptyState';
+import { TextField } from '../../components/fields/TextField';
+import { ListRow } from '../../components/ListRow';
+import { ListScreen } from '../../components/ListScreen';
+import { CATEGORY_LABELS, WAY_LABELS, wayOf } from '../../components/productWords';
+import { useGo } from '../../components/useGo';
+import type { Product } from '../../types/records/product';
+import { analysisText } from '../../utils/services/calculator/readProduct';
+import { searchIn } from '../../utils/services/search';
+import { selectProducts } from '../../utils/store/named';
+import { useAppSelector } from '../../utils/store/store';
+
+const ProductRow = memo(({ product }: { product: Product }) => {
+  const go = useGo();
+  const detail = [
+    product.archived && 'Archived',
+    analysisText(product),
+    WAY_LABELS[wayOf(product)],
+    product.reapplyDays && `every ${product.reapplyDays} days`,
+  ];
+  return (
+    <ListRow
+      title={product.name}
+      detail={detail.filter(Boolean).join(' · ')}
+      onPress={() => go.navigate('ProductEdit', { id: product.id })}
+    >
+      <CategoryChip category={product.category} />
+    </ListRow>
+  );
+});
+
+const wordsOf = (product: Product): string =>
+  `${product.name} ${analysisText(product)} ${CATEGORY_LABELS[product.category]} ${product.notes}`;
+
+export function ProductsScreen(): ReactElement {
+  const go = useGo();
+  const products = useAppSelector(selectProducts);
+  const [query, setQuery] = useState('');
+  const search = useMemo(
+    () =>
+      searchIn(
+        [...products].sort((a, b) => Number(a.archived) - Number(b.archived)),
+        wordsOf,
+      ),
+    [products],
+  );
+  const sought = useDeferredValue(query);
+  return (
+    <ListScreen
+      title="Product Library"
+      header={
+        products.length > 0 && (
+          <TextField
+            label="Search"
+            placeholder="Name, N-P-K or category"
+            autoCorrect={false}
+            value={query}
+            onChange={setQuery}
+          />
+        )
+      }
+      items={useMemo(() => search(sought), [search, sought])}
+      keyOf={product => product.id}
+      renderRow={product => <ProductRow product={product} />}
+      empty={
+        products.length > 0 ? (
+          <EmptyState
+            icon="magnify"
+            title="No match"
+            text="Try fewer words, or add it as a new product."
+          />
+        ) : (
+          <EmptyState
+            icon="sack"
+            title="No products yet"
+            text="Add a bag or bottle from your shed. You can then pick it in the calculator and the log."
+          />
+        )
+      }
+      footer={
+        <Button
+          kind="main"
+          icon="plus"
+          label="Add a product"
+          onPress={() => go.navigate('ProductEdit')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,121 @@
+import React, { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Button } from '../../components/Button';
+import { FormNumber, FormQuantity, FormSelect } from '../../components/form/FormFields';
+import { FormScreen } from '../../components/form/FormScreen';
+import { useRecordForm } from '../../components/form/useRecordForm';
+import { Columns } from '../../components/Layout';
+import { Steps } from '../../components/Steps';
+import { Verdict } from '../../components/Verdict';
+import { calibrationSchema } from '../../types/records/calibration';
+import type { ScreenProps } from '../../types/routes';
+import { catchCan, LEAST_CANS } from '../../utils/lawn/watering/catchCan';
+import { newId } from '../../utils/services/ids';
+import { useToday } from '../../utils/services/useNow';
+import { useFormat } from '../../utils/store/profile';
+import { useWrite } from '../../utils/store/write';
+import { useActiveZones } from '../../utils/store/zones';
+import { entryOf, numberOf, storedOf } from '../../utils/units/entries';
+import { formatFixed } from '../../utils/units/formatNumber';
+import { DEPTH_UNITS } from '../../utils/units/units';
+
+const EMPTY_CAN = entryOf(null, 'in');
+const MOST_CANS = 24;
+
+export function CatchCanScreen({ route }: ScreenProps<'CatchCan'>): ReactElement {
+  const format = useFormat();
+  const write = useWrite();
+  const zones = useActiveZones();
+  const date = useToday();
+  const [id] = useState(newId);
+  const zone =
+    zones.length === 1 ? zones[0] : zones.find(other => other.id === route.params?.zoneId);
+  const form = useRecordForm(
+    calibrationSchema,
+    {
+      zoneId: zone?.id ?? null,
+      minutes: '',
+      canDepthsIn: Array.from({ length: LEAST_CANS }, () => EMPTY_CAN),
+    },
+    values => {
+      const [canDepthsIn, minutes] = [values.canDepthsIn.map(storedOf), numberOf(values.minutes)];
+      return {
+        id,
+        date,
+        zoneId: values.zoneId,
+        canDepthsIn,
+        minutes,
+        ...catchCan(canDepthsIn, minutes),
+      };
+    },
+  );
+  const [cans, minutes] = useWatch({ control: form.control, name: ['canDepthsIn', 'minutes'] });
+  const result = catchCan(cans.map(storedOf), numberOf(minutes));
+  const setCans = (next: typeof cans): void =>
+    form.setValue('canDepthsIn', next, { shouldDirty: true });
+  return (
+    <FormScreen
+      title="Catch-can test"
+      form={form}
+      saveLabel="Save for this zone"
+      onSave={data => write({ type: 'calibration', data })}
+      pinned={
+        result ? (
+          <Verdict
+            answered
+            headline={`${formatFixed(result.minutesPerInch, 0)} min a week`}
+            detail={`puts down ${format.depth(1)}, at ${format.depth(result.rateInPerHr)} an hour.\nUniformity ${formatFixed(result.uniformityPct, 0)}%: the driest can against the average.`}
+          />
+        ) : (
+          <Verdict
+            answered={false}
+            headline="Measure the cans"
+            detail={
+              'Enter the run time and each can’s depth.\nAt least one has to have caught water.'
+            }
+          />
+        )
+      }
+    >
+      <Steps
+        steps={[
+          'Spread 3 or more straight-sided cans, such as tuna cans, over the zone.',
+          'Run the sprinkler for 15 to 30 minutes.',
+          'Measure the water in each can.',
+        ]}
+      />
+      <FormSelect
+        name="zoneId"
+        label="Zone"
+        options={zones.map(({ id: value, name: label }) => ({ value, label }))}
+        hint={zones.length === 0 ? 'Add a zone to save the result.' : undefined}
+      />
+      <FormNumber name="minutes" label="Run time" suffix="min" />
+      <Columns>
+        {cans.map((_, index) => (
+          <FormQuantity
+            key={index}
+            name={`canDepthsIn.${index}`}
+            label={`Can ${index + 1}`}
+            fractions
+            units={DEPTH_UNITS}
+          />
+        ))}
+      </Columns>
+      <Columns>
+        <Button
+          icon="plus"
+          label="Add a can"
+          disabled={cans.length >= MOST_CANS}
+          onPress={() => setCans([...cans, { ...cans.at(-1)!, typed: '' }])}
+        />
+        <Button
+          icon="minus"
+          label="One fewer"
+          disabled={cans.length <= LEAST_CANS}
+          onPress={() => setCans(cans.slice(0, -1))}
+        />
+      </Columns>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,146 @@
+import React, { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton } from '../../components/Button';
+import { Section } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { ListScreen } from '../../components/ListScreen';
+import { NotFound } from '../../components/NotFound';
+import { ReminderRow } from '../../components/reminders/ReminderRow';
+import { treeName } from '../../components/reminders/reminderWords';
+import { Text } from '../../components/Text';
+import { space } from '../../components/theme';
+import { useToast } from '../../components/Toast';
+import { useGo } from '../../components/useGo';
+import type { Tree, TreeCareLog, TreePhoto } from '../../types/records/tree';
+import type { ScreenProps } from '../../types/routes';
+import { formatDay } from '../../utils/dates';
+import { savePhoto } from '../../utils/device/files';
+import { newestFirst } from '../../utils/lawn/log/applications';
+import { newId } from '../../utils/services/ids';
+import { useToday } from '../../utils/services/useNow';
+import { useFormat } from '../../utils/store/profile';
+import { useRecord, useRecords } from '../../utils/store/records';
+import { selectReminders } from '../../utils/store/reminders';
+import { useAccountId } from '../../utils/store/session';
+import { useAppSelector } from '../../utils/store/store';
+import { useWrite } from '../../utils/store/write';
+import { careTitle } from './careWords';
+import { Photo } from './Photo';
+import { PhotoButtons } from './PhotoButtons';
+
+type Entry = TreeCareLog | (TreePhoto & { date: string });
+
+function Summary({ tree }: { tree: Tree }): ReactElement {
+  const write = useWrite();
+  const toast = useToast();
+  const today = useToday();
+  const accountId = useAccountId()!;
+  const due = useAppSelector(selectReminders).filter(one => one.targetId === tree.id);
+  const addPhoto = async (jpeg: string): Promise<void> => {
+    const id = newId();
+    const storagePath = `photos/${id}.jpg`;
+    await savePhoto(accountId, storagePath, jpeg);
+    await write({
+      type: 'treePhoto',
+      data: { id, treeId: tree.id, takenOn: today, storagePath, caption: null },
+    });
+  };
+  return (
+    <>
+      <Text tone="muted">
+        {[tree.commonName, tree.species, tree.plantedOn && `planted ${formatDay(tree.plantedOn)}`]
+          .filter(Boolean)
+          .join(' · ')}
+      </Text>
+      <Section title="Reminders">
+        {due.length === 0 && (
+          <Text tone="muted">Log a watering, feed or pruning, and the next one appears here.</Text>
+        )}
+        <View>
+          {due.map(one => (
+            <ReminderRow key={one.id} due={one} today={today} />
+          ))}
+        </View>
+      </Section>
+      <Section title="Care log and photo journal">
+        <PhotoButtons
+          onPhoto={addPhoto}
+          onDenied={() => toast('Allow the camera or photos in the phone’s settings to add one.')}
+        />
+      </Section>
+    </>
+  );
+}
+
+function EntryRow({ entry }: { entry: Entry }): ReactElement {
+  const go = useGo();
+  const format = useFormat();
+  const { id, treeId, date } = entry;
+  return 'storagePath' in entry ? (
+    <View style={styles.photo}>
+      <Photo photo={entry} />
+      <ListRow
+        title={entry.caption ?? 'Photo'}
+        detail={formatDay(date)}
+        onPress={() => go.navigate('PhotoEdit', { id })}
+      />
+    </View>
+  ) : (
+    <ListRow
+      title={careTitle(entry, format)}
+      detail={[formatDay(date), entry.notes].filter(Boolean).join(' · ')}
+      onPress={() => go.navigate('CareEdit', { treeId, id })}
+    />
+  );
+}
+
+export function TreeDetailScreen({ route }: ScreenProps<'TreeDetail'>): ReactElement {
+  const go = useGo();
+  const { id } = route.params;
+  const tree = useRecord('tree', id);
+  const logs = useRecords('treeCareLog');
+  const photos = useRecords('treePhoto');
+  const entries = useMemo(
+    () =>
+      newestFirst<Entry>(
+        [...logs, ...photos.map(photo => ({ ...photo, date: photo.takenOn }))].filter(
+          entry => entry.treeId === id,
+        ),
+      ),
+    [id, logs, photos],
+  );
+  return tree ? (
+    <ListScreen
+      title={treeName(tree)}
+      actions={
+        <IconButton
+          icon="pencil"
+          label="Edit tree"
+          tone="onEnamel"
+          onPress={() => go.navigate('TreeEdit', { id })}
+        />
+      }
+      header={<Summary tree={tree} />}
+      items={entries}
+      keyOf={entry => entry.id}
+      renderRow={entry => <EntryRow entry={entry} />}
+      empty={
+        <Text tone="muted" style={styles.photo}>
+          Nothing yet. Log some care, or add a photo to follow its growth.
+        </Text>
+      }
+      footer={
+        <Button
+          kind="main"
+          icon="plus"
+          label="Log care"
+          onPress={() => go.navigate('CareEdit', { treeId: id })}
+        />
+      }
+    />
+  ) : (
+    <NotFound title="Tree" />
+  );
+}
+
+const styles = StyleSheet.create({ photo: { paddingTop: space.m } });

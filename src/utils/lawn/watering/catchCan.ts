@@ -1,0 +1,28 @@
+import { sum } from '../limits';
+
+export const LEAST_CANS = 3;
+
+export interface CatchCanResult {
+  rateInPerHr: number;
+  /** The driest can over the mean, which is stricter than the trade's "low-quarter" figure. */
+  uniformityPct: number;
+  minutesPerInch: number;
+}
+
+/** Null until there are enough readable depths, some water and a time. */
+export function catchCan(
+  depthsIn: readonly (number | null)[],
+  minutes: number | null,
+): CatchCanResult | null {
+  const depths = depthsIn.map(depth => depth ?? NaN);
+  const mean = sum(depths) / depths.length;
+  if (depths.length < LEAST_CANS || !mean || !minutes) {
+    return null;
+  }
+  const rateInPerHr = (mean / minutes) * 60;
+  return {
+    rateInPerHr,
+    uniformityPct: Math.min(100, (Math.min(...depths) / mean) * 100),
+    minutesPerInch: 60 / rateInPerHr,
+  };
+}

@@ -1,0 +1,51 @@
+import type { Day } from '../../types/records/fields';
+import { deviceTime } from '../dates';
+import { cancelEveryNotification, scheduleOnly, type Scheduled } from '../device/notifications';
+import type { Due } from '../lawn/log/reminders';
+
+const MORNING_HOUR = 8;
+/** iOS keeps 64 and Android 50. The rest are scheduled as these pass. */
+const MOST_SCHEDULED = 48;
+const MOST_NAMED = 4;
+
+/** One for each day on which something falls due. `due` is in date order. */
+export function notificationsFor(
+  due: readonly Due[],
+  titleOf: (due: Due) => string,
+  now: number,
+): Scheduled[] {
+  const byDay = new Map<Day, Due[]>();
+  for (const one of due) {
+    byDay.set(one.dueDate, [...(byDay.get(one.dueDate) ?? []), one]);
+  }
+  return [...byDay]
+    .map(([day, jobs]) => ({ day, jobs, at: deviceTime(day, MORNING_HOUR).getTime() }))
+    .filter(({ at }) => at > now)
+    .slice(0, MOST_SCHEDULED)
+    .map(({ day, jobs, at }) => ({
+      id: `due-${day}`,
+      at,
+      title: 'Due today',
+      body: [
+        ...jobs.slice(0, MOST_NAMED).map(titleOf),
+        ...(jobs.length > MOST_NAMED ? [`${jobs.length - MOST_NAMED} more`] : []),
+      ].join('; '),
+    }));
+}
+
+let queue: Promise<unknown> = Promise.resolve();
+
+/** One after another, or an earlier list could be scheduled over a later one. */
+function inTurn(work: () => Promise<void>): Promise<void> {
+  const done = queue.then(work);
+  queue = done.catch(() => {});
+  return done;
+}
+
+export function reconcileNotifications(wanted: readonly Scheduled[]): Promise<void> {
+  return inTurn(() => scheduleOnly(wanted));
+}
+
+export function cancelNotifications(): Promise<void> {
+  return inTurn(cancelEveryNotification);
+}

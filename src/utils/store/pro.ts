@@ -1,0 +1,25 @@
+import type { BillingStatus } from '../../types/billing';
+import { ENTITLEMENT_ID, type Entitlement } from '../../types/records/entitlement';
+import { statusOf } from '../services/billing';
+import { useNow } from '../services/useNow';
+import { selectRecord } from './records';
+import { useAppSelector, type AppState } from './store';
+
+/** `readOnly` follows a real lapse; `locked` is for an account that never had Pro. */
+export type ProAccess = 'full' | 'readOnly' | 'locked';
+
+export function selectEntitlement(state: AppState): Entitlement | undefined {
+  return selectRecord(state, 'entitlement', ENTITLEMENT_ID);
+}
+
+export function accessOf({ state, proUntil }: BillingStatus): ProAccess {
+  return state !== 'lapsed' ? 'full' : proUntil ? 'readOnly' : 'locked';
+}
+
+export function useBillingStatus(): BillingStatus {
+  return statusOf(useAppSelector(selectEntitlement), useNow());
+}
+
+export function useProAccess(): ProAccess {
+  return accessOf(useBillingStatus());
+}
