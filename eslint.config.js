@@ -21,7 +21,7 @@ const forbid = (files, group, ignores = []) => ({
 });
 
 module.exports = [
-  { ignores: ['dist/', 'android/', 'ios/', 'coverage/', 'test-results/'] },
+  { ignores: ['build/', 'dist/', 'android/', 'ios/', 'coverage/', 'test-results/'] },
   ...reactNative,
   { files: ['**/*.mts'], languageOptions: { parser: require('@typescript-eslint/parser') } },
   { rules: { 'no-void': 'off' } },

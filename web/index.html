@@ -9,6 +9,7 @@
     <meta name="theme-color" content="#14502c" />
     <meta name="referrer" content="no-referrer" />
     <link rel="icon" href="/icon.svg" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>Lawn Calculator</title>
   </head>
   <body>

@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { eitherScreens } from './plugins/eitherScreens.mts';
+import { homeScreen } from './plugins/homeScreen.mts';
 import { precompress } from './plugins/precompress.mts';
 import { subsetFonts } from './plugins/subsetFonts.mts';
 
@@ -10,7 +11,7 @@ const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
 export default defineConfig({
   root: 'web',
   logLevel: 'warn',
-  plugins: [react(), eitherScreens(), subsetFonts(), precompress()],
+  plugins: [react(), eitherScreens(), subsetFonts(), homeScreen(), precompress()],
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {
     extensions: [...EXTENSIONS.map(extension => `.web${extension}`), ...EXTENSIONS, '.json'],
