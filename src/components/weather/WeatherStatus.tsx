@@ -50,7 +50,7 @@ export function NoWeather({ state }: { state: WeatherState }): ReactElement {
       <Card>
         <Text variant="heading">Check your ZIP code</Text>
         <Text>{state.failure}</Text>
-        <Button label="Change ZIP code" onPress={() => go.navigate('Settings')} />
+        <Button label="Change ZIP code" onPress={() => go.navigate('ZipEdit')} />
       </Card>
     );
   }

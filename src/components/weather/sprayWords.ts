@@ -45,7 +45,7 @@ function limitSentence(broken: Limit, { wind, temperature, depth }: Format): str
   const { factor, value, limit } = broken;
   switch (factor) {
     case 'breeze':
-      return `Breezy: wind of ${wind(value)}, where under ${wind(limit)} is best.`;
+      return `Breezy: under ${wind(limit)} is best.`;
     case 'drift':
       return `Too windy: at ${wind(value)} it can drift onto other plants.`;
     case 'wind':
@@ -73,7 +73,11 @@ function limitSentence(broken: Limit, { wind, temperature, depth }: Format): str
 export function verdictSentences(verdict: Verdict, format: Format): string[] {
   const { rating, limits, missing, cautions, rainWatersIn } = verdict;
   if (rating === 'poor') {
-    return limits.slice(0, 2).map(limit => limitSentence(limit, format));
+    const hotLater = limits.some(({ factor }) => factor === 'hotLater');
+    return limits
+      .filter(({ factor }) => !(hotLater && factor === 'hot'))
+      .slice(0, 2)
+      .map(limit => limitSentence(limit, format));
   }
   const lacking = listOf([...new Set(missing.map(reads => READINGS[reads]))]);
   const cautionWords = {
@@ -121,7 +125,12 @@ export function sprayAnswer(
       return { answer: `Best: ${when}`, reason: `${windowFigures(best, format)} ${why}`.trim() };
     case 'unknown':
       return { answer: 'No sure day this week', reason: `Perhaps ${when}. ${why}` };
-    default:
+    case 'marginal':
       return { answer: 'No good day this week', reason: `Least bad: ${when}. ${why}` };
+    case 'poor':
+      return {
+        answer: 'No good day this week',
+        reason: `Wait if you can. Least bad: ${when}. ${why}`,
+      };
   }
 }

@@ -38,3 +38,8 @@ export function hoursWord({
   const start = halfOf(from) === halfOf(to) ? onDial(from) : hourWord(from);
   return `${begun ? 'now' : start}–${hourWord(to)}`;
 }
+
+/** Keeps each figure on one line with its unit. */
+export function unbroken(text: string): string {
+  return text.replace(/(\d) (?=(am|pm|min|in|mm|mph|km|°[FC])\b)/g, '$1\u00a0');
+}

@@ -62,7 +62,7 @@ function needSentence({ balance }: PlanDay, plan: WateringPlan, { depth }: Forma
     ...(rainIn > 0 ? [`${depth(rainIn)} of rain`] : []),
     ...(wateredIn > 0 ? [`${depth(wateredIn)} of watering`] : []),
   ];
-  return `It wants ${depth(wantedIn)} a week and has had ${listOf(had) || 'none'}${coming}.`;
+  return `Of the week’s ${depth(wantedIn)}, it has had ${listOf(had) || 'none'}${coming}.`;
 }
 
 function reasonFor(step: ZoneStep, plan: WateringPlan, format: Format): string {
@@ -135,11 +135,20 @@ function idleAnswer(plan: WateringPlan, format: Format): Omit<WateringAnswer, 's
   return { answer: 'No watering this week', reason };
 }
 
+/** The weekly inch would starve a lawn in a heat wave, so the answer itself says so. */
+function thirstSentence({ method, zones }: WateringPlan, { depth }: Format): string {
+  const use = zones.find(({ unusualUse }) => unusualUse?.kind === 'more')?.unusualUse;
+  return use && method === 'weeklyInch'
+    ? ` In this weather it is using ${depth(use.weeklyIn)} a week, so watch for wilt.`
+    : '';
+}
+
 export function wateringAnswer(plan: WateringPlan, format: Format): WateringAnswer {
   const steps = nextSteps(plan);
-  return steps[0]
-    ? { answer: instruction(steps, plan, format), reason: reasonFor(steps[0], plan, format), steps }
-    : { ...idleAnswer(plan, format), steps };
+  const { answer, reason } = steps[0]
+    ? { answer: instruction(steps, plan, format), reason: reasonFor(steps[0], plan, format) }
+    : idleAnswer(plan, format);
+  return { answer, reason: `${reason}${thirstSentence(plan, format)}`, steps };
 }
 
 export function confirmLabel({ action }: PlanDay): string {

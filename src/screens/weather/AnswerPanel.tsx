@@ -7,6 +7,7 @@ import { shape, space, themedStyles } from '../../components/theme';
 import { ConfirmSteps } from '../../components/weather/ConfirmSteps';
 import { orUnknown, skyOf } from '../../components/weather/skyWords';
 import { JOB_NAMES, sprayAnswer } from '../../components/weather/sprayWords';
+import { unbroken } from '../../components/weather/timeWords';
 import { amountWord, cyclesSentence, wateringAnswer } from '../../components/weather/wateringWords';
 import { placeAndAge } from '../../components/weather/WeatherStatus';
 import type { Job } from '../../types/job';
@@ -74,10 +75,10 @@ export function AnswerPanel({ view, weather, now, days, jobs, plan, onShow }: Pr
           {main.question}
         </Text>
         <Text variant="answer" tone="marking">
-          {main.answer}
+          {unbroken(main.answer)}
         </Text>
         {main === water && <StepDetails steps={steps} />}
-        <Text tone="onEnamel">{main.reason}</Text>
+        <Text tone="onEnamel">{unbroken(main.reason)}</Text>
       </View>
       {main === water && <ConfirmSteps steps={steps} today={plan.today} kind="main" />}
       <Tappable
@@ -88,10 +89,10 @@ export function AnswerPanel({ view, weather, now, days, jobs, plan, onShow }: Pr
         <Icon name={other.icon} tone="onEnamel" size={24} />
         <View style={styles.words}>
           <Text variant="heading" tone="onEnamel">
-            {other === spray ? `To spray · ${other.answer}` : other.answer}
+            {unbroken(other === spray ? `To spray · ${other.answer}` : other.answer)}
           </Text>
           <Text variant="small" tone="onEnamelMuted">
-            {other.reason}
+            {unbroken(other.reason)}
           </Text>
         </View>
         <Icon name="chevron-right" tone="onEnamelMuted" />

@@ -7,7 +7,7 @@ import { space, themedStyles } from '../../../components/theme';
 import { RatingBadge } from '../../../components/weather/RatingBadge';
 import { degrees, skyOf } from '../../../components/weather/skyWords';
 import { verdictSentences, windowFigures } from '../../../components/weather/sprayWords';
-import { capital, dayWord, hoursWord } from '../../../components/weather/timeWords';
+import { capital, dayWord, hoursWord, unbroken } from '../../../components/weather/timeWords';
 import type { Day } from '../../../types/records/fields';
 import type { SprayDay } from '../../../utils/lawn/spray/sprayDays';
 import { useFormat } from '../../../utils/store/profile';
@@ -70,7 +70,7 @@ export function SprayDayRow(props: Props): ReactElement {
           {lead ? <Text variant="label">{capital(lead)}. </Text> : null}
           {reason && `${reason} `}
           <Text variant="small" tone="muted">
-            {windowFigures(window, format)}
+            {unbroken(windowFigures(window, format))}
           </Text>
         </Text>
       </Tappable>

@@ -22,7 +22,9 @@ const MOST_ZONE_KEYS = 4;
 export function WaterView({ plan }: { plan: WateringPlan }): ReactElement {
   const entries = useWateringEntries();
   const [sheet, setSheet] = useState<'watered' | 'gauge'>();
-  const [zoneId, setZoneId] = useState(() => nextSteps(plan)[0]?.plan.zone.id);
+  const [pickedId, setZoneId] = useState<string>();
+  // Until one is picked, the zone shown is the one that the answer is about.
+  const zoneId = pickedId ?? nextSteps(plan)[0]?.plan.zone.id;
   const zonePlan = plan.zones.find(({ zone }) => zone.id === zoneId) ?? plan.zones[0]!;
   const ZonePicker = plan.zones.length > MOST_ZONE_KEYS ? SelectField<string> : OneOf<string>;
   const listed = plan.entries.filter(
@@ -84,7 +86,7 @@ export function WaterView({ plan }: { plan: WateringPlan }): ReactElement {
             ))}
           </View>
         )}
-        <Columns minWidth={160}>
+        <Columns minWidth={220}>
           <Button
             icon="sprinkler-variant"
             label="Add a watering"

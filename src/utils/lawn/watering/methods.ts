@@ -1,7 +1,7 @@
 import type { Profile } from '../../../types/records/profile';
 import { sum } from '../limits';
 import { clamp, hundredths } from '../weather/readings';
-import { rainOn, span, WEEK, type OutlookDay } from './outlook';
+import { rainOn, span, TODAY, WEEK, type OutlookDay } from './outlook';
 
 export type MethodName = NonNullable<Profile['wateringMethod']>;
 
@@ -34,6 +34,8 @@ export interface Balance {
 }
 
 export interface Method {
+  /** It takes no account of how much the grass is using. */
+  flat: boolean;
   balance(ledger: Ledger, day: number): Balance;
   /** `gap` is the number of days until the next chance to water. */
   isDue(needIn: number, dailyUseIn: number, gap: number): boolean;
@@ -42,9 +44,26 @@ export interface Method {
 }
 
 /** ET0 × the crop coefficient. A day whose ET0 is unknown takes its share of the week's inch. */
-export function grassUseIn({ days, cropCoefficient }: Ledger, day: number): number {
+function grassUseIn({ days, cropCoefficient }: Ledger, day: number): number {
   const { et0In } = days[day]!;
   return et0In === null ? WEEKLY_TARGET_IN / WEEK : et0In * cropCoefficient;
+}
+
+/** Outside this, in inches a week, the flat weekly inch is a poor guide. */
+const USUAL_USE_IN = { least: 0.7, most: 1.3 };
+
+export interface UnusualUse {
+  kind: 'more' | 'less';
+  weeklyIn: number;
+}
+
+/** By the seven days around today. */
+export function unusualUseOf(ledger: Ledger): UnusualUse | undefined {
+  const weeklyIn = hundredths(sum(span(TODAY - 3, TODAY + 3).map(day => grassUseIn(ledger, day))));
+  if (weeklyIn >= USUAL_USE_IN.most) {
+    return { kind: 'more', weeklyIn };
+  }
+  return weeklyIn <= USUAL_USE_IN.least ? { kind: 'less', weeklyIn } : undefined;
 }
 
 /** The terms of the days from `first` to `day`. Rain forecast before `day` has come by then. */
@@ -64,6 +83,7 @@ const atLeastZero = (inches: number): number => hundredths(Math.max(0, inches));
 
 /** 1 in − rain in the last 7 days − forecast rain − watering in those days */
 const weeklyInch: Method = {
+  flat: true,
   balance(ledger, day) {
     const terms = termsOf(ledger, day - (WEEK - 1), day);
     const shortIn = atLeastZero(WEEKLY_TARGET_IN - terms.rainIn - terms.wateredIn);
@@ -77,6 +97,7 @@ const weeklyInch: Method = {
 
 /** A running shortfall, raised by the grass's use and lowered by rain and watering. */
 const followWeather: Method = {
+  flat: false,
   balance(ledger, day) {
     const { days, wateredIn } = ledger;
     const before = span(day - RUNNING_DAYS, day - 1);

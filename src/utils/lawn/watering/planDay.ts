@@ -1,6 +1,13 @@
 import type { Day } from '../../../types/records/fields';
 import { clamp, hundredths } from '../weather/readings';
-import { DAYS_APART, SESSION_IN, SMALLEST_SESSION_IN, type Balance, type Method } from './methods';
+import {
+  DAYS_APART,
+  LARGEST_SESSION_IN,
+  SESSION_IN,
+  SMALLEST_SESSION_IN,
+  type Balance,
+  type Method,
+} from './methods';
 import { rainOn, span, TODAY, WEEK } from './outlook';
 import { runTime, type RunTime } from './runTime';
 import { WATER_IN_DAYS, WATER_IN_LEAST_IN } from './treatments';
@@ -57,7 +64,7 @@ function isTooSoon(ledger: ZoneLedger, day: number, gap: number): boolean {
   });
 }
 
-function handStep(ledger: ZoneLedger, method: Method, day: number, needIn: number): Step {
+function handStep(ledger: ZoneLedger, method: Method, day: number, { needIn }: Balance): Step {
   const gap = ledger.gapAfter(day);
   const use = method.dailyUseIn(ledger, day);
   const blocked = blockedBy(ledger, day);
@@ -80,7 +87,12 @@ function handStep(ledger: ZoneLedger, method: Method, day: number, needIn: numbe
   return { action: 'water', inches: Math.min(needIn, method.mostAtOnceIn(use, gap)) };
 }
 
-function timerStep(ledger: ZoneLedger, method: Method, day: number, needIn: number): Step {
+function timerStep(ledger: ZoneLedger, method: Method, day: number, balance: Balance): Step {
+  // A timer is not turned down to the weekly inch while the grass is using far more.
+  const heat = method.flat && ledger.unusualUse?.kind === 'more' ? ledger.unusualUse : undefined;
+  const needIn = heat
+    ? hundredths(heat.weeklyIn - balance.rainIn - balance.wateredIn - balance.forecastIn)
+    : balance.needIn;
   const runIn = ledger.timerRunIn;
   // A timer that runs little and often is not skipped for a need that is most of its run.
   const worthRunning = needIn >= Math.min(SMALLEST_SESSION_IN, (runIn ?? Infinity) / 2);
@@ -89,7 +101,7 @@ function timerStep(ledger: ZoneLedger, method: Method, day: number, needIn: numb
     return { action: 'timerSkip', inches: 0, why };
   }
   const most = method.mostAtOnceIn(method.dailyUseIn(ledger, day), ledger.gapAfter(day));
-  const wantedIn = Math.min(needIn, most);
+  const wantedIn = Math.min(needIn, heat ? LARGEST_SESSION_IN : most);
   return runIn !== null && hundredths(runIn - wantedIn) >= WORTH_CUTTING_IN
     ? { action: 'timerCut', inches: wantedIn }
     : { action: 'timerRun', inches: runIn ?? 0 };
@@ -109,7 +121,7 @@ export function planDay(ledger: ZoneLedger, method: Method, day: number): PlanDa
     if (zone.timer && !onTimer) {
       return none(ledger.isHeld(day) ? 'held' : 'noRun');
     }
-    return (onTimer ? timerStep : handStep)(ledger, method, day, balance.needIn);
+    return (onTimer ? timerStep : handStep)(ledger, method, day, balance);
   };
   const step = waterInStep(ledger, day, balance.needIn) ?? usualStep();
 

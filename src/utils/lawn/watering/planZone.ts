@@ -2,19 +2,16 @@ import type { Day } from '../../../types/records/fields';
 import { sum } from '../limits';
 import { hundredths } from '../weather/readings';
 import {
-  grassUseIn,
   LARGEST_SESSION_IN,
   SMALLEST_SESSION_IN,
   type Balance,
   type Method,
+  type UnusualUse,
 } from './methods';
 import { rainOn, span, TODAY, WEEK, type Outlook } from './outlook';
 import { PLAN_DAYS, planDay, type PlanDay } from './planDay';
 import { WATER_IN_DAYS, WATER_IN_LEAST_IN } from './treatments';
 import { ZoneLedger, type PlanZone, type ZoneFacts } from './zoneLedger';
-
-/** Outside this, in inches a week, the flat weekly inch is a poor guide. */
-const USUAL_USE_IN = { least: 0.7, most: 1.3 };
 
 export interface ChartDay {
   date: Day;
@@ -37,7 +34,7 @@ export interface ZonePlan {
   shortfallIn: number;
   /** The last days of water-ins that neither rain nor the plan meets. */
   unmetWaterIns: Day[];
-  unusualUse?: { kind: 'more' | 'less'; weeklyIn: number };
+  unusualUse?: UnusualUse;
 }
 
 function shortfallOf(ledger: ZoneLedger, method: Method, days: readonly PlanDay[]): number {
@@ -52,14 +49,6 @@ function shortfallOf(ledger: ZoneLedger, method: Method, days: readonly PlanDay[
   );
   const endsDry = (days.at(-1)?.balance.needIn ?? 0) >= SMALLEST_SESSION_IN;
   return endsDry && short >= SMALLEST_SESSION_IN ? short : 0;
-}
-
-function unusualUseOf(ledger: ZoneLedger): ZonePlan['unusualUse'] {
-  const weeklyIn = hundredths(sum(span(TODAY - 3, TODAY + 3).map(day => grassUseIn(ledger, day))));
-  if (weeklyIn >= USUAL_USE_IN.most) {
-    return { kind: 'more', weeklyIn };
-  }
-  return weeklyIn <= USUAL_USE_IN.least ? { kind: 'less', weeklyIn } : undefined;
 }
 
 export function planZone(
@@ -94,6 +83,6 @@ export function planZone(
           .map(({ day }) => outlook.days[day + WATER_IN_DAYS]!.date),
       ),
     ],
-    unusualUse: resting ? undefined : unusualUseOf(ledger),
+    unusualUse: resting ? undefined : ledger.unusualUse,
   };
 }

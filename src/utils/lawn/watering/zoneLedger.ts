@@ -3,7 +3,7 @@ import type { Zone } from '../../../types/records/zone';
 import { grassNamed } from '../grasses';
 import { sum } from '../limits';
 import { hundredths } from '../weather/readings';
-import type { Ledger } from './methods';
+import { unusualUseOf, type Ledger, type UnusualUse } from './methods';
 import { TODAY, WEEK, type Outlook } from './outlook';
 import { depthOfRun } from './runTime';
 import { heldDays, rainAfter, WATER_IN_DAYS, type Treatment } from './treatments';
@@ -27,6 +27,7 @@ export class ZoneLedger implements Ledger {
   readonly wateredIn: number[];
   /** The depth of one timer run. Null without a timer, or a test to say what it puts down. */
   readonly timerRunIn: number | null;
+  readonly unusualUse: UnusualUse | undefined;
   private readonly assumedIn: number[];
   private readonly held: Set<number>;
   private readonly toWaterIn: (Treatment & { rainIn: number })[];
@@ -40,6 +41,7 @@ export class ZoneLedger implements Ledger {
     this.cropCoefficient = grassNamed(zone.grassType)?.cropCoefficient ?? DEFAULT_CROP_COEFFICIENT;
     this.timerRunIn =
       zone.timer && rateInPerHr ? depthOfRun(zone.timer.minutes, rateInPerHr) : null;
+    this.unusualUse = unusualUseOf(this);
     this.held = heldDays(treatments);
     this.assumedIn = this.days.map((_, day) =>
       this.hasPassed(day) && this.isTimerDay(day) && !this.timerChange(day)
