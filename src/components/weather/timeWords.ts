@@ -43,3 +43,8 @@ export function hoursWord({
 export function unbroken(text: string): string {
   return text.replace(/(\d) (?=(am|pm|min|in|mm|mph|km|°[FC])\b)/g, '$1\u00a0');
 }
+
+/** Large type would otherwise break "7 am–12 pm" at its dash. */
+export function hoursOnOwnLine(text: string): string {
+  return text.replace(/ (?=\d+\s[ap]m–)/, '\n');
+}

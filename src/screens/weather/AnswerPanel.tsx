@@ -7,7 +7,7 @@ import { shape, space, themedStyles } from '../../components/theme';
 import { ConfirmSteps } from '../../components/weather/ConfirmSteps';
 import { orUnknown, skyOf } from '../../components/weather/skyWords';
 import { JOB_NAMES, sprayAnswer } from '../../components/weather/sprayWords';
-import { unbroken } from '../../components/weather/timeWords';
+import { hoursOnOwnLine, unbroken } from '../../components/weather/timeWords';
 import { amountWord, cyclesSentence, wateringAnswer } from '../../components/weather/wateringWords';
 import { placeAndAge } from '../../components/weather/WeatherStatus';
 import type { Job } from '../../types/job';
@@ -75,7 +75,7 @@ export function AnswerPanel({ view, weather, now, days, jobs, plan, onShow }: Pr
           {main.question}
         </Text>
         <Text variant="answer" tone="marking">
-          {unbroken(main.answer)}
+          {unbroken(hoursOnOwnLine(main.answer))}
         </Text>
         {main === water && <StepDetails steps={steps} />}
         <Text tone="onEnamel">{unbroken(main.reason)}</Text>
