@@ -85,7 +85,7 @@ export function sprayDays(weather: Weather, now: number, jobs: readonly Job[]): 
     const hours = weather.hourly.flatMap((hour, index) =>
       // The hour under way counts while most of it is left.
       hour.date === date && hour.daylight && hour.at + HOUR_MS / 2 > now
-        ? [{ ...hour, ...rate(hourConditions(weather.hourly, index)) }]
+        ? [Object.assign(rate(hourConditions(weather.hourly, index)), hour)]
         : [],
     );
     const run = bestRun(hours);

@@ -66,5 +66,9 @@ export function rainOn({ fallenIn, forecastIn }: OutlookDay): number {
 
 /** The indexes from `first` to `last`, both included. */
 export function span(first: number, last: number): number[] {
-  return Array.from({ length: last - first + 1 }, (_, count) => first + count);
+  const indexes = [];
+  for (let index = first; index <= last; index += 1) {
+    indexes.push(index);
+  }
+  return indexes;
 }

@@ -129,7 +129,7 @@ export function planDay(ledger: ZoneLedger, method: Method, day: number): PlanDa
     ledger.wateredIn[day]! += step.inches;
   }
   const run = rateInPerHr && step.inches > 0 ? runTime(step.inches, rateInPerHr, zone.soil) : null;
-  return { ...step, date: ledger.days[day]!.date, balance, run, onTimer };
+  return { date: ledger.days[day]!.date, balance, run, onTimer, ...step };
 }
 
 export const PLAN_DAYS = span(TODAY, TODAY + WEEK - 1);

@@ -94,7 +94,7 @@ export function planWatering(weather: Weather, now: number, records: LawnRecords
     outlook,
     resting,
     zones: plans,
-    entries: entries.sort((a, b) => b.date.localeCompare(a.date)),
+    entries: entries.sort((a, b) => Number(a.date < b.date) - Number(a.date > b.date)),
     unknownDays: {
       rain: summed.filter(day => day.rainUnknown).length,
       use: method === 'weeklyInch' ? 0 : summed.filter(day => day.et0In === null).length,

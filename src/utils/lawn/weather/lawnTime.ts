@@ -31,7 +31,8 @@ export function isStale(weather: Weather, now: number): boolean {
 /** The forecast for the week from today. It is empty once a copy has run out. */
 export function comingDays(weather: Weather, now: number): ForecastDay[] {
   const today = lawnTime(weather, now).date;
-  return weather.daily.filter(({ date }) => date >= today && date < addDays(today, 7));
+  const nextWeek = addDays(today, 7);
+  return weather.daily.filter(({ date }) => date >= today && date < nextWeek);
 }
 
 /** In an old copy, days that were forecast stand in for the history that it lacks. */
