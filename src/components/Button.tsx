@@ -34,7 +34,7 @@ export function Button({
   const tone = TONES[kind];
   return (
     <Tappable
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       disabled={disabled || busy}
       aria-label={accessibilityLabel}
       style={[styles.button, styles[kind]]}
@@ -65,7 +65,7 @@ export function IconButton({
   tone = 'action',
 }: IconButtonProps): ReactElement {
   return (
-    <Tappable aria-label={label} onPress={() => onPress()} style={useStyles().square}>
+    <Tappable aria-label={label} onPress={() => void onPress()} style={useStyles().square}>
       <Icon name={icon} tone={tone} size={24} />
     </Tappable>
   );

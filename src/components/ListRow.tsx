@@ -36,7 +36,7 @@ export function ListRow({ title, detail, icon, onPress, trailing, children }: Pr
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Tappable onPress={() => onPress()} style={styles.main}>
+        <Tappable onPress={() => void onPress()} style={styles.main}>
           {content}
         </Tappable>
       ) : (

@@ -1,3 +1,4 @@
+import { wholeNeeded } from '../limits';
 import { perThousand } from '../nutrients';
 import type { Material } from './material';
 import { ifGiven } from './problems';
@@ -29,8 +30,7 @@ export function buyingFor(material: Material, { amount, areaSqFt, nLbPer1k }: Us
     return null;
   }
   const bagsUsed = amount / bag;
-  // Exactly one bag must not become two through floating-point noise.
-  const bagsToBuy = Math.ceil(bagsUsed * (1 - 1e-9));
+  const bagsToBuy = wholeNeeded(bagsUsed);
   const leftOver = bagsToBuy * bag - amount;
   const unitPrice = pricePerUnit(material);
   const per1k = perThousand(amount * (unitPrice ?? 0), areaSqFt);

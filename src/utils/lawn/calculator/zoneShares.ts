@@ -1,5 +1,5 @@
 import type { Zone } from '../../../types/records/zone';
-import { sum } from '../limits';
+import { sum, wholeNeeded } from '../limits';
 
 export interface ZoneShare {
   zone: Zone;
@@ -20,7 +20,7 @@ export function zoneShares(zones: readonly Zone[], total: number, fillSize = tot
   return zones.map(zone => {
     const amount = (total * zone.areaSqFt) / areaSqFt;
     used += amount;
-    const fill = Math.ceil((used / fillSize) * (1 - 1e-9));
+    const fill = wholeNeeded(used / fillSize);
     const left = Math.min(total, fill * fillSize) - used;
     return { zone, amount, fill, left: left > total * 1e-9 ? left : 0 };
   });

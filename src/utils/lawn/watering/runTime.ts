@@ -1,6 +1,8 @@
 import type { Calibration } from '../../../types/records/calibration';
 import type { Soil } from '../../../types/records/zone';
 
+import { wholeNeeded } from '../limits';
+
 /** Intake is NMSU's. Surface storage is common practice, with no source that we could check. */
 const SOILS: Record<Soil, { intakeInPerHr: number; storageIn: number }> = {
   clay: { intakeInPerHr: 0.08, storageIn: 0.15 },
@@ -21,7 +23,7 @@ export function runTime(inches: number, rateInPerHr: number, soil?: Soil): RunTi
   const minutes = Math.max(1, Math.round(exact));
   const { intakeInPerHr = Infinity, storageIn = 0 } = soil ? SOILS[soil] : {};
   const excess = rateInPerHr - intakeInPerHr;
-  const cycles = excess > 0 ? Math.max(1, Math.ceil(exact / ((60 * storageIn) / excess))) : 1;
+  const cycles = excess > 0 ? Math.max(1, wholeNeeded(exact / ((60 * storageIn) / excess))) : 1;
   return { minutes, cycles, cycleMinutes: Math.max(1, Math.round(exact / cycles)) };
 }
 
