@@ -1,8 +1,6 @@
 import { audit } from './support/audit';
-import { fill, paste, pick, result } from './support/fields';
+import { fill, paste, pick, press, result } from './support/fields';
 import { expect, test } from './support/fixtures';
-
-const press = (page, name) => page.getByRole('button', { name }).click();
 
 test('acceptance 3: two rows totalling 1.2 lb N show the over-limit warning', async ({
   app,

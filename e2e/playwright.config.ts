@@ -8,5 +8,5 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
-  use: phoneBrowser,
+  use: { ...phoneBrowser, actionTimeout: 15_000 },
 });

@@ -15,3 +15,11 @@ export async function paste(page, name, text) {
 export function pick(page, name, label) {
   return page.getByRole('combobox', { name, exact: true }).selectOption({ label });
 }
+
+export function press(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function tab(page, name) {
+  return page.getByRole('tab', { name }).click();
+}

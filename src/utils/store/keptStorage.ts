@@ -27,6 +27,9 @@ export function openKept(accountId: string): AppThunk<Promise<void>> {
       clearTimeout(timer);
       const values = seen;
       const changed = Object.entries(values).filter(([key, value]) => value !== saved[key]);
+      if (changed.length === 0) {
+        return;
+      }
       const failure = await storage
         .setMany(
           Object.fromEntries(

@@ -1,0 +1,163 @@
+import { randomUUID } from 'node:crypto';
+import { openMailbox } from '../server/testing/mailbox';
+import { zone } from '../test/records';
+import { PASSWORD } from './support/account';
+import { audit } from './support/audit';
+import { field, fill, press, result, tab } from './support/fields';
+import { expect, test } from './support/fixtures';
+import { startServer } from './support/server';
+
+async function enter(page, email, button, password = PASSWORD) {
+  await page.getByLabel('E-mail').fill(email);
+  await page.getByLabel('Password').fill(password);
+  await press(page, button);
+}
+
+async function addZone(page, Name) {
+  await press(page, 'Add a zone');
+  await fill(page, { Name, Area: '900' });
+  await press(page, 'Save');
+  await expect(page.getByRole('button', { name: Name })).toBeVisible();
+}
+
+test.describe(() => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('sign up, work offline, reconnect, and see the work in a second browser profile', async ({
+    page,
+    context,
+    browser,
+  }) => {
+    const email = `${randomUUID()}@example.com`;
+    await page.goto('/zones');
+    await enter(page, email, 'Create an account', 'short');
+    await expect(page.getByText('Use at least 8 characters.')).toBeVisible();
+    await audit(page);
+    await enter(page, email, 'Create an account');
+    await fill(page, { 'ZIP code': '00000', Area: '5,000' });
+    await press(page, 'Start');
+    await expect(page.getByText(/No place has/)).toBeVisible();
+    await audit(page);
+    await fill(page, { 'ZIP code': '00601' });
+    await press(page, 'Start');
+    await expect(page.getByText('5,000 sq ft')).toBeVisible();
+
+    await page.evaluate(() => navigator.serviceWorker.ready);
+    await context.setOffline(true);
+    await addZone(page, 'Made offline');
+    await page.goto('/settings');
+    await press(page, 'Sign out');
+    await expect(page.getByRole('dialog')).toContainText('not reached the server');
+    await press(page, 'Cancel');
+    await context.setOffline(false);
+    await expect(page.getByText('Everything is synced.')).toBeVisible();
+
+    const second = await (await browser.newContext()).newPage();
+    await second.goto('/zones');
+    await enter(second, email, 'Sign in', 'not the password');
+    await expect(second.getByText('The e-mail address or the password is wrong.')).toBeVisible();
+    await enter(second, ` ${email.toUpperCase()} `, 'Sign in');
+    await expect(second.getByText('Made offline')).toBeVisible();
+  });
+});
+
+test('a second tab takes over, and loses nothing', async ({ app, page, context }) => {
+  await app.open('/zones');
+  await context.route('**/records', route => route.abort());
+  await addZone(page, 'From the first');
+  const second = await context.newPage();
+  await second.goto('/zones');
+  await expect(page.getByText('Open in another tab')).toBeVisible();
+  await addZone(second, 'From the second');
+  await press(page, 'Use it here');
+  await expect(page.getByRole('button', { name: /^From the/ })).toHaveCount(2);
+});
+
+test('a magic link caught by a loopback SMTP server signs in', async ({ page }) => {
+  const mailbox = await openMailbox();
+  const server = await startServer({ env: { SMTP_URL: mailbox.url } });
+  try {
+    await page.goto(server.url);
+    await enter(page, 'link@example.com', 'Send me a magic link', '');
+    await expect(page.getByText('Check your e-mail')).toBeVisible();
+    const [link] = mailbox.linksTo('link@example.com');
+    await page.goto(link);
+    await expect(field(page, 'ZIP code')).toBeVisible();
+    expect(page.url() + server.output()).not.toContain(link.split('=')[1]);
+  } finally {
+    await server.stop();
+    await mailbox.close();
+  }
+});
+
+test('with no mail, the link is printed, and one for another account asks before switching', async ({
+  app,
+  page,
+  server,
+  browser,
+}) => {
+  const other = await (await browser.newContext()).newPage();
+  await other.goto('/');
+  await enter(other, 'console@example.com', 'Send me a magic link', '');
+  await expect(other.getByText('printed on its console')).toBeVisible();
+  await expect.poll(server.output).toContain('#token=');
+  await app.open(
+    server
+      .output()
+      .match(/http\S+#token=\S+/g)
+      .at(-1),
+  );
+  await expect(page.getByRole('dialog')).toContainText('console@example.com');
+  await press(page, 'Cancel');
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+test('with no sign-in and no server, the calculator and combined mode still open', async ({
+  page,
+}) => {
+  await page.route('**/health', route => route.abort());
+  await page.goto('/calculator?area=5000&n=24&by=n&value=1');
+  await press(page, 'Open the calculator');
+  await expect(result(page)).toContainText('Spread 20.8 lb');
+  await page.getByRole('radio', { name: 'Combined' }).click();
+  await expect(page.getByText('Find the rates for me')).toBeVisible();
+  await expect(page.getByRole('tab')).toHaveCount(0);
+});
+
+test('units and the ZIP code change in Settings, and no stored value does', async ({
+  app,
+  page,
+}) => {
+  await app.seed([zone('front')]);
+  await app.open('/settings');
+  await page.getByRole('radio', { name: 'Metric' }).click();
+  await page.getByRole('button', { name: 'ZIP code' }).click();
+  await fill(page, { 'ZIP code': ' 02134-1234 ' });
+  await press(page, 'Save');
+  await expect.poll(() => app.held('profile')).toMatchObject([{ zip: '02134', units: 'metric' }]);
+  await press(page, 'Back');
+  await tab(page, 'More');
+  await page.getByRole('button', { name: 'Zones' }).click();
+  await page.getByRole('button', { name: '465 m²' }).click();
+  await fill(page, { Name: 'Renamed' });
+  await press(page, 'Save');
+  await expect.poll(() => app.held('zone')).toMatchObject([{ name: 'Renamed', areaSqFt: 5000 }]);
+});
+
+test('deleting the account empties the server and the device', async ({ app, page }) => {
+  await app.seed([zone('front')]);
+  await app.open('/settings');
+  await press(page, 'Delete account');
+  await press(page, 'Delete everything');
+  await expect(page.getByText('has been deleted')).toBeVisible();
+  await expect(app.held('zone')).rejects.toThrow('410');
+  const keysLeft = () =>
+    new Promise(resolve => {
+      indexedDB.open('lawn').onsuccess = ({ target: { result: db } }) => {
+        const [table] = db.objectStoreNames;
+        db.transaction(table).objectStore(table).getAllKeys().onsuccess = ({ target }) =>
+          resolve(target.result);
+      };
+    });
+  expect(await page.evaluate(keysLeft)).toEqual([]);
+});

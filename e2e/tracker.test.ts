@@ -1,0 +1,169 @@
+import { log, product, zone } from '../test/records';
+import { audit } from './support/audit';
+import { fill, pick, press, result, tab } from './support/fields';
+import { expect, test } from './support/fixtures';
+
+const LAWN = [zone('front', { grassType: 'Fine fescue' }), product('food')];
+const APRIL_FIRST = log('first', { date: '2027-04-01', seasonId: 'season-2027' });
+
+test.beforeEach(({ page }) => page.clock.setFixedTime('2027-04-11T12:00-04:00'));
+
+async function logByHand(page, date) {
+  await press(page, 'Log an application');
+  await pick(page, 'Product', 'Turf Food');
+  await fill(page, { 'Amount used': '12.5' });
+  await page.getByLabel('Date').fill(date);
+  await press(page, 'Save');
+}
+
+test('acceptance 4: a 42-day product logged on 1 April is due on 13 May', async ({ app, page }) => {
+  await app.makePro();
+  await app.seed(LAWN);
+  await app.open('/history');
+  await logByHand(page, '2027-04-01');
+  await expect(page.getByText('12.5 lb · 0.6 lb N per 1,000 sq ft')).toBeVisible();
+  await tab(page, 'Home');
+  await expect(page.getByRole('button', { name: /^Turf Food on Front/ })).toContainText(
+    'Due May 13, 2027',
+  );
+});
+
+test('acceptance 5: deleting a log recomputes its reminder, and then removes it', async ({
+  app,
+  page,
+}) => {
+  await app.makePro();
+  await app.seed([...LAWN, log('earlier', { date: '2027-02-01' }), APRIL_FIRST]);
+  await app.open('/');
+  await expect(page.getByText('Due May 13, 2027')).toBeVisible();
+  for (const afterwards of ['Overdue by 27 days, since Mar 15, 2027', 'Nothing is due']) {
+    await page.getByRole('button', { name: /^Front Turf Food/ }).click();
+    await press(page, 'Delete');
+    await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+    await expect(page.getByText(afterwards)).toBeVisible();
+  }
+});
+
+test('acceptance 6: a second log 10 days later asks before saving', async ({ app, page }) => {
+  await app.makePro();
+  await app.seed([...LAWN, APRIL_FIRST]);
+  await app.open('/history');
+  await logByHand(page, '2027-04-11');
+  await expect(page.getByRole('dialog')).toContainText(
+    'Turf Food was also logged on Front on Apr 1, 2027',
+  );
+  await audit(page);
+  await press(page, 'Cancel');
+  expect(await app.held('application')).toHaveLength(1);
+  await press(page, 'Save');
+  await press(page, 'Log anyway');
+  await expect(page.getByText('Turf Food (2)')).toBeVisible();
+});
+
+test('acceptance 9: a free user meets the Paywall, and a sandbox purchase opens the library', async ({
+  app,
+  page,
+}) => {
+  await app.open('/');
+  await expect(page.getByRole('button', { name: 'See Pro' })).toBeVisible();
+  await tab(page, 'More');
+  await page.getByRole('button', { name: 'Product Library' }).click();
+  await press(page, 'One year: $19.99');
+  await press(page, 'Cancel');
+  await expect(page.getByText('No money is taken, and nothing renews')).toBeVisible();
+  await press(page, 'One year: $19.99');
+  await press(page, 'Buy');
+  await expect(page.getByRole('heading', { name: 'Product Library' })).toBeVisible();
+  await expect
+    .poll(async () => (await app.held('profile'))[0].proUntil)
+    .toBe('2028-04-10T16:00:00.000Z');
+});
+
+test('a typed product is logged through the trial, saved, and then known to the calculator', async ({
+  app,
+  page,
+}) => {
+  await app.seed([LAWN[0]]);
+  await app.open('/calculator?n=24&p=0&k=6&by=n&value=1');
+  await page.getByRole('checkbox', { name: 'Front' }).click();
+  await press(page, 'Log this');
+  await press(page, 'Start the 14-day free trial');
+  await fill(page, { Name: 'Green Max', 'Reapply every': '42' });
+  await press(page, 'Save');
+  await expect(page.getByText('Front: 1 lb N logged this year + 1 lb = 2 lb')).toBeVisible();
+  await pick(page, 'Pick a product', 'Green Max');
+  await expect(result(page)).toContainText('Spread 20.8 lb');
+  await expect(page.getByText('Green Max isn’t due on Front until May 23, 2027.')).toBeVisible();
+});
+
+test('a mix is logged in two taps under one id, with one guard, and reopens', async ({
+  app,
+  page,
+}) => {
+  await app.makePro();
+  await app.seed([
+    ...LAWN,
+    zone('back', { name: 'Back', areaSqFt: 2500 }),
+    product('potash', { name: 'Potash', n: 0, k: 50 }),
+    APRIL_FIRST,
+    log('second', { date: '2027-04-02', productId: 'potash' }),
+  ]);
+  await app.open('/combined?rows=24-0-6:2,0-0-50:2');
+  for (const name of ['Front', 'Back']) {
+    await page.getByRole('checkbox', { name }).click();
+  }
+  await press(page, 'Log this');
+  await press(page, 'Save');
+  await expect(page.getByRole('dialog')).toContainText(
+    /Turf Food was also logged.*Potash was also logged/s,
+  );
+  await press(page, 'Log anyway');
+  const mixed = async () => (await app.held('application')).filter(entry => entry.mixId);
+  await expect
+    .poll(async () => (await mixed()).map(({ zoneId, amount }) => `${zoneId} ${amount}`).sort())
+    .toEqual(['back 5', 'back 5', 'front 10', 'front 10']);
+  expect(new Set((await mixed()).map(({ mixId }) => mixId)).size).toBe(1);
+
+  await page.goto(`/history/${(await mixed())[0].id}`);
+  await press(page, 'Open this mix in the calculator');
+  await expect(result(page)).toContainText('15 lb of Turf Food · 15 lb of Potash');
+});
+
+test('a product is created, found, and archived once a log uses it', async ({ app, page }) => {
+  await app.makePro();
+  await app.seed([...LAWN, APRIL_FIRST]);
+  await app.open('/products');
+  await press(page, 'Add a product');
+  await fill(page, { Name: 'Prodiamine 65', 'Label rate': '0.185' });
+  await pick(page, 'Category', 'Pre-emergent');
+  await press(page, 'Save');
+  await expect(page.getByText('Pick its unit.')).toBeVisible();
+  await pick(page, 'Label rate unit', 'oz/1,000 sq ft');
+  await press(page, 'Save');
+  await fill(page, { Search: 'PRE-EMER' });
+  await expect(page.getByRole('button', { name: /Prodiamine|Turf Food/ })).toHaveText([
+    /Prodiamine 65/,
+  ]);
+
+  await fill(page, { Search: '24-0-6' });
+  await page.getByRole('button', { name: 'Turf Food' }).click();
+  await press(page, 'Delete');
+  await press(page, 'Archive');
+  await expect(page.getByRole('button', { name: 'Turf Food' })).toContainText('Archived');
+});
+
+test('an edit keeps the nutrients that were logged, and leaving a changed form asks first', async ({
+  app,
+  page,
+}) => {
+  await app.makePro();
+  await app.seed([zone('front', { areaSqFt: 9000 }), product('food', { n: 40 }), APRIL_FIRST]);
+  await app.open('/history/first');
+  await fill(page, { 'Amount used': '10' });
+  await press(page, 'Back');
+  await press(page, 'Keep editing');
+  await press(page, 'Save');
+  await expect
+    .poll(() => app.held('application'))
+    .toMatchObject([{ amount: 10, areaSqFt: 5000, nDelivered: expect.closeTo(0.48, 9) }]);
+});

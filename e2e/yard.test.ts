@@ -1,0 +1,182 @@
+import { readFile } from 'node:fs/promises';
+import Papa from 'papaparse';
+import { log, ONE_OF_EACH, product, tree, zone } from '../test/records';
+import { newAccount } from './support/account';
+import { audit } from './support/audit';
+import { fill, pick, press, tab } from './support/fields';
+import { expect, signIn, test } from './support/fixtures';
+
+const PHOTO = 'ios/LawnCalculator/Images.xcassets/AppIcon.appiconset/icon.png';
+
+async function download(page, name) {
+  const [file] = await Promise.all([page.waitForEvent('download'), press(page, name)]);
+  return readFile(await file.path(), 'utf8');
+}
+
+async function choose(page, name, file) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, name)]);
+  await chooser.setFiles(file);
+}
+
+const asFile = text => ({
+  name: 'backup.json',
+  mimeType: 'application/json',
+  buffer: Buffer.from(text),
+});
+
+test('acceptance 8: three pH readings plot as three points with the 6.0–7.0 band', async ({
+  app,
+  page,
+}) => {
+  await app.makePro();
+  await app.seed([zone('front')]);
+  await app.open('/soil-ph');
+  for (const [date, pH] of [
+    ['2026-01-01', '6'],
+    ['2026-01-11', '5,5'],
+    ['2026-02-10', '7'],
+  ]) {
+    await press(page, 'Add a reading');
+    await fill(page, { pH });
+    await page.getByLabel('Date').fill(date);
+    await press(page, 'Save');
+  }
+  await expect(page.getByTestId('ph-point')).toHaveCount(3);
+  await expect(page.getByText('Optimal 6.0–7.0')).toBeVisible();
+  const [first, second, third] = await page
+    .getByTestId('ph-point')
+    .evaluateAll(points => points.map(({ cx, cy }) => [cx.baseVal.value, cy.baseVal.value]));
+  const band = await page
+    .getByTestId('ph-band')
+    .evaluate(({ y, height }) => [y.baseVal.value, y.baseVal.value + height.baseVal.value]);
+  // 10 days of 40, and the readings of 7 and 6 on the band's two edges.
+  expect((second[0] - first[0]) / (third[0] - first[0])).toBeCloseTo(0.25, 3);
+  expect(band).toEqual([expect.closeTo(third[1], 2), expect.closeTo(first[1], 2)]);
+});
+
+test('acceptance 10: closing a season of 5 logs exports 5 rows, empties it and keeps the products', async ({
+  app,
+  page,
+}) => {
+  const year = Number(
+    new Intl.DateTimeFormat('en-US', { timeZone: 'America/New_York', year: 'numeric' }).format(),
+  );
+  const logs = [1, 2, 3, 4, 5].map(day =>
+    log(`log${day}`, { date: `${year}-01-0${day}`, seasonId: `season-${year}` }),
+  );
+  await app.makePro();
+  await app.seed([zone('front'), product('food'), ...logs]);
+  await app.open('/seasons');
+  await press(page, `Close ${year} and export`);
+  const csv = await download(page, 'Close the season');
+  expect(Papa.parse(csv, { header: true }).data.map(row => row.Date)).toEqual(
+    logs.map(({ data }) => data.date),
+  );
+  expect(await download(page, `Export CSV of ${year}`)).toBe(csv);
+  await expect(page.getByRole('button', { name: `Close ${year + 1} and export` })).toBeDisabled();
+
+  await press(page, `View logs of ${year}`);
+  await expect(page.getByText('Turf Food (5)')).toBeVisible();
+  await pick(page, 'Season', String(year + 1));
+  await expect(page.getByText('Nothing logged here')).toBeVisible();
+  await page.goto('/products');
+  await expect(page.getByRole('button', { name: /^Turf Food 24-0-6/ })).toBeVisible();
+});
+
+test('acceptance 11: a backup restores into an empty account on a cleared device', async ({
+  app,
+  page,
+  browser,
+  server,
+}) => {
+  await app.makePro();
+  await app.seed(ONE_OF_EACH);
+  await app.open('/tree/maple');
+  await choose(page, 'Choose a photo', PHOTO);
+  await expect(page.getByRole('img', { name: /^Photo of/ }).first()).toBeAttached();
+  await page.goto('/backup');
+  const text = await download(page, 'Create a backup');
+
+  const empty = await newAccount(server.url);
+  await empty.makePro();
+  const cleared = await (await browser.newContext()).newPage();
+  await signIn(cleared, empty);
+  await cleared.goto('/backup');
+  await choose(cleared, 'Restore from a file', asFile(text.slice(0, 900)));
+  await expect(cleared.getByText(/cut short.*Nothing was changed/)).toBeVisible();
+  await choose(cleared, 'Restore from a file', asFile(`\ufeff${text}\r\n`));
+  await expect(cleared.getByRole('dialog')).toContainText(
+    /on all your devices.*Logs: 1 in the file, 0 now/s,
+  );
+  await press(cleared, 'Restore');
+  await expect(cleared.getByText('Restored.')).toBeVisible();
+
+  for (const { type } of ONE_OF_EACH) {
+    const byId = records => records.sort((a, b) => a.id.localeCompare(b.id));
+    await expect.poll(async () => byId(await empty.held(type))).toEqual(byId(await app.held(type)));
+  }
+  await cleared.goto('/tree/maple');
+  await expect(cleared.getByRole('img', { name: /^Photo of/ }).first()).toBeAttached();
+  await expect(cleared.getByText('isn’t on this device')).toHaveCount(1);
+});
+
+test('acceptance 12: a photo identified at 0.3 opens the species list', async ({ app, page }) => {
+  await app.makePro();
+  await app.open('/trees');
+  await press(page, 'Add a tree');
+  const [reply] = await Promise.all([
+    page.waitForResponse('**/trees/identify'),
+    choose(page, 'Choose a photo', PHOTO),
+  ]);
+  expect((await reply.json()).suggestions[0].confidence).toBe(0.3);
+  await expect(page.getByRole('heading', { name: 'Pick the species' })).toBeVisible();
+  await fill(page, { Search: 'white oak' });
+  await page.getByRole('button', { name: 'Quercus alba' }).click();
+  await press(page, 'Save');
+  await expect(page.getByRole('heading', { name: 'Trees' })).toBeVisible();
+  await expect
+    .poll(() => app.held('tree'))
+    .toMatchObject([{ commonName: 'White oak', idSource: 'library', careDays: { water: 14 } }]);
+});
+
+test('a tree’s reminder follows what is logged', async ({ app, page }) => {
+  await page.clock.setFixedTime('2027-06-01T12:00-04:00');
+  await app.makePro();
+  await app.seed([tree('maple')]);
+  await app.open('/tree/maple');
+  await press(page, 'Log care');
+  await page.getByRole('radio', { name: 'pH' }).click();
+  await press(page, 'Save');
+  await expect(page.getByText('Enter a pH from 3 to 10.')).toBeVisible();
+  await page.getByRole('radio', { name: 'Water' }).click();
+  await press(page, 'Save');
+  await expect(page.getByRole('button', { name: 'Due Jun 15, 2027, in 14 days' })).toBeVisible();
+});
+
+test('zones are added, tested with cans, and shared out in the calculator', async ({
+  app,
+  page,
+}) => {
+  await app.seed([zone('front', { areaSqFt: 3200 })]);
+  await app.open('/zones');
+  await press(page, 'Add a zone');
+  await fill(page, { Name: 'Back', Area: '800' });
+  await press(page, 'Save');
+  await press(page, 'Back');
+  await tab(page, 'More');
+  await page.getByRole('button', { name: 'Tools' }).click();
+  await fill(page, { Area: '21,780' });
+  await expect(page.getByText('0.5', { exact: true })).toBeVisible();
+  await page.getByRole('button', { name: /^Front/ }).click();
+  await fill(page, { 'Run time': '15', 'Can 1': '1/4', 'Can 2': '0.2', 'Can 3': '.3' });
+  await expect(page.getByText('60 min a week')).toBeVisible();
+  await audit(page);
+  await press(page, 'Save for this zone');
+  await expect(page.getByText('1 in an hour · 80% uniform')).toBeVisible();
+
+  await page.goto('/calculator?mode=liquid&n=0&by=rate&value=2&carrier=1&tank=4');
+  for (const name of ['Front', 'Back']) {
+    await page.getByRole('checkbox', { name }).click();
+  }
+  await expect(page.getByText('Done: 0.8 gal left')).toBeVisible();
+});
