@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures';
 import { field, fill, paste, pick, result } from './support/fields';
 
 const zone = (id, name, areaSqFt) => ({ type: 'zone', data: { id, name, areaSqFt } });
-const mode = (page, name) => page.getByRole('radio', { name, exact: true }).click();
+const mode = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 
 test('acceptance 1: 24-0-6 at 1.0 lb N on a 5,000 sq ft zone is 20.8 lb', async ({ app, page }) => {
   await app.seed([zone('front', 'Front', 5000)]);
@@ -124,7 +124,7 @@ test('the area can be measured, and the sprayer calibrated', async ({ app, page 
   await expect(result(page)).toContainText('Add 1 lb per fill');
   await page.reload();
   await expect(page.getByText('From your calibration.')).toBeVisible();
-  await expect(result(page)).toContainText('3 fills. The last takes 8 oz.');
+  await expect(result(page)).toContainText('The last of 3 fills takes 8 oz, filled to 2 gal.');
 });
 
 test('a shared calculation opens from its link', async ({ app, page, context }) => {

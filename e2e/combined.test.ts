@@ -7,7 +7,7 @@ test('acceptance 3: two rows totalling 1.2 lb N show the over-limit warning', as
   page,
 }) => {
   await app.open('/calculator');
-  await page.getByRole('radio', { name: 'Combined' }).click();
+  await page.getByRole('tab', { name: 'Combined' }).click();
   await expect(page).toHaveURL(/\/combined$/);
   await fill(page, { Area: '5000', Rate: '2.5' });
   await paste(page, 'N', '24-0-6');

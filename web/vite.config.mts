@@ -29,6 +29,6 @@ export default defineConfig({
     emptyOutDir: true,
     chunkSizeWarningLimit: 1200,
     // React Navigation probes for exports that react-native-web lacks.
-    rolldownOptions: { checks: { importIsUndefined: false } },
+    rolldownOptions: { checks: { importIsUndefined: false, bundlerTimings: false } },
   },
 });

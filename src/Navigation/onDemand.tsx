@@ -4,6 +4,14 @@ import { ScreenBoundary } from '../components/Standstill';
 
 export type AnyScreen = ComponentType<object>;
 
+export function guarded(Inner: AnyScreen): AnyScreen {
+  return props => (
+    <ScreenBoundary>
+      <Inner {...props} />
+    </ScreenBoundary>
+  );
+}
+
 /**
  * Loads a screen's code when it is first opened, which keeps the first load small. React.lazy
  * would hold its fallback for 300 ms, and never try again after a failure.
@@ -29,9 +37,5 @@ export function onDemand(title: string, load: () => Promise<ComponentType<never>
     }, []);
     return Loaded ? <Loaded {...props} /> : <Screen title={title} />;
   }
-  return props => (
-    <ScreenBoundary>
-      <Loader {...props} />
-    </ScreenBoundary>
-  );
+  return guarded(Loader);
 }

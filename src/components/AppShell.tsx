@@ -1,8 +1,8 @@
 import React, { type ReactElement, type ReactNode } from 'react';
-import { StatusBar } from 'react-native';
+import { StatusBar, useColorScheme } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
 import { ConfirmProvider } from './Confirm';
-import { DISPLAY_FONT, PALETTES, shape, useScheme, type Colors } from './theme';
+import { DISPLAY_FONT, PALETTES, SchemeContext, shape, type Colors } from './theme';
 import { ToastProvider } from './Toast';
 
 function paperTheme(base: MD3Theme, colors: Colors): MD3Theme {
@@ -55,12 +55,15 @@ const THEMES = {
 
 /** The theme, and the dialog and toast that any screen can raise. */
 export function AppShell({ children }: { children: ReactNode }): ReactElement {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
-    <PaperProvider theme={THEMES[useScheme()]}>
-      <StatusBar barStyle="light-content" />
-      <ToastProvider>
-        <ConfirmProvider>{children}</ConfirmProvider>
-      </ToastProvider>
-    </PaperProvider>
+    <SchemeContext value={scheme}>
+      <PaperProvider theme={THEMES[scheme]}>
+        <StatusBar barStyle="light-content" />
+        <ToastProvider>
+          <ConfirmProvider>{children}</ConfirmProvider>
+        </ToastProvider>
+      </PaperProvider>
+    </SchemeContext>
   );
 }

@@ -1,9 +1,10 @@
-import React, { type ReactElement } from 'react';
+import React, { memo, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text, type Tone } from './Text';
 import { shape, space, themedStyles, useColors } from './theme';
+import { useSteady } from './useSteady';
 
 const TONES = { main: 'onMarking', outline: 'action', plain: 'action', danger: 'danger' } as const;
 
@@ -20,35 +21,33 @@ interface Props {
 }
 
 // Paper's button cuts its label at one line, which large text on a narrow phone overruns.
-export function Button({
-  label,
-  onPress,
-  kind = 'outline',
-  icon,
-  busy,
-  disabled,
-  accessibilityLabel,
-}: Props): ReactElement {
-  const styles = useStyles();
-  const colors = useColors();
-  const tone = TONES[kind];
-  return (
-    <Tappable
-      onPress={() => void onPress()}
-      disabled={disabled || busy}
-      aria-label={accessibilityLabel}
-      style={[styles.button, styles[kind]]}
-    >
-      {busy ? (
-        <ActivityIndicator aria-hidden color={colors[tone]} />
-      ) : (
-        icon && <Icon name={icon} tone={tone} />
-      )}
-      <Text variant="heading" tone={tone} style={styles.label}>
-        {label}
-      </Text>
-    </Tappable>
-  );
+const Face = memo(
+  ({ label, onPress, kind = 'outline', icon, busy, disabled, accessibilityLabel }: Props) => {
+    const styles = useStyles();
+    const colors = useColors();
+    const tone = TONES[kind];
+    return (
+      <Tappable
+        onPress={onPress}
+        disabled={disabled || busy}
+        aria-label={accessibilityLabel}
+        style={[styles.button, styles[kind]]}
+      >
+        {busy ? (
+          <ActivityIndicator aria-hidden color={colors[tone]} />
+        ) : (
+          icon && <Icon name={icon} tone={tone} />
+        )}
+        <Text variant="heading" tone={tone} style={styles.label}>
+          {label}
+        </Text>
+      </Tappable>
+    );
+  },
+);
+
+export function Button({ onPress, ...rest }: Props): ReactElement {
+  return <Face {...rest} onPress={useSteady(() => void onPress())} />;
 }
 
 interface IconButtonProps {

@@ -1,4 +1,4 @@
-import React, { Children, type ReactElement, type ReactNode } from 'react';
+import React, { Children, memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
 import { shape, space, themedStyles } from './theme';
@@ -60,7 +60,7 @@ export function Card({ children }: Parent): ReactElement {
 }
 
 /** A named figure, on one line where it fits. */
-export function Figure({ label, value }: { label: string; value: string }): ReactElement {
+export const Figure = memo(({ label, value }: { label: string; value: string }) => {
   const styles = useStyles();
   return (
     <View style={styles.figure}>
@@ -72,7 +72,7 @@ export function Figure({ label, value }: { label: string; value: string }): Reac
       </Text>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(colors => ({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },

@@ -1,4 +1,4 @@
-import React, { type ReactElement, type ReactNode } from 'react';
+import React, { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -19,7 +19,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function Notice({ tone, text, children }: Props): ReactElement {
+export const Notice = memo(({ tone, text, children }: Props) => {
   const styles = useStyles();
   return (
     <View role={tone === 'danger' ? 'alert' : undefined} style={[styles.notice, styles[tone]]}>
@@ -30,7 +30,7 @@ export function Notice({ tone, text, children }: Props): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(colors => ({
   notice: { flexDirection: 'row', gap: space.s, padding: space.s + 2, borderRadius: shape.radius },

@@ -1,4 +1,4 @@
-import React, { type ReactElement } from 'react';
+import React, { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { DISPLAY_FONT, themedStyles } from './theme';
 
@@ -34,6 +34,7 @@ interface Props extends TextProps {
   tone?: Tone;
 }
 
-export function Text({ variant = 'body', tone = 'text', style, ...rest }: Props): ReactElement {
-  return <NativeText {...rest} style={[variants[variant], useTones()[tone], style]} />;
-}
+// Most text stays the same from one keystroke to the next.
+export const Text = memo(({ variant = 'body', tone = 'text', style, ...rest }: Props) => (
+  <NativeText {...rest} style={[variants[variant], useTones()[tone], style]} />
+));

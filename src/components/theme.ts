@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 
 const light = {
   enamel: '#14502C',
@@ -60,8 +61,11 @@ export const CHART_FONT = 'system-ui, sans-serif';
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
 export const shape = { radius: 8, edge: 2, target: 48, column: 640 } as const;
 
+/** One subscription to the system's setting, in AppShell, serves every piece of text. */
+export const SchemeContext = createContext<keyof typeof PALETTES>('light');
+
 export function useScheme(): keyof typeof PALETTES {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return useContext(SchemeContext);
 }
 
 export function useColors(): Colors {

@@ -1,12 +1,15 @@
+import { CalculatorModes } from '../CalculatorModes';
+import { guarded } from '../onDemand';
 import { route, type Route } from './route';
 
 export const calculatorRoutes: Route[] = [
-  route({
+  // The core job comes with the first load.
+  {
     name: 'Calculator',
     path: 'calculator',
     title: 'Calculator',
-    load: async () => (await import('../CalculatorModes')).CalculatorModes,
-  }),
+    component: guarded(CalculatorModes),
+  },
   route({
     name: 'MeasureArea',
     path: 'calculator/measure',

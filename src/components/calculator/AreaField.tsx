@@ -1,6 +1,7 @@
 import React, { memo, useCallback } from 'react';
 import type { Entry } from '../../types/entry';
-import { keptArea, useArea, useDraft } from '../../utils/store/calculator';
+import { keptArea, selectArea, useDraft } from '../../utils/store/calculator';
+import { useAppSelector } from '../../utils/store/store';
 import { useActiveZones } from '../../utils/store/zones';
 import { entryOf } from '../../utils/units/entries';
 import { AREA_UNITS } from '../../utils/units/units';
@@ -44,7 +45,7 @@ const NO_ZONES: string[] = [];
 /** The one area of every mode: typed, measured, or the sum of zones. */
 export const AreaField = memo(({ error }: { error?: string }) => {
   const [draft, change] = useDraft(keptArea);
-  const { sqFt, zones } = useArea();
+  const { sqFt, zones } = useAppSelector(selectArea);
   const type = useCallback((typed: Entry) => change({ typed, zoneIds: NO_ZONES }), [change]);
   return (
     <Stack gap="s">

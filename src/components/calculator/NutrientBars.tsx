@@ -4,7 +4,7 @@ import { N_LIMIT_LB_PER_1K, NUTRIENTS, type Npk, type Nutrient } from '../../uti
 import { useFormat } from '../../utils/store/profile';
 import { PanelText } from '../PanelText';
 import { PALETTES, space, themedStyles } from '../theme';
-import { NUTRIENT_NAMES } from './problemWords';
+import { nitrogenDigits, NUTRIENT_NAMES } from './problemWords';
 
 export interface Segment {
   /** Which of the theme's series colours it takes. */
@@ -29,11 +29,38 @@ const LEAST_SCALE = 1.25 * N_LIMIT_LB_PER_1K;
 // The panel is dark in both themes.
 const SERIES = PALETTES.dark.series;
 
-const Basis = memo(({ text }: { text: string }) => (
-  <PanelText variant="small" tone="onEnamelMuted">
-    {text}
-  </PanelText>
-));
+interface BarProps {
+  name: string;
+  figure: string;
+  large: boolean;
+  /** Each part's series and width, and the limit's place, in percent of the bar. */
+  parts: [series: number, pct: number][];
+  limitPct: number | null;
+}
+
+const Bar = memo(
+  ({ name, figure, large, parts, limitPct }: BarProps) => {
+    const styles = useStyles();
+    return (
+      <View style={styles.cell}>
+        <PanelText variant={large ? 'title' : 'heading'} tone={large ? 'marking' : 'onEnamel'}>
+          {figure}
+          <PanelText variant="small" tone="onEnamelMuted">{` ${name}`}</PanelText>
+        </PanelText>
+        <View style={styles.track}>
+          {parts.map(([series, pct]) => (
+            <View
+              key={series}
+              style={[styles.segment, { width: `${pct}%`, backgroundColor: SERIES[series] }]}
+            />
+          ))}
+          {limitPct !== null && <View style={[styles.limit, { left: `${limitPct}%` }]} />}
+        </View>
+      </View>
+    );
+  },
+  (a, b) => JSON.stringify(a) === JSON.stringify(b),
+);
 
 /** N, P₂O₅ and K₂O on one scale, with the nitrogen limit marked. */
 export function NutrientBars({
@@ -45,41 +72,34 @@ export function NutrientBars({
   const styles = useStyles();
   const format = useFormat();
   const scale = total ? Math.max(LEAST_SCALE, total.n, total.p, total.k) : LEAST_SCALE;
-  const share = (lbPer1k: number): `${number}%` => `${(100 * lbPer1k) / scale}%`;
+  const pct = (lbPer1k: number): number => Math.round((1000 * lbPer1k) / scale) / 10;
   return (
     <View>
       <View style={styles.cells}>
         {NUTRIENTS.map(nutrient => (
-          <View key={nutrient} style={styles.cell}>
-            <PanelText variant={large ? 'title' : 'heading'} tone={large ? 'marking' : 'onEnamel'}>
-              {total && !unstated.includes(nutrient) ? format.nutrient(total[nutrient]) : '–'}
-              <PanelText variant="small" tone="onEnamelMuted" style={styles.name}>
-                {` ${NUTRIENT_NAMES[nutrient]}`}
-              </PanelText>
-            </PanelText>
-            <View style={styles.track}>
-              {segments.map(
-                ({ series, nutrients }) =>
-                  nutrients[nutrient] > 0 && (
-                    <View
-                      key={series}
-                      style={[
-                        styles.segment,
-                        { width: share(nutrients[nutrient]), backgroundColor: SERIES[series] },
-                      ]}
-                    />
-                  ),
-              )}
-              {nutrient === 'n' && (
-                <View style={[styles.limit, { left: share(N_LIMIT_LB_PER_1K) }]} />
-              )}
-            </View>
-          </View>
+          <Bar
+            key={nutrient}
+            name={NUTRIENT_NAMES[nutrient]}
+            figure={
+              total && !unstated.includes(nutrient)
+                ? format.nutrient(
+                    total[nutrient],
+                    nutrient === 'n' ? nitrogenDigits(total.n, format) : undefined,
+                  )
+                : '–'
+            }
+            large={large}
+            parts={segments
+              .filter(({ nutrients }) => nutrients[nutrient] > 0)
+              .map(({ series, nutrients }) => [series, pct(nutrients[nutrient])])}
+            limitPct={nutrient === 'n' ? pct(N_LIMIT_LB_PER_1K) : null}
+          />
         ))}
       </View>
-      <Basis
-        text={`per ${format.nutrientBasis} · the mark is ${format.nutrient(N_LIMIT_LB_PER_1K)} N`}
-      />
+      <PanelText
+        variant="small"
+        tone="onEnamelMuted"
+      >{`per ${format.nutrientBasis} · the mark is ${format.nutrient(N_LIMIT_LB_PER_1K)} N`}</PanelText>
     </View>
   );
 }
@@ -87,7 +107,6 @@ export function NutrientBars({
 const useStyles = themedStyles(colors => ({
   cells: { flexDirection: 'row', gap: space.s + 2, marginBottom: space.xs },
   cell: { flex: 1, justifyContent: 'space-between', gap: 2 },
-  name: { fontSize: 14 },
   track: { flexDirection: 'row', height: 8, borderRadius: 2, backgroundColor: colors.enamelInset },
   segment: { borderRightWidth: 1, borderColor: colors.enamelInset },
   limit: {

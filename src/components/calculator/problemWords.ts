@@ -1,7 +1,7 @@
 import { MAX_AREA_SQ_FT } from '../../types/records/zone';
 import { LIGHTEST_SPREAD_LB_PER_1K } from '../../utils/lawn/calculator/guards';
 import type { Blocker, Field, Warning } from '../../utils/lawn/calculator/problems';
-import { N_LIMIT_LB_PER_1K, type Nutrient } from '../../utils/lawn/nutrients';
+import { isOverNitrogenLimit, N_LIMIT_LB_PER_1K, type Nutrient } from '../../utils/lawn/nutrients';
 import type { Format } from '../../utils/units/format';
 import { digitsToDiffer, formatNumber } from '../../utils/units/formatNumber';
 import {
@@ -80,9 +80,16 @@ export function usualDensity(format: Format): string {
   return `Most weigh ${format.system === 'metric' ? '1 to 1.45 kg/L' : '8.3 to 12 lb/gal'}. Check the number and its unit.`;
 }
 
-export function overLimitWords(lbPer1k: number, format: Format): string {
+/** Over the limit, nitrogen prints with enough digits to differ from it. */
+export function nitrogenDigits(lbPer1k: number, format: Format): number | undefined {
   const unit = format.system === 'metric' ? 'g_m2' : 'lb_1k';
-  const digits = digitsToDiffer(fromStored(lbPer1k, unit), fromStored(N_LIMIT_LB_PER_1K, unit));
+  return isOverNitrogenLimit(lbPer1k)
+    ? digitsToDiffer(fromStored(lbPer1k, unit), fromStored(N_LIMIT_LB_PER_1K, unit))
+    : undefined;
+}
+
+export function overLimitWords(lbPer1k: number, format: Format): string {
+  const digits = nitrogenDigits(lbPer1k, format);
   const limit = format.system === 'metric' ? format.nutrient(N_LIMIT_LB_PER_1K, digits) : '1.0 lb';
   return `${format.nutrient(lbPer1k, digits)} N per ${format.nutrientBasis} is over the ${limit} limit and can burn the lawn.`;
 }

@@ -99,7 +99,7 @@ export function Attribution(): ReactElement {
   return (
     <View style={styles.links}>
       <Link label={CREDIT} url="https://open-meteo.com/" />
-      <Link label="CC BY 4.0, adapted" url="https://creativecommons.org/licenses/by/4.0/" />
+      <Link label="CC BY, adapted" url="https://creativecommons.org/licenses/by/4.0/" />
     </View>
   );
 }

@@ -1,10 +1,11 @@
-import React, { memo } from 'react';
+import React, { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { NextSteps } from '../../components/calculator/NextSteps';
 import { NUTRIENT_NAMES } from '../../components/calculator/problemWords';
 import { useShare } from '../../components/calculator/useShare';
 import { Fold } from '../../components/Fold';
+import { useAfterPaint } from '../../components/useAfterPaint';
 import { useGo } from '../../components/useGo';
 import { unstatedNutrients } from '../../utils/lawn/calculator/material';
 import { NUTRIENTS } from '../../utils/lawn/nutrients';
@@ -13,11 +14,10 @@ import { singleParams } from '../../utils/services/calculator/singleLink';
 import { useFormat } from '../../utils/store/profile';
 import { answerWords } from './answerWords';
 import { Details } from './Details';
-import type { Calculation } from './useCalculation';
+import { useCalculation, type Calculation } from './useCalculation';
 import { Working } from './Working';
 
-/** What follows from an answer: when to do it, logging and sharing it, and every figure behind it. */
-export const Aftermath = memo(
+const Figures = memo(
   ({ calculation: { draft, zones, question, outcome } }: { calculation: Calculation }) => {
     const go = useGo();
     const format = useFormat();
@@ -83,3 +83,8 @@ export const Aftermath = memo(
     );
   },
 );
+
+/** What follows from an answer: when to do it, logging and sharing it, and every figure behind it. */
+export function Aftermath(): ReactElement {
+  return <Figures calculation={useAfterPaint(useCalculation())} />;
+}

@@ -5,19 +5,15 @@ import { blockerHeadline, blockerReason } from '../../components/calculator/prob
 import { Notice } from '../../components/Notice';
 import { space } from '../../components/theme';
 import { Verdict } from '../../components/Verdict';
-import type { Outcome, Question } from '../../utils/lawn/calculator/calculate';
+
 import { unstatedNutrients } from '../../utils/lawn/calculator/material';
 
 import { useFormat } from '../../utils/store/profile';
 import { answerWords } from './answerWords';
+import { useCalculation } from './useCalculation';
 
-export function AnswerPanel({
-  outcome,
-  question,
-}: {
-  outcome: Outcome;
-  question: Question;
-}): ReactElement {
+export function AnswerPanel(): ReactElement {
+  const { outcome, question } = useCalculation();
   const format = useFormat();
   const words = outcome.kind === 'blocked' ? null : answerWords(outcome, question, format);
   const nutrients = outcome.kind === 'answer' ? outcome.nutrients : null;

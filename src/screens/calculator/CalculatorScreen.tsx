@@ -1,4 +1,4 @@
-import React, { useDeferredValue, useMemo, type ReactElement } from 'react';
+import React, { useMemo, type ReactElement } from 'react';
 import { AreaField } from '../../components/calculator/AreaField';
 import { ModeSwitch } from '../../components/calculator/ModeSwitch';
 import { OpenLink } from '../../components/calculator/OpenLink';
@@ -6,37 +6,35 @@ import { errorUnder } from '../../components/calculator/problemWords';
 import { SprayerFields } from '../../components/calculator/SprayerFields';
 import { StartOver } from '../../components/calculator/StartOver';
 import { Screen } from '../../components/Screen';
+import type { Form } from '../../types/records/product';
 import type { ScreenProps } from '../../types/routes';
 import { blankSingle } from '../../utils/services/calculator/blankDrafts';
 import { startOf } from '../../utils/services/calculator/readSingle';
-import { keptSingles } from '../../utils/store/calculator';
+import { keptSingles, useDraft } from '../../utils/store/calculator';
 import { openSingleLink } from '../../utils/store/openInCalculator';
 import { useFormat } from '../../utils/store/profile';
+import { useAppSelector } from '../../utils/store/store';
 import { Aftermath } from './Aftermath';
 import { AnswerPanel } from './AnswerPanel';
 import { BagFold } from './BagFold';
 import { DoseFields } from './DoseFields';
 import { ProductSection } from './ProductSection';
-import { useCalculation } from './useCalculation';
+import { selectForm, useBlocker } from './useCalculation';
 
-export function CalculatorScreen({ route }: ScreenProps<'Single'>): ReactElement {
+function Fields({ form }: { form: Form }): ReactElement {
   const format = useFormat();
-  const calculation = useCalculation();
-  const { draft, change, question, outcome } = calculation;
-  const { form } = draft;
-  const blocker = outcome.kind === 'blocked' ? outcome.blocker : null;
+  const [draft, change] = useDraft(keptSingles[form]);
+  const blocker = useBlocker();
   const spot = startOf(draft) === 'spot';
-  const blank = useMemo(() => blankSingle(form), [form]);
   return (
-    <Screen
-      title="Calculator"
-      actions={<StartOver kept={keptSingles[form]} blank={blank} />}
-      pinned={<AnswerPanel outcome={outcome} question={question} />}
-      panel={<ModeSwitch mode={form} />}
-    >
-      <OpenLink params={route.params} open={openSingleLink} />
+    <>
       {!spot && <AreaField error={errorUnder('area', blocker, format)} />}
-      <ProductSection draft={draft} change={change} blocker={blocker} />
+      <ProductSection
+        draft={draft}
+        change={change}
+        error={errorUnder('analysis', blocker, format)}
+        densityError={errorUnder('density', blocker, format)}
+      />
       <DoseFields draft={draft} change={change} blocker={blocker} />
       {form === 'liquid' && (
         <SprayerFields
@@ -46,8 +44,23 @@ export function CalculatorScreen({ route }: ScreenProps<'Single'>): ReactElement
         />
       )}
       {!spot && <BagFold draft={draft} change={change} />}
-      {/* The answer is drawn first; what lies below the fields follows a frame later. */}
-      <Aftermath calculation={useDeferredValue(calculation)} />
+    </>
+  );
+}
+
+export function CalculatorScreen({ route }: ScreenProps<'Single'>): ReactElement {
+  const form = useAppSelector(selectForm);
+  const blank = useMemo(() => blankSingle(form), [form]);
+  return (
+    <Screen
+      title="Calculator"
+      actions={<StartOver kept={keptSingles[form]} blank={blank} />}
+      pinned={<AnswerPanel />}
+      panel={<ModeSwitch mode={form} />}
+    >
+      <OpenLink params={route.params} open={openSingleLink} />
+      <Fields form={form} />
+      <Aftermath />
     </Screen>
   );
 }

@@ -1,28 +1,34 @@
-import React, { useCallback, type ReactElement } from 'react';
+import React, { memo, useCallback } from 'react';
 import { AnalysisFields } from '../../components/calculator/AnalysisFields';
 import { ControlFields } from '../../components/calculator/ControlFields';
 import { DensityFields } from '../../components/calculator/DensityFields';
-import { errorUnder } from '../../components/calculator/problemWords';
 import { ProductPicker } from '../../components/calculator/ProductPicker';
 import { OneOf } from '../../components/fields/Choices';
 import { optionsOf } from '../../components/fields/SelectField';
 import { Section } from '../../components/Layout';
 import type { ProductDraft, SingleDraft } from '../../types/calculatorDraft';
-import type { Blocker } from '../../utils/lawn/calculator/problems';
 import { singleWithDry, singleWithProduct } from '../../utils/services/calculator/editSingle';
 import type { Change } from '../../utils/store/calculator';
-import { useFormat } from '../../utils/store/profile';
 
 interface Props {
   draft: SingleDraft;
   change: Change<SingleDraft>;
-  blocker: Blocker | null;
+  error?: string;
+  densityError?: string;
 }
 
 const SOURCES = optionsOf({ concentrate: 'Concentrate', dry: 'Dry, to dissolve' });
 
-export function ProductSection({ draft, change, blocker }: Props): ReactElement {
-  const format = useFormat();
+const SourceField = memo(({ dry, change }: { dry: boolean; change: Change<SingleDraft> }) => (
+  <OneOf
+    label="It comes as"
+    options={SOURCES}
+    value={dry ? 'dry' : 'concentrate'}
+    onChange={source => change(old => singleWithDry(old, source === 'dry'))}
+  />
+));
+
+export const ProductSection = memo(({ draft, change, error, densityError }: Props) => {
   const pick = useCallback(
     (product: ProductDraft) => change(old => singleWithProduct(old, product)),
     [change],
@@ -38,21 +44,10 @@ export function ProductSection({ draft, change, blocker }: Props): ReactElement 
         />
       }
     >
-      {draft.form === 'liquid' && (
-        <OneOf
-          label="It comes as"
-          options={SOURCES}
-          value={draft.dry ? 'dry' : 'concentrate'}
-          onChange={source => change(old => singleWithDry(old, source === 'dry'))}
-        />
-      )}
-      <AnalysisFields
-        draft={draft}
-        change={change}
-        error={errorUnder('analysis', blocker, format)}
-      />
-      <DensityFields draft={draft} change={change} error={errorUnder('density', blocker, format)} />
+      {draft.form === 'liquid' && <SourceField dry={draft.dry} change={change} />}
+      <AnalysisFields draft={draft} change={change} error={error} />
+      <DensityFields draft={draft} change={change} error={densityError} />
       <ControlFields draft={draft} change={change} />
     </Section>
   );
-}
+});

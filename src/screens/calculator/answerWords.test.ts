@@ -42,7 +42,7 @@ test('with several fills the headline is one fill’s measure, never the total',
   });
   expect([headline, lines[0]]).toEqual([
     'Add 8 fl oz per fill',
-    'Then fill to 4 gal. 3 fills. The last takes 4 fl oz.',
+    'Then fill to 4 gal. The last of 3 fills takes 4 fl oz, filled to 2 gal.',
   ]);
 });
 

@@ -4,7 +4,7 @@ import type { Answer, Question, SpotAnswer, Spray } from '../../utils/lawn/calcu
 import { fillCount, inFill } from '../../utils/lawn/calculator/fills';
 import type { Dial } from '../../utils/lawn/calculator/hoseEnd';
 import { formatIn, type Format } from '../../utils/units/format';
-import { formatMoney, formatNumber, plural } from '../../utils/units/formatNumber';
+import { formatMoney, plural } from '../../utils/units/formatNumber';
 import {
   formatBagShare,
   formatCarrier,
@@ -56,19 +56,22 @@ function sprayWords(
   const [first, last] = hoseEnd ? hoseEnd.jars : fills;
   const count = fillCount(hoseEnd ? hoseEnd.jars : fills);
   const dose = measure(inFill(first!, answer.amount));
-  const rest = last ? ` The last takes ${measure(inFill(last, answer.amount))}.` : '';
+  const lastOf = (vessel: string, level: (gal: number) => string): string =>
+    last
+      ? `The last of ${plural(count, vessel)} takes ${measure(inFill(last, answer.amount))}, filled to ${level(last.gal)}.`
+      : `It takes ${plural(count, vessel)}.`;
   if (hoseEnd) {
-    const jars = count > 1 ? `each full jar (${formatNumber(count)} in all)` : 'the jar';
+    const more = count > 1 ? ` ${lastOf('jar', format.volume)}` : '';
     return [
       `Set the dial to ${hoseEnd.dial.label}`,
-      `Put ${dose} in ${jars}, top up to ${format.volume(first!.gal)} and spray until empty.${rest}`,
+      `Put ${dose} in the jar, top up to ${format.volume(first!.gal)} and spray until empty.${more}`,
     ];
   }
   // With several fills, the total must never read as what goes in one tank.
   return count > 1
     ? [
         `Add ${dose} per fill`,
-        `Then fill to ${format.water(first!.gal)}. ${plural(count, 'fill')}.${rest}`,
+        `Then fill to ${format.water(first!.gal)}. ${lastOf('fill', format.water)}`,
       ]
     : [`Add ${dose}`, `Then fill to ${format.water(first!.gal)}.`];
 }

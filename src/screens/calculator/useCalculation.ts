@@ -1,33 +1,47 @@
-import { useMemo } from 'react';
+import { createSelector } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import type { SingleDraft } from '../../types/calculatorDraft';
+import type { Form } from '../../types/records/product';
 import type { Zone } from '../../types/records/zone';
 import { calculate, type Outcome, type Question } from '../../utils/lawn/calculator/calculate';
+import type { Blocker } from '../../utils/lawn/calculator/problems';
 import { questionOf } from '../../utils/services/calculator/readSingle';
-import {
-  keptMode,
-  keptSingles,
-  keptSprayer,
-  useArea,
-  useDraft,
-  type Change,
-} from '../../utils/store/calculator';
-import { useAppSelector } from '../../utils/store/store';
+import { keptMode, keptSingles, keptSprayer, selectArea } from '../../utils/store/calculator';
+import { useAppSelector, type AppState } from '../../utils/store/store';
+
+// Each part of the screen subscribes for itself, so that a keystroke redraws only what it changes.
 
 export interface Calculation {
   draft: SingleDraft;
-  change: Change<SingleDraft>;
   zones: Zone[];
   question: Question;
   outcome: Outcome;
 }
 
-export function useCalculation(): Calculation {
-  const mode = useAppSelector(keptMode.select);
-  const [draft, change] = useDraft(keptSingles[mode === 'combined' ? 'granular' : mode]);
-  const sprayer = useAppSelector(keptSprayer.select);
-  const { sqFt, zones } = useArea();
-  return useMemo(() => {
+export function selectForm(state: AppState): Form {
+  const mode = keptMode.select(state);
+  return mode === 'combined' ? 'granular' : mode;
+}
+
+const selectCalculation = createSelector(
+  [
+    (state: AppState) => keptSingles[selectForm(state)].select(state),
+    keptSprayer.select,
+    selectArea,
+  ],
+  (draft, sprayer, { sqFt, zones }): Calculation => {
     const question = questionOf(draft, sqFt, sprayer);
-    return { draft, change, zones, question, outcome: calculate(question) };
-  }, [change, draft, sprayer, sqFt, zones]);
+    return { draft, zones, question, outcome: calculate(question) };
+  },
+);
+
+export function useCalculation(): Calculation {
+  return useAppSelector(selectCalculation);
+}
+
+export function useBlocker(): Blocker | null {
+  return useAppSelector(state => {
+    const { outcome } = selectCalculation(state);
+    return outcome.kind === 'blocked' ? outcome.blocker : null;
+  }, shallowEqual);
 }

@@ -1,19 +1,19 @@
-import React, { memo } from 'react';
+import React, { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { NUTRIENT_NAMES } from '../../components/calculator/problemWords';
 import { Figure, Section } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { useAfterPaint } from '../../components/useAfterPaint';
 import { useGo } from '../../components/useGo';
 import { NUTRIENTS } from '../../utils/lawn/nutrients';
 import { useFormat } from '../../utils/store/profile';
 import { formatMoney } from '../../utils/units/formatNumber';
 import { formatMeasure, formatRate } from '../../utils/units/measures';
 import { MixNextSteps } from './MixNextSteps';
-import type { LiveMix } from './useMix';
+import { useMix, type LiveMix } from './useMix';
 
-/** The way on to the mix sheet and the log, and what each product brings. */
-export const Breakdown = memo(({ mix }: { mix: LiveMix }) => {
+const Figures = memo(({ mix }: { mix: LiveMix }) => {
   const go = useGo();
   const format = useFormat();
   const { batch } = mix.totals;
@@ -51,3 +51,8 @@ export const Breakdown = memo(({ mix }: { mix: LiveMix }) => {
     </>
   );
 });
+
+/** The way on to the mix sheet and the log, and what each product brings. */
+export function Breakdown(): ReactElement {
+  return <Figures mix={useAfterPaint(useMix())} />;
+}

@@ -1,4 +1,4 @@
-import React, { useDeferredValue, useEffect, type ReactElement } from 'react';
+import React, { useEffect, type ReactElement } from 'react';
 import { AreaField } from '../../components/calculator/AreaField';
 import { ModeSwitch } from '../../components/calculator/ModeSwitch';
 import { OpenLink } from '../../components/calculator/OpenLink';
@@ -7,23 +7,31 @@ import { SprayerFields } from '../../components/calculator/SprayerFields';
 import { StartOver } from '../../components/calculator/StartOver';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../types/routes';
+import type { Field } from '../../utils/lawn/calculator/problems';
 import { isInTank } from '../../utils/lawn/mix/totals';
 import { BLANK_MIX } from '../../utils/services/calculator/blankDrafts';
 import { keptMix, keptMode } from '../../utils/store/calculator';
 import { useSetKept } from '../../utils/store/kept';
 import { openMixLink } from '../../utils/store/openInCalculator';
 import { useFormat } from '../../utils/store/profile';
+import { useAppSelector } from '../../utils/store/store';
 import { Breakdown } from './Breakdown';
 import { GoalFields } from './GoalFields';
 import { Rows } from './Rows';
 import { TotalsPanel } from './TotalsPanel';
-import { useMix } from './useMix';
+import { selectMix } from './useMix';
+
+function useErrorUnder(field: Field): string | undefined {
+  const format = useFormat();
+  return useAppSelector(state => {
+    const { batch } = selectMix(state).totals;
+    return errorUnder(field, batch.kind === 'blocked' ? batch.blocker : null, format);
+  });
+}
 
 export function CombinedScreen({ route }: ScreenProps<'Combined'>): ReactElement {
-  const format = useFormat();
-  const mix = useMix();
-  const { batch } = mix.totals;
-  const blocker = batch.kind === 'blocked' ? batch.blocker : null;
+  const hasTank = useAppSelector(state => selectMix(state).rows.some(isInTank));
+  const [areaError, carrierError] = [useErrorUnder('area'), useErrorUnder('carrier')];
   // A link opens this mode too, and the next start should return to it.
   const setMode = useSetKept(keptMode);
   useEffect(() => setMode('combined'), [setMode]);
@@ -31,17 +39,15 @@ export function CombinedScreen({ route }: ScreenProps<'Combined'>): ReactElement
     <Screen
       title="Calculator"
       actions={<StartOver kept={keptMix} blank={BLANK_MIX} />}
-      pinned={<TotalsPanel mix={mix} />}
+      pinned={<TotalsPanel />}
       panel={<ModeSwitch mode="combined" />}
     >
       <OpenLink params={route.params} open={openMixLink} />
-      <AreaField error={errorUnder('area', blocker, format)} />
-      <Rows mix={mix} />
-      <GoalFields mix={mix} />
-      {mix.rows.some(isInTank) && (
-        <SprayerFields job="mix" carrierError={errorUnder('carrier', blocker, format)} />
-      )}
-      <Breakdown mix={useDeferredValue(mix)} />
+      <AreaField error={areaError} />
+      <Rows />
+      <GoalFields />
+      {hasTank && <SprayerFields job="mix" carrierError={carrierError} />}
+      <Breakdown />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { NumberField } from '../../components/fields/NumberField';
 import { Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
+import { useSteady } from '../../components/useSteady';
 import type { MixDraft } from '../../types/calculatorDraft';
 import type { Entry } from '../../types/entry';
 import { STRAIGHTS } from '../../utils/lawn/calculator/generics';
@@ -15,11 +16,11 @@ import { N_LIMIT_LB_PER_1K, NUTRIENTS, type Nutrient } from '../../utils/lawn/nu
 import { nextId, rowOf } from '../../utils/services/calculator/blankDrafts';
 import { fromGeneric } from '../../utils/services/calculator/editProduct';
 import { withRates } from '../../utils/services/calculator/readMix';
-import type { Change } from '../../utils/store/calculator';
+import { keptMix, useChange, type Change } from '../../utils/store/calculator';
 import { useFormat } from '../../utils/store/profile';
 import { inSystem } from '../../utils/units/entries';
 import type { Format } from '../../utils/units/format';
-import type { LiveMix } from './useMix';
+import { useMix, type LiveMix } from './useMix';
 
 const GoalField = memo(
   ({ nutrient, entry, change }: { nutrient: Nutrient; entry: Entry; change: Change<MixDraft> }) => {
@@ -56,9 +57,12 @@ function explanation({ solution, goalProblem }: LiveMix, format: Format): string
   return `${blanks} ${chosen}${spare}`;
 }
 
-export function GoalFields({ mix }: { mix: LiveMix }): ReactElement {
+export function GoalFields(): ReactElement {
+  const mix = useMix();
+  const change = useChange(keptMix);
+  const setSolving = useSteady((solving: boolean) => change({ solving }));
   const format = useFormat();
-  const { draft, change, solution } = mix;
+  const { draft, solution } = mix;
   const addStraight = (nutrient: Nutrient): void =>
     change(({ rows }) => ({
       rows: [...rows, rowOf(fromGeneric(STRAIGHTS[nutrient], 'granular'), nextId(rows))],
@@ -69,7 +73,7 @@ export function GoalFields({ mix }: { mix: LiveMix }): ReactElement {
         label="Find the rates for me"
         hint="From a soil test’s goals and the products above."
         value={draft.solving}
-        onChange={solving => change({ solving })}
+        onChange={setSolving}
       />
       {draft.solving && (
         <>

@@ -5,15 +5,17 @@ import { blockerHeadline, blockerReason } from '../../components/calculator/prob
 import { Text } from '../../components/Text';
 import { space, themedStyles } from '../../components/theme';
 import { useToast } from '../../components/Toast';
+import { useAfterPaint } from '../../components/useAfterPaint';
 import { isFixed, MAX_ROWS } from '../../utils/lawn/mix/rows';
 import { blankProduct, nextId, rowOf } from '../../utils/services/calculator/blankDrafts';
 import { readMix, withRates } from '../../utils/services/calculator/readMix';
 import type { Format } from '../../utils/units/format';
+import { keptMix, useChange } from '../../utils/store/calculator';
 import { useFormat } from '../../utils/store/profile';
 import { formatMeasure, formatRate } from '../../utils/units/measures';
 import { RowEditor } from './RowEditor';
 import { RowLine } from './RowLine';
-import type { LiveMix } from './useMix';
+import { useMix, type LiveMix } from './useMix';
 
 function statusOf(
   id: string,
@@ -32,11 +34,15 @@ function statusOf(
       : 'None';
 }
 
-export function Rows({ mix }: { mix: LiveMix }): ReactElement {
+export function Rows(): ReactElement {
+  const mix = useMix();
+  const change = useChange(keptMix);
+  // The lines repeat the panel's amounts, so they may follow it by a frame. The open row's fields may not.
+  const late = useAfterPaint(mix);
   const styles = useStyles();
   const format = useFormat();
   const toast = useToast();
-  const { draft, change, rows, totals, solution } = mix;
+  const { draft, rows, totals, solution } = mix;
   const { carrierGalPer1k } = mix.ground;
   // Until the user chooses, a lone row is open and several are folded.
   const [chosenId, setOpenId] = useState<string | null>();
@@ -83,7 +89,11 @@ export function Rows({ mix }: { mix: LiveMix }): ReactElement {
               id={row.id}
               index={index}
               name={row.name}
-              status={statusOf(row.id, mix, format)}
+              status={statusOf(
+                row.id,
+                late.rows.some(({ id }) => id === row.id) ? late : mix,
+                format,
+              )}
               complete={!blocker}
               fixed={draft.solving && isFixed(row)}
               open={open}

@@ -8,17 +8,19 @@ import { PanelText } from '../../components/PanelText';
 import { space } from '../../components/theme';
 import { scaledToLimit, type OverLimit } from '../../utils/lawn/mix/totals';
 import { withRates } from '../../utils/services/calculator/readMix';
+import { keptMix, useChange } from '../../utils/store/calculator';
 import { useFormat } from '../../utils/store/profile';
 import { formatMeasure } from '../../utils/units/measures';
 import { batchLine, mixNotices, overLimitNotice, solutionNotices } from './mixWords';
-import type { LiveMix } from './useMix';
+import { useMix } from './useMix';
 
 /** More amounts than this would push the rows, which show them too, off a small screen. */
 const MOST_AMOUNTS = 3;
 
-export function TotalsPanel({ mix }: { mix: LiveMix }): ReactElement {
+export function TotalsPanel(): ReactElement {
   const format = useFormat();
-  const { rows, totals, solution, change } = mix;
+  const { rows, totals, solution } = useMix();
+  const change = useChange(keptMix);
   const { batch, dosed, overLimit } = totals;
   const started = dosed.length > 0;
   const segments = dosed.map(({ id, nutrients }) => ({

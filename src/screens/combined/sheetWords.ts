@@ -41,7 +41,7 @@ function loadList(load: TankLoad, alone: boolean, format: Format): Checklist {
         : 'The last fill',
     rounds: load.count,
     tasks: [
-      { text: `Put in about ${format.water(load.startGal)} of water` },
+      { text: `Put in about ${format.water(load.startGal, 2)} of water` },
       ...load.measures.map(measure => ({
         text: `Add ${measureOf(measure, format)}`,
         hint: HINTS[measure.row.formulation ?? 'flowable'],

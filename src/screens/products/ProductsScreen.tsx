@@ -1,4 +1,4 @@
-import React, { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import React, { memo, useMemo, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { CategoryChip } from '../../components/CategoryChip';
 import { EmptyState } from '../../components/EmptyState';
@@ -6,6 +6,7 @@ import { TextField } from '../../components/fields/TextField';
 import { ListRow } from '../../components/ListRow';
 import { ListScreen } from '../../components/ListScreen';
 import { CATEGORY_LABELS, WAY_LABELS, wayOf } from '../../components/productWords';
+import { useAfterPaint } from '../../components/useAfterPaint';
 import { useGo } from '../../components/useGo';
 import type { Product } from '../../types/records/product';
 import { analysisText } from '../../utils/services/calculator/readProduct';
@@ -47,7 +48,7 @@ export function ProductsScreen(): ReactElement {
       ),
     [products],
   );
-  const sought = useDeferredValue(query);
+  const sought = useAfterPaint(query);
   return (
     <ListScreen
       title="Product Library"

@@ -21,7 +21,8 @@ export function SoilPhScreen({ route, navigation }: ScreenProps<'SoilPh'>): Reac
   const zones = useAppSelector(selectZones);
   const all = useRecords('phReading');
   const zone =
-    zones.find(({ id }) => id === route.params?.zoneId) ?? zones.find(({ archived }) => !archived);
+    zones.find(({ id }) => id === (route.params?.zoneId ?? all.at(-1)?.zoneId)) ??
+    zones.find(({ archived }) => !archived);
   const readings = useMemo(
     () => newestFirst(all.filter(reading => reading.zoneId === zone?.id)),
     [all, zone],

@@ -29,7 +29,7 @@ export function PhotoButtons({ onPhoto, onDenied }: Props): ReactElement {
     });
   return (
     <>
-      <Columns minWidth={150}>
+      <Columns minWidth={172}>
         <Button
           icon="camera"
           label="Take a photo"

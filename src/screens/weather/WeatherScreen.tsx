@@ -1,5 +1,7 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import React, { useMemo, type ReactElement } from 'react';
+import { optionsOf } from '../../components/fields/SelectField';
+import { PanelTabs } from '../../components/PanelTabs';
 import { Screen } from '../../components/Screen';
 import { useWateringPlan } from '../../components/weather/useWatering';
 import { Attribution, NoWeather, StaleNotice } from '../../components/weather/WeatherStatus';
@@ -14,10 +16,15 @@ import { AnswerPanel } from './AnswerPanel';
 import { ForecastView } from './forecast/ForecastView';
 import { NowPanel } from './forecast/NowPanel';
 import { SprayView } from './spray/SprayView';
-import { VIEWS, ViewKeys } from './ViewKeys';
+
 import { WaterView } from './water/WaterView';
 
 const TITLE = 'Weather';
+const VIEWS = optionsOf<WeatherView>({
+  spray: 'Spray days',
+  water: 'Watering',
+  forecast: 'Forecast',
+});
 
 interface Props {
   state: WeatherState;
@@ -42,7 +49,7 @@ function Guidance({ state, weather, params }: Props): ReactElement {
       // Each view opens at its top.
       key={view}
       title={TITLE}
-      pinned={<ViewKeys view={view} onChange={show} />}
+      pinned={<PanelTabs label="Weather views" options={VIEWS} value={view} onChange={show} />}
       panel={
         view === 'forecast' ? (
           <NowPanel weather={weather} now={now} />

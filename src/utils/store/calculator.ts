@@ -1,4 +1,5 @@
-import { useCallback, useMemo } from 'react';
+import { createSelector } from '@reduxjs/toolkit';
+import { useCallback } from 'react';
 import * as z from 'zod';
 import {
   areaDraftSchema,
@@ -16,9 +17,9 @@ import { zonesAreaSqFt } from '../lawn/calculator/zoneShares';
 import { BLANK_MIX, blankShape, blankSingle } from '../services/calculator/blankDrafts';
 import type { Place } from '../services/calculator/linkValues';
 import { entryOf, storedOf } from '../units/entries';
-import { defineKept, useKept, type Kept } from './kept';
-import { useAppSelector, type AppThunk } from './store';
-import { useActiveZones } from './zones';
+import { defineKept, type Kept } from './kept';
+import { useAppDispatch, useAppSelector, type AppState, type AppThunk } from './store';
+import { selectActiveZones } from './zones';
 
 const keptSingle = (form: Form): Kept<SingleDraft> =>
   defineKept(`calculator.${form}`, singleDraftSchema, blankSingle(form));
@@ -53,10 +54,14 @@ export function patched<Draft extends object>(draft: Draft, patch: Patch<Draft>)
   return { ...draft, ...(typeof patch === 'function' ? patch(draft) : patch) };
 }
 
-/** A draft, and a function to change it that stays the same between renders. */
+/** It stays the same between renders. */
+export function useChange<Draft extends object>(kept: Kept<Draft>): Change<Draft> {
+  const dispatch = useAppDispatch();
+  return useCallback(patch => dispatch(kept.update(old => patched(old, patch))), [dispatch, kept]);
+}
+
 export function useDraft<Draft extends object>(kept: Kept<Draft>): [Draft, Change<Draft>] {
-  const [draft, update] = useKept(kept);
-  return [draft, useCallback(patch => update(old => patched(old, patch)), [update])];
+  return [useAppSelector(kept.select), useChange(kept)];
 }
 
 export interface Area {
@@ -65,15 +70,18 @@ export interface Area {
   zones: Zone[];
 }
 
-export function useArea(): Area {
-  const { typed, zoneIds } = useAppSelector(keptArea.select);
-  const all = useActiveZones();
-  const zones = useMemo(
-    () => zoneIds.flatMap(id => all.find(zone => zone.id === id) ?? []),
-    [all, zoneIds],
-  );
-  return { sqFt: zones.length > 0 ? zonesAreaSqFt(zones) : storedOf(typed), zones };
-}
+const selectPickedZones = createSelector(
+  [selectActiveZones, (state: AppState) => keptArea.select(state).zoneIds],
+  (zones, ids) => ids.flatMap(id => zones.find(zone => zone.id === id) ?? []),
+);
+
+export const selectArea = createSelector(
+  [keptArea.select, selectPickedZones],
+  ({ typed }, zones): Area => ({
+    sqFt: zones.length > 0 ? zonesAreaSqFt(zones) : storedOf(typed),
+    zones,
+  }),
+);
 
 export function setPlace({ area, carrier, tank, hose }: Place): AppThunk<void> {
   return dispatch => {

@@ -3,7 +3,7 @@ import type { Zone } from '../../types/records/zone';
 import { selectRecords } from './records';
 import { useAppSelector, type AppState } from './store';
 
-const selectActiveZones = createSelector(
+export const selectActiveZones = createSelector(
   [(state: AppState) => selectRecords(state, 'zone')],
   zones => zones.filter(zone => !zone.archived).sort((a, b) => a.name.localeCompare(b.name)),
 );

@@ -16,7 +16,7 @@ export interface Format {
   /** Of a product, in what it is measured out with: fl oz or mL up to a gallon or a litre. */
   volume(gal: number): string;
   /** Of a tank or its water: gal or L. */
-  water(gal: number): string;
+  water(gal: number, digits?: number): string;
   /** Of rain or watering. */
   depth(inches: number): string;
   temperature(fahrenheit: number): string;
@@ -40,7 +40,7 @@ const imperial: Format = {
     return `${formatIn(lb, isSmall(lb, 'lb') ? 'oz' : 'lb')}${grams}`;
   },
   volume: gal => formatIn(gal, isSmall(gal, 'gal') ? 'floz' : 'gal'),
-  water: gal => formatIn(gal, 'gal'),
+  water: (gal, digits) => formatIn(gal, 'gal', digits),
   depth: inches => `${formatNumber(Number(inches.toFixed(2)))} in`,
   temperature: fahrenheit => `${formatFixed(fahrenheit, 0)} °F`,
   wind: mph => `${formatFixed(mph, 0)} mph`,
@@ -53,7 +53,7 @@ const metric: Format = {
   nutrient: (lbPer1k, digits) => `${formatNumber(fromStored(lbPer1k, 'g_m2'), { digits })} g`,
   weight: lb => formatIn(lb, isSmall(lb, 'kg') ? 'g' : 'kg'),
   volume: gal => formatIn(gal, isSmall(gal, 'L') ? 'mL' : 'L'),
-  water: gal => formatIn(gal, 'L'),
+  water: (gal, digits) => formatIn(gal, 'L', digits),
   depth: inches => `${formatNumber(Number(fromStored(inches, 'mm').toFixed(1)), { digits: 2 })} mm`,
   temperature: fahrenheit => `${formatFixed(((fahrenheit - 32) * 5) / 9, 0)} °C`,
   wind: mph => `${formatFixed(mph * KM_PER_MILE, 0)} km/h`,

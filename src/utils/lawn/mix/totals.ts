@@ -11,7 +11,14 @@ import {
 import { labelWarnings, unstatedNutrients } from '../calculator/material';
 import { need, orBlocked, type Blocked, type Warning } from '../calculator/problems';
 import { exceeds, sum } from '../limits';
-import { forArea, isOverNitrogenLimit, mapNpk, N_LIMIT_LB_PER_1K, type Npk } from '../nutrients';
+import {
+  forArea,
+  isOverNitrogenLimit,
+  mapNpk,
+  N_LIMIT_LB_PER_1K,
+  NUTRIENTS,
+  type Npk,
+} from '../nutrients';
 import { doseRow, type BlockedRow, type DosedRow, type Row } from './rows';
 
 export interface Portion extends DosedRow {
@@ -103,6 +110,12 @@ function rowWarnings(row: DosedRow, { carrierGalPer1k }: Ground): Warning[] {
   ];
 }
 
+/** A pesticide concentrate prints no analysis. A weed-and-feed does, and its blank would hide nitrogen. */
+function isUnderstated(row: Row): boolean {
+  const blanks = unstatedNutrients(row.material).length;
+  return blanks > 0 && !(blanks === NUTRIENTS.length && isInTank(row));
+}
+
 function needsRinsing(rows: DosedRow[]): boolean {
   const sprayed = rows.filter(row => row.material.form !== 'granular');
   // A pesticide's own label says whether it may be rinsed.
@@ -124,7 +137,7 @@ export function totalsOf(rows: readonly Row[], ground: Ground): Totals {
   return {
     dosed,
     incomplete: all.filter(row => row.kind === 'blocked'),
-    understated: used.filter(({ material }) => unstatedNutrients(material).length > 0),
+    understated: used.filter(isUnderstated),
     nutrients: nutrientsOf(used),
     overLimit: overLimitOf(used),
     batch,

@@ -1,0 +1,49 @@
+import React, { memo } from 'react';
+import { View } from 'react-native';
+import { OptionPicker } from '../../utils/device/OptionPicker';
+import { useFormat } from '../../utils/store/profile';
+import { UNITS, type UnitId } from '../../utils/units/units';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { shape, space, themedStyles } from '../theme';
+
+interface Props {
+  label: string;
+  unit: UnitId | null;
+  units: readonly UnitId[];
+  onChange(unit: string): void;
+}
+
+/** Offers the user's own system's units first. */
+export const UnitPicker = memo(({ label, unit, units, onChange }: Props) => {
+  const styles = useStyles();
+  const { system } = useFormat();
+  const isForeign = (id: UnitId): number => Number(UNITS[id].metric !== (system === 'metric'));
+  const options = [...units]
+    .sort((a, b) => isForeign(a) - isForeign(b))
+    .map(id => ({ value: id, label: UNITS[id].label }));
+  return (
+    <View style={styles.picker}>
+      <OptionPicker label={label} value={unit} options={options} onChange={onChange}>
+        <View style={styles.face}>
+          <Text variant="label" tone={unit ? 'text' : 'caution'} style={styles.unit}>
+            {unit ? UNITS[unit].label : 'Pick unit'}
+          </Text>
+          <Icon name="menu-down" tone="action" />
+        </View>
+      </OptionPicker>
+    </View>
+  );
+});
+
+const useStyles = themedStyles(colors => ({
+  picker: { maxWidth: '64%', justifyContent: 'center', backgroundColor: colors.goodGround },
+  face: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: shape.target,
+    paddingLeft: space.s + 2,
+    paddingRight: 2,
+  },
+  unit: { flexShrink: 1 },
+}));

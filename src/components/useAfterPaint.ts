@@ -1,0 +1,20 @@
+import { startTransition, useEffect, useState } from 'react';
+
+/**
+ * `value`, one frame late. What is drawn from it never holds up the frame that answers a keystroke,
+ * as it still can with useDeferredValue.
+ */
+export function useAfterPaint<Value>(value: Value): Value {
+  const [late, setLate] = useState(value);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    const frame = requestAnimationFrame(
+      () => (timer = setTimeout(() => startTransition(() => setLate(value)))),
+    );
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, [value]);
+  return late;
+}
