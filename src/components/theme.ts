@@ -72,12 +72,13 @@ export function useColors(): Colors {
   return PALETTES[useScheme()];
 }
 
-/** Builds a sheet once for each palette, and returns the hook that picks between them. */
+/** Returns the hook that gives the sheet in the present palette. Each is built when first used. */
 export function themedStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(
   build: (colors: Colors) => Sheet,
 ): () => Sheet {
-  const sheets = { light: StyleSheet.create(build(light)), dark: StyleSheet.create(build(dark)) };
+  const sheets: Partial<Record<keyof typeof PALETTES, Sheet>> = {};
   return function useStyles() {
-    return sheets[useScheme()];
+    const scheme = useScheme();
+    return (sheets[scheme] ??= StyleSheet.create(build(PALETTES[scheme])));
   };
 }

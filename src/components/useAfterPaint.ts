@@ -2,10 +2,10 @@ import { startTransition, useEffect, useState } from 'react';
 
 /**
  * `value`, one frame late. What is drawn from it never holds up the frame that answers a keystroke,
- * as it still can with useDeferredValue.
+ * as it still can with useDeferredValue. `first` stands in for it in the very first frame.
  */
-export function useAfterPaint<Value>(value: Value): Value {
-  const [late, setLate] = useState(value);
+export function useAfterPaint<Value>(value: Value, first = value): Value {
+  const [late, setLate] = useState(first);
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
     const frame = requestAnimationFrame(

@@ -1,16 +1,18 @@
 import React, { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ProductDraft } from '../../types/calculatorDraft';
-import type { Form } from '../../types/records/product';
+import type { Form, Product } from '../../types/records/product';
 import { OptionPicker } from '../../utils/device/OptionPicker';
 import { genericsFor, type Generic } from '../../utils/lawn/calculator/generics';
 import { fromGeneric, fromLibrary } from '../../utils/services/calculator/editProduct';
 import { analysisText } from '../../utils/services/calculator/readProduct';
+import { byName } from '../../utils/services/search';
 import { useProAccess } from '../../utils/store/pro';
 import { useRecords } from '../../utils/store/records';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { shape, space } from '../theme';
+import { useAfterPaint } from '../useAfterPaint';
 
 interface Props {
   form: Form;
@@ -19,20 +21,23 @@ interface Props {
   onPick(product: ProductDraft): void;
 }
 
-export function genericLabel(generic: Generic): string {
+const NONE: readonly Product[] = [];
+
+function genericLabel(generic: Generic): string {
   return `${generic.name} ${analysisText(generic)}`.trim();
 }
 
 /** Fills the fields from the user's library or from a built-in product. */
 export const ProductPicker = memo(({ form, picked, onPick }: Props) => {
-  const products = useRecords('product');
+  // Hundreds of options would hold up the first answer.
+  const products = useAfterPaint(useRecords('product'), NONE);
   const library =
     useProAccess() === 'locked'
       ? []
       : products.filter(product => product.form === form && !product.archived);
   const choices = [
     ...library
-      .sort((a, b) => a.name.localeCompare(b.name))
+      .sort((a, b) => byName(a, b))
       .map(product => ({
         value: product.id,
         label: product.name,

@@ -1,12 +1,13 @@
 import React, { type ReactNode } from 'react';
+import { keptPermission } from '../../utils/store/notifying';
+import { useAppSelector } from '../../utils/store/store';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { useGo } from '../useGo';
-import { useNotifying } from './useNotifying';
 
 export function NotificationsOff(): ReactNode {
   const go = useGo();
-  const { asked, allowed } = useNotifying();
+  const { asked, allowed } = useAppSelector(keptPermission.select);
   return (
     asked &&
     !allowed && (

@@ -1,30 +1,51 @@
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'react-redux';
 import {
   notificationsFor,
   reconcileNotifications,
 } from '../../utils/services/reminderNotifications';
 import { useToday } from '../../utils/services/useNow';
+import { askToBeNotified, checkPermission, keptPermission } from '../../utils/store/notifying';
 import { selectReminders } from '../../utils/store/reminders';
-import { useAppSelector } from '../../utils/store/store';
+import { useAppSelector, type AppStore } from '../../utils/store/store';
 import { useAttempt } from '../Toast';
 import { dueTitle } from './reminderWords';
-import { useNotifying } from './useNotifying';
+
+/** Long enough to stay out of the way of the start, or the save, that set it off. */
+const SETTLE_MS = 400;
 
 /** Keeps the phone's notifications equal to the reminders, after every change, sync and restore. */
 export function Notifier(): null {
-  const reminders = useAppSelector(selectReminders);
-  const { allowed, asked, ask } = useNotifying();
+  const store = useStore() as AppStore;
   const attempt = useAttempt();
+  const tables = useAppSelector(state => state.ledger.tables);
+  const wasAllowed = useAppSelector(state => keptPermission.select(state).allowed);
   const today = useToday();
 
-  // Asked only once there is something to be reminded of.
-  const shouldAsk = reminders.length > 0 && !asked && !allowed;
-  useEffect(() => void (shouldAsk && attempt(ask)), [ask, attempt, shouldAsk]);
-
   useEffect(() => {
-    if (allowed) {
-      void attempt(() => reconcileNotifications(notificationsFor(reminders, dueTitle, Date.now())));
-    }
-  }, [allowed, attempt, reminders, today]);
+    let current = true;
+    const reconcile = async (): Promise<void> => {
+      const reminders = selectReminders(store.getState());
+      const { asked, allowed } = await store.dispatch(checkPermission());
+      if (current && allowed) {
+        await reconcileNotifications(notificationsFor(reminders, dueTitle, Date.now()));
+      } else if (current && !asked && reminders.length > 0) {
+        // Asked only once there is something to be reminded of.
+        await store.dispatch(askToBeNotified());
+      }
+    };
+    const timer = setTimeout(() => attempt(reconcile), SETTLE_MS);
+    return () => {
+      current = false;
+      clearTimeout(timer);
+    };
+  }, [attempt, store, tables, today, wasAllowed]);
+
+  // The user may have changed the permission in the system's settings.
+  useEffect(() => {
+    const foreground = AppState.addEventListener('change', () => store.dispatch(checkPermission()));
+    return () => foreground.remove();
+  }, [store]);
   return null;
 }

@@ -1,4 +1,4 @@
-import React, { memo, type ReactElement } from 'react';
+import React, { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { NextSteps } from '../../components/calculator/NextSteps';
@@ -85,6 +85,7 @@ const Figures = memo(
 );
 
 /** What follows from an answer: when to do it, logging and sharing it, and every figure behind it. */
-export function Aftermath(): ReactElement {
-  return <Figures calculation={useAfterPaint(useCalculation())} />;
+export function Aftermath(): ReactNode {
+  const calculation = useAfterPaint<Calculation | null>(useCalculation(), null);
+  return calculation && <Figures calculation={calculation} />;
 }

@@ -10,6 +10,7 @@ import { ListScreen } from '../../components/ListScreen';
 import { loggedAmount } from '../../components/productWords';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
+import { useAfterPaint } from '../../components/useAfterPaint';
 import { useGo } from '../../components/useGo';
 import type { Application } from '../../types/records/application';
 import type { ScreenProps } from '../../types/routes';
@@ -64,7 +65,8 @@ const EntryRow = memo(({ log }: { log: Application }) => {
 
 export function HistoryScreen({ route, navigation }: ScreenProps<'Log'>): ReactElement {
   const go = useGo();
-  const logs = useRecords('application');
+  // Regrouping years of logs waits until a save has been answered.
+  const logs = useAfterPaint(useRecords('application'));
   const zones = useAppSelector(selectZones);
   const activeYear = useAppSelector(selectActiveSeasonYear);
   const closed = useAppSelector(selectClosedSeasons);

@@ -1,12 +1,16 @@
 import React, { type ReactElement } from 'react';
 import { ListRow } from '../../components/ListRow';
-import { useNotifying } from '../../components/reminders/useNotifying';
 import { useAttempt } from '../../components/Toast';
+import { openSystemSettings } from '../../utils/device/notifications';
+import { askToBeNotified, keptPermission } from '../../utils/store/notifying';
+import { useAppDispatch, useAppSelector } from '../../utils/store/store';
 
 export function NotificationsRow(): ReactElement {
+  const dispatch = useAppDispatch();
   const attempt = useAttempt();
-  const { allowed, turnOn } = useNotifying();
-  return allowed ? (
+  const turnOn = async (): Promise<unknown> =>
+    (await dispatch(askToBeNotified())) || openSystemSettings();
+  return useAppSelector(keptPermission.select).allowed ? (
     <ListRow title="Notifications" icon="bell" detail="On, at 8 in the morning of the due day" />
   ) : (
     <ListRow

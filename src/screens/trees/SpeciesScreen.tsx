@@ -1,10 +1,11 @@
-import React, { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import React, { useMemo, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { TextField } from '../../components/fields/TextField';
 import { ListRow } from '../../components/ListRow';
 import { ListScreen } from '../../components/ListScreen';
 import { Notice } from '../../components/Notice';
+import { useAfterPaint } from '../../components/useAfterPaint';
 import { useGo } from '../../components/useGo';
 import type { ScreenProps } from '../../types/routes';
 import { SPECIES } from '../../utils/lawn/trees/species';
@@ -21,7 +22,7 @@ const search = searchIn(SPECIES, ({ commonName, species }) => `${commonName} ${s
 export function SpeciesScreen({ route }: ScreenProps<'Species'>): ReactElement {
   const go = useGo();
   const [query, setQuery] = useState('');
-  const sought = useDeferredValue(query);
+  const sought = useAfterPaint(query);
   const reason = Object.entries(REASONS).find(
     ([because]) => because === route.params?.because,
   )?.[1];

@@ -1,6 +1,15 @@
-import React from 'react';
+import React, { memo } from 'react';
 import { View } from 'react-native';
 import type * as Native from './OptionPicker';
+
+// A library can hold hundreds of products.
+const Options = memo(({ options }: { options: readonly Native.Option[] }) =>
+  options.map(option => (
+    <option key={option.value} value={option.value}>
+      {option.label}
+    </option>
+  )),
+);
 
 export const OptionPicker: typeof Native.OptionPicker = ({
   label,
@@ -22,11 +31,7 @@ export const OptionPicker: typeof Native.OptionPicker = ({
           Choose…
         </option>
       )}
-      {options.map(option => (
-        <option key={option.value} value={option.value}>
-          {option.label}
-        </option>
-      ))}
+      <Options options={options} />
     </select>
   </View>
 );

@@ -6,6 +6,13 @@ const plain = (text: string): string =>
     .replace(/’/g, "'")
     .toLowerCase();
 
+let collator: Intl.Collator | undefined;
+
+/** "Zone 2" comes before "Zone 10". */
+export function byName(a: { name: string }, b: { name: string }): number {
+  return (collator ??= new Intl.Collator(undefined, { numeric: true })).compare(a.name, b.name);
+}
+
 /** Finds the items that hold every word of a query, whatever its case, accents or dashes. */
 export function searchIn<Item>(
   items: readonly Item[],

@@ -1,10 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Product } from '../../types/records/product';
 import type { Zone } from '../../types/records/zone';
+import { byName } from '../services/search';
 import { selectDeleted, selectRecords } from './records';
 import type { AppState } from './store';
-
-const byName = new Intl.Collator().compare;
 
 /** A deletion keeps its data, and one that another device's log still uses shows as archived. */
 function inUse<Named extends Product | Zone>(
@@ -15,7 +14,7 @@ function inUse<Named extends Product | Zone>(
   const revived = deleted
     .filter(({ id }) => used.has(id))
     .map(record => ({ ...record, archived: true }));
-  return [...live, ...revived].sort((a, b) => byName(a.name, b.name));
+  return [...live, ...revived].sort(byName);
 }
 
 const selectLogs = (state: AppState) => selectRecords(state, 'application');
