@@ -19,7 +19,10 @@ export async function serveWebBuild(app: FastifyInstance): Promise<void> {
 
   app.setNotFoundHandler((request, reply) => {
     // Any link of the app opens the one page, which routes it.
-    if (request.method === 'GET' && request.headers.accept?.includes('text/html')) {
+    const wantsPage =
+      !request.url.startsWith('/assets/') &&
+      !request.headers.accept?.startsWith('application/json');
+    if (request.method === 'GET' && wantsPage) {
       return reply.sendFile('index.html');
     }
     throw new HttpError(404, 'notFound', 'There is no such route.');

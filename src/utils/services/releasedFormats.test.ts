@@ -1,0 +1,30 @@
+import backup from '../../../test/fixtures/v1/backup.json';
+import device from '../../../test/fixtures/v1/device.json';
+import { memoryStorage } from '../../../test/memoryStorage';
+import { checkRecord } from '../../types/records/check';
+import { readBackup } from './backupFile';
+import { Ledger } from './ledger/Ledger';
+import { changesIn } from './ledger/updates';
+
+const dataOf = (changes, type) =>
+  changes.filter(change => change.type === type).map(({ data }) => data);
+
+test('a version 1 backup opens whole', () => {
+  const { records, photos } = readBackup(JSON.stringify(backup));
+  expect([records.length, Object.keys(photos)]).toEqual([12, ['photos/leaf.jpg']]);
+  Object.entries(backup.records).forEach(([type, saved]) =>
+    expect(dataOf(records, type)).toMatchObject(saved),
+  );
+});
+
+test('a version 1 device store opens whole, with its unsent work', async () => {
+  const ledger = await Ledger.open(memoryStorage(device), Object.keys(device)[0].split('/')[0]);
+  const records = changesIn(ledger.tables);
+  expect(records.map(({ type, data }) => checkRecord(type, data).fields)).toEqual(
+    Array(14).fill(undefined),
+  );
+  expect(dataOf(records, 'product')).toMatchObject(backup.records.product);
+  expect([...ledger.tables.zone.values()].filter(stored => stored.unsent)).toMatchObject([
+    { data: { name: 'Not yet sent' } },
+  ]);
+});
