@@ -12,6 +12,7 @@ import { zoneSchema } from '../types/records/zone';
 import { locale } from '../utils/device/locale';
 import { newId } from '../utils/services/ids';
 import { signOut } from '../utils/store/account';
+import { keptArea } from '../utils/store/calculator';
 import { useAccountId } from '../utils/store/session';
 import { useAppDispatch } from '../utils/store/store';
 import { useWrite } from '../utils/store/write';
@@ -58,6 +59,8 @@ export function OnboardingScreen(): ReactElement {
         createdAt: new Date().toISOString(),
       };
       await write({ type: 'zone', data: zone }, { type: 'profile', data: profile });
+      // The calculator opens on the lawn that was just measured.
+      dispatch(keptArea.update(area => ({ ...area, zoneIds: [zone.id] })));
     }
     return place !== null;
   };

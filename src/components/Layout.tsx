@@ -15,11 +15,6 @@ export function Stack({
   return <View style={{ gap: space[gap] }}>{children}</View>;
 }
 
-/** Children side by side at their own widths, wrapping when they don't fit. */
-export function Wrap({ children }: Parent): ReactElement {
-  return <View style={useStyles().wrap}>{children}</View>;
-}
-
 /** Children in equal columns, which stack when narrower than `minWidth`. */
 export function Columns({
   minWidth = 130,
@@ -75,7 +70,6 @@ export const Figure = memo(({ label, value }: { label: string; value: string }) 
 });
 
 const useStyles = themedStyles(colors => ({
-  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m },
   column: { flexGrow: 1, flexShrink: 1 },
   sectionHead: {

@@ -47,7 +47,7 @@ export const AnalysisFields = productFields(NUTRIENTS, ({ draft, change, error }
       ))}
     </View>
     <Text variant="small" tone={error ? 'danger' : 'muted'}>
-      {error ?? 'The label’s three numbers, such as 24-0-6.'}
+      {error ?? 'The label’s three numbers, such as 24-0-6. 0 is none.'}
     </Text>
   </Stack>
 ));

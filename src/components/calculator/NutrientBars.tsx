@@ -26,6 +26,9 @@ interface Props {
 /** Leaves room past the limit line, so that a bar over it looks over it. */
 const LEAST_SCALE = 1.25 * N_LIMIT_LB_PER_1K;
 
+/** The characters that fit a third of a narrow phone in the larger type. */
+const ROOM_FOR = 6;
+
 // The panel is dark in both themes.
 const SERIES = PALETTES.dark.series;
 
@@ -43,7 +46,10 @@ const Bar = memo(
     const styles = useStyles();
     return (
       <View style={styles.cell}>
-        <PanelText variant={large ? 'title' : 'heading'} tone={large ? 'marking' : 'onEnamel'}>
+        <PanelText
+          variant={large && figure.length <= ROOM_FOR ? 'title' : 'heading'}
+          tone={large ? 'marking' : 'onEnamel'}
+        >
           {figure}
           <PanelText variant="small" tone="onEnamelMuted">{` ${name}`}</PanelText>
         </PanelText>

@@ -33,5 +33,5 @@ export const CheckField = memo(({ label, hint, value, onChange }: CheckFieldProp
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
-  words: { flex: 1 },
+  words: { flex: 1, paddingVertical: space.xs },
 });

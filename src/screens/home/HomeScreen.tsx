@@ -12,6 +12,8 @@ import { WeatherSummary } from '../../components/weather/WeatherSummary';
 import { formatDay } from '../../utils/dates';
 import { useToday } from '../../utils/services/useNow';
 import { useProAccess } from '../../utils/store/pro';
+import { selectReminders } from '../../utils/store/reminders';
+import { useAppSelector } from '../../utils/store/store';
 import { ComingUp, LastApplications } from './Dashboard';
 
 function LockCard(): ReactElement {
@@ -32,6 +34,10 @@ export function HomeScreen(): ReactElement {
   const go = useGo();
   const today = useToday();
   const access = useProAccess();
+  // What is due goes above the weather.
+  const pressing = useAppSelector(
+    state => access !== 'locked' && selectReminders(state).some(due => due.dueDate <= today),
+  );
   return (
     <LapsedContext value={access === 'readOnly'}>
       <Screen
@@ -45,6 +51,7 @@ export function HomeScreen(): ReactElement {
           />
         }
       >
+        {pressing && <ComingUp today={today} />}
         <Section title="Today">
           <View>
             <WeatherSummary>
@@ -57,7 +64,7 @@ export function HomeScreen(): ReactElement {
           <LockCard />
         ) : (
           <>
-            <ComingUp today={today} />
+            {!pressing && <ComingUp today={today} />}
             <LastApplications />
           </>
         )}

@@ -31,9 +31,10 @@ export function isFixed(row: Row): boolean {
   return row.locked || row.material.pesticide;
 }
 
-/** The nutrients in one lb or gal. A pesticide's label may well print no analysis. */
-export function nutrientsPerUnit({ material }: Row): Npk {
-  if (!material.pesticide && unstatedNutrients(material).length === NUTRIENTS.length) {
+/** The nutrients in one lb or gal. A pesticide's or a surfactant's label may print no analysis. */
+export function nutrientsPerUnit({ material, formulation }: Row): Npk {
+  const printsOne = !material.pesticide && formulation !== 'surfactant';
+  if (printsOne && unstatedNutrients(material).length === NUTRIENTS.length) {
     block({ kind: 'missing', field: 'analysis' });
   }
   return nutrientsIn(material, 1);

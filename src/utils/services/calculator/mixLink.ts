@@ -15,13 +15,15 @@ import {
   numberParam,
   parseLink,
   placeLinkSchema,
+  type Place,
+} from './linkValues';
+import {
   productFromLink,
   productLinkSchema,
   productParams,
   rateFromLink,
   rateParam,
-  type Place,
-} from './linkValues';
+} from './productLink';
 import { goalOf } from './readMix';
 import { rateOf } from './readProduct';
 

@@ -5,21 +5,23 @@ import type { Question } from '../../lawn/calculator/calculate';
 import { entryOf, storedOf } from '../../units/entries';
 import { blankSingle } from './blankDrafts';
 import {
-  amountFromLink,
-  amountParam,
   flagParam,
   linkFlag,
   linkNumber,
   numberParam,
   parseLink,
   placeLinkSchema,
+  type Place,
+} from './linkValues';
+import {
+  amountFromLink,
+  amountParam,
   productFromLink,
   productLinkSchema,
   productParams,
   rateFromLink,
   rateParam,
-  type Place,
-} from './linkValues';
+} from './productLink';
 import { rateOf } from './readProduct';
 import { startOf, startsFor } from './readSingle';
 
