@@ -91,9 +91,10 @@ test('a typed product is logged through the trial, saved, and then known to the 
   await fill(page, { Name: 'Green Max', 'Reapply every': '42' });
   await press(page, 'Save');
   await expect(page.getByText('Front: 1 lb N logged this year + 1 lb = 2 lb')).toBeVisible();
+  await expect(page.getByText('Green Max isn’t due on Front until May 23, 2027.')).toBeVisible();
+  await fill(page, { N: '10' });
   await pick(page, 'Pick a product', 'Green Max');
   await expect(result(page)).toContainText('Spread 20.8 lb');
-  await expect(page.getByText('Green Max isn’t due on Front until May 23, 2027.')).toBeVisible();
 });
 
 test('a mix is logged in two taps under one id, with one guard, and reopens', async ({

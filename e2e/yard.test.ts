@@ -58,9 +58,8 @@ test('acceptance 10: closing a season of 5 logs exports 5 rows, empties it and k
   app,
   page,
 }) => {
-  const year = Number(
-    new Intl.DateTimeFormat('en-US', { timeZone: 'America/New_York', year: 'numeric' }).format(),
-  );
+  const year = 2027;
+  await page.clock.setFixedTime('2027-11-20T12:00-05:00');
   const logs = [1, 2, 3, 4, 5].map(day =>
     log(`log${day}`, { date: `${year}-01-0${day}`, seasonId: `season-${year}` }),
   );

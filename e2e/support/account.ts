@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 export const PASSWORD = 'a long enough password';
 
-/** A new account past Onboarding, made through the server's own routes. */
+/** A new account past Onboarding, made through the server's own routes. Its first season is 2027. */
 export async function newAccount(url, { units = 'imperial' } = {}) {
   let token;
   const call = async (method, path, body) => {
@@ -47,7 +47,7 @@ export async function newAccount(url, { units = 'imperial' } = {}) {
         ...place,
         id: credentials.userId,
         units,
-        createdAt: new Date().toISOString(),
+        createdAt: '2027-01-01T17:00:00Z',
       },
     },
   ]);

@@ -2,6 +2,7 @@ import React, { useMemo, type ReactElement, type ReactNode } from 'react';
 import type { ProductDraft } from '../../types/calculatorDraft';
 import type { Job } from '../../types/job';
 import type { Zone } from '../../types/records/zone';
+import { libraryMatch } from '../../utils/lawn/log/applications';
 import { jobOf } from '../../utils/lawn/products';
 import { logRowOf, type Applied } from '../../utils/services/calculator/toLog';
 import { useProAccess } from '../../utils/store/pro';
@@ -35,11 +36,13 @@ export function NextSteps({ applied, areaSqFt, zones, nLbPer1k, children }: Prop
   const library = useRecords('product');
   const signedIn = useProfile() !== undefined;
   const jobs = useSteadyList<Job>(applied.map(({ draft }) => jobOf(draft)));
-  const productIds = useSteadyList(applied.flatMap(({ draft }) => draft.productId ?? []));
+  const rows = applied.map(row => logRowOf(row.draft, row, library));
+  const productIds = useSteadyList(
+    rows.flatMap(({ productId, product }) => productId ?? libraryMatch(product, library)?.id ?? []),
+  );
   const zoneIds = areaSqFt === null ? [] : zones.map(zone => zone.id);
   const hasLog = useProAccess() !== 'locked';
-  const log = (): void =>
-    startLog({ zoneIds, areaSqFt, rows: applied.map(row => logRowOf(row.draft, row, library)) });
+  const log = (): void => startLog({ zoneIds, areaSqFt, rows });
   return (
     <Stack>
       <Columns>

@@ -29,6 +29,8 @@ export function useEdited<T extends RecordType>(
   const remove = useRemove();
   const [id] = useState(() => givenId ?? newId());
   const record = useOpened(useRecord(type, givenId));
+  // Decided once: a form that opened blank must not be saved over a record that syncs in later.
+  const [missing] = useState(givenId !== undefined && !record);
   return {
     id,
     record,
@@ -37,7 +39,7 @@ export function useEdited<T extends RecordType>(
       onDelete:
         record && (() => remove(what, 'This can’t be undone.', { type, data: record } as Change)),
       refusal: useRefusal(type, id),
-      missing: givenId !== undefined && !record,
+      missing,
     },
   };
 }

@@ -98,6 +98,7 @@ describe('guards', () => {
     ['impossibleDensity', liquid(20, 0, 0, 1.2), target(0.25), {}],
     ['areaTooLarge', dry(20), target(1), { areaSqFt: 5_000_001 }],
     ['moreProductThanCarrier', liquid(2, 0, 0, 9), target(0.25), {}],
+    ['analysisOver100', liquid(90, 20, 0, 10), rate(0.01, 'spray'), { areaSqFt: null, tankGal: 1 }],
     ['zero', dry(20), target(1), { areaSqFt: 0 }],
     ['unreadable', dry(20, NaN, 0), target(1), {}],
     ['missing', dry(null), target(1), {}],

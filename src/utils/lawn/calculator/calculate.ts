@@ -74,6 +74,7 @@ export interface SpotAnswer {
 export type Outcome = Answer | SpotAnswer | Blocked;
 
 function spotSpray({ material, tankGal: tank }: Question, rate: Rate): SpotAnswer {
+  analysisOf(material);
   const perGal = need(rate.value, 'rate');
   if (rate.per === null) {
     block({ kind: 'missing', field: 'rateUnit' });
