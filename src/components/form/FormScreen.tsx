@@ -1,12 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import React, { useContext, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { Button, IconButton } from '../Button';
+import { IconButton } from '../Button';
 import { useConfirm } from '../Confirm';
 import { Notice } from '../Notice';
 import { NotFound } from '../NotFound';
 import { LapsedContext } from '../ReadOnly';
 import { Screen } from '../Screen';
+import { SaveButton } from './SaveButton';
 
 /** Resolves to false to stay on the screen, as when the user cancels a question. */
 type Job<Given extends unknown[]> = (...given: Given) => Promise<boolean | void>;
@@ -91,12 +92,7 @@ export function FormScreen<Values extends FieldValues, Saved>(
         !readOnly && (
           <>
             {failure && <Notice tone="danger" text={failure} />}
-            <Button
-              kind="main"
-              label={saveLabel}
-              busy={form.formState.isSubmitting}
-              onPress={save}
-            />
+            <SaveButton label={saveLabel} save={save} />
           </>
         )
       }
