@@ -47,7 +47,7 @@ export const AnalysisFields = productFields(NUTRIENTS, ({ draft, change, error }
       ))}
     </View>
     <Text variant="small" tone={error ? 'danger' : 'muted'}>
-      {error ?? 'The label’s three numbers: 24-0-6, say, or 0-0-0.'}
+      {error ?? 'From the label, such as 24-0-6 or 0-0-0.'}
     </Text>
   </Stack>
 ));

@@ -36,18 +36,19 @@ interface BarProps {
   name: string;
   figure: string;
   large: boolean;
+  roomy: boolean;
   /** Each part's series and width, and the limit's place, in percent of the bar. */
   parts: [series: number, pct: number][];
   limitPct: number | null;
 }
 
 const Bar = memo(
-  ({ name, figure, large, parts, limitPct }: BarProps) => {
+  ({ name, figure, large, roomy, parts, limitPct }: BarProps) => {
     const styles = useStyles();
     return (
       <View style={styles.cell}>
         <PanelText
-          variant={large && figure.length <= ROOM_FOR ? 'title' : 'heading'}
+          variant={large && roomy ? 'title' : 'heading'}
           tone={large ? 'marking' : 'onEnamel'}
         >
           {figure}
@@ -79,6 +80,8 @@ export function NutrientBars({
   const format = useFormat();
   const scale = total ? Math.max(LEAST_SCALE, total.n, total.p, total.k) : LEAST_SCALE;
   const pct = (lbPer1k: number): number => Math.round((1000 * lbPer1k) / scale) / 10;
+  const roomy =
+    !total || NUTRIENTS.every(nutrient => format.nutrient(total[nutrient]).length <= ROOM_FOR);
   return (
     <View>
       <View style={styles.cells}>
@@ -95,6 +98,7 @@ export function NutrientBars({
                 : '–'
             }
             large={large}
+            roomy={roomy}
             parts={segments
               .filter(({ nutrients }) => nutrients[nutrient] > 0)
               .map(({ series, nutrients }) => [series, pct(nutrients[nutrient])])}
