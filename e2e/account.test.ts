@@ -57,7 +57,7 @@ test.describe(() => {
     await enter(second, email, 'Sign in', 'not the password');
     await expect(second.getByText('The e-mail address or the password is wrong.')).toBeVisible();
     await enter(second, ` ${email.toUpperCase()} `, 'Sign in');
-    await expect(second.getByText('Made offline')).toBeVisible();
+    await expect(second.getByRole('button', { name: /^Made offline/ })).toBeVisible();
   });
 });
 

@@ -112,6 +112,7 @@ test('a mix is logged in two taps under one id, with one guard, and reopens', as
   await app.open('/combined?rows=24-0-6:2,0-0-50:2');
   for (const name of ['Front', 'Back']) {
     await page.getByRole('checkbox', { name }).click();
+    await expect(page.getByText(new RegExp(`^${name}: .* logged this year`))).toBeVisible();
   }
   await press(page, 'Log this');
   await press(page, 'Save');
