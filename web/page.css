@@ -17,17 +17,36 @@ input,
 textarea {
   outline: none;
 }
-:has(> .cover:focus-visible) {
-  outline: 2px solid Highlight;
-  outline-offset: -2px;
-}
-/* A browser control laid invisibly over our own drawing of it. */
+/* A browser control laid invisibly over our own drawing of it, which follows it. */
 .cover {
   position: absolute;
   inset: 0;
+  z-index: 1;
   width: 100%;
   height: 100%;
   opacity: 0;
   cursor: pointer;
   font-size: 16px;
+}
+.cover:focus-visible + * {
+  outline: 2px solid Highlight;
+  outline-offset: -2px;
+}
+
+/* A keystroke lays out its own field and the answer, and not the thirty boxes around them. */
+#root main,
+#root input {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+  contain: strict;
+}
+/* As a flex box, the scrolling page would be measured again whenever the answer above it changes. */
+#root main > [tabindex] {
+  display: block;
+  flex: 1 1 0;
+}
+#root main > [tabindex] > * {
+  margin-inline: auto;
 }

@@ -12,7 +12,7 @@ import { useRecords } from '../../utils/store/records';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { shape, space } from '../theme';
-import { useAfterPaint } from '../useAfterPaint';
+import { useAfterPaint } from '../afterPaint';
 
 interface Props {
   form: Form;

@@ -24,28 +24,42 @@ export function TextField({
   const box = useBoxStyles();
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
+  const field = (
+    <View
+      style={[
+        box.box,
+        beside !== undefined && styles.grow,
+        focused && box.focused,
+        error !== undefined && box.wrong,
+      ]}
+    >
+      <View style={[styles.row, styles.grow]}>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={useColors().muted}
+          {...input}
+          onChangeText={onChange}
+          onFocus={() => setFocused(true)}
+          onBlur={event => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+          style={[styles.input, input.multiline && styles.multiline]}
+        />
+      </View>
+      {suffix}
+    </View>
+  );
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <View style={styles.row}>
-        <View
-          style={[styles.grow, box.box, focused && box.focused, error !== undefined && box.wrong]}
-        >
-          <TextInput
-            aria-label={label}
-            placeholderTextColor={useColors().muted}
-            {...input}
-            onChangeText={onChange}
-            onFocus={() => setFocused(true)}
-            onBlur={event => {
-              setFocused(false);
-              input.onBlur?.(event);
-            }}
-            style={[styles.input, input.multiline && styles.multiline]}
-          />
-          {suffix}
+      {beside === undefined ? (
+        field
+      ) : (
+        <View style={styles.row}>
+          {field}
+          {beside}
         </View>
-        {beside}
-      </View>
+      )}
     </FieldFrame>
   );
 }

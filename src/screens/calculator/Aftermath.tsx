@@ -5,7 +5,7 @@ import { NextSteps } from '../../components/calculator/NextSteps';
 import { NUTRIENT_NAMES } from '../../components/calculator/problemWords';
 import { useShare } from '../../components/calculator/useShare';
 import { Fold } from '../../components/Fold';
-import { useAfterPaint } from '../../components/useAfterPaint';
+import { useAfterPaint, useLateSelector } from '../../components/afterPaint';
 import { useGo } from '../../components/useGo';
 import { unstatedNutrients } from '../../utils/lawn/calculator/material';
 import { NUTRIENTS } from '../../utils/lawn/nutrients';
@@ -14,78 +14,77 @@ import { singleParams } from '../../utils/services/calculator/singleLink';
 import { useFormat } from '../../utils/store/profile';
 import { answerWords } from './answerWords';
 import { Details } from './Details';
-import { useCalculation, type Calculation } from './useCalculation';
+import { selectCalculation } from './useCalculation';
 import { Working } from './Working';
 
-const Figures = memo(
-  ({ calculation: { draft, zones, question, outcome } }: { calculation: Calculation }) => {
-    const go = useGo();
-    const format = useFormat();
-    const share = useShare('calculator');
-    if (outcome.kind === 'blocked') {
-      return null;
-    }
-    const overArea = outcome.kind === 'answer' ? outcome : null;
-    const nutrients = overArea?.nutrients;
+const Figures = memo(() => {
+  const { draft, zones, question, outcome } = useLateSelector(selectCalculation);
+  const go = useGo();
+  const format = useFormat();
+  const share = useShare('calculator');
+  if (outcome.kind === 'blocked') {
+    return null;
+  }
+  const overArea = outcome.kind === 'answer' ? outcome : null;
+  const nutrients = overArea?.nutrients;
 
-    const shareAnswer = (): void => {
-      const { headline, lines, warnings } = answerWords(outcome, question, format);
-      const stated = NUTRIENTS.filter(
-        nutrient => !unstatedNutrients(question.material).includes(nutrient),
-      );
-      const delivered = nutrients
-        ? stated
-            .map(nutrient => `${format.nutrient(nutrients[nutrient])} ${NUTRIENT_NAMES[nutrient]}`)
-            .join(', ')
-        : '';
-      const text = [
-        nameOf(draft),
-        headline,
-        ...lines,
-        delivered && `Per ${format.nutrientBasis}: ${delivered}`,
-        ...warnings.map(warning => `Warning: ${warning.text}`),
-      ];
-      share(text.filter(Boolean), singleParams(draft, question));
-    };
-
-    return (
-      <>
-        <NextSteps
-          // An amount that was used is no rate to remember the product by.
-          applied={[
-            {
-              draft,
-              amount: outcome.amount,
-              per1k: overArea && question.dose.by !== 'amount' ? overArea.per1k : null,
-            },
-          ]}
-          areaSqFt={overArea?.areaSqFt ?? null}
-          zones={zones}
-          nLbPer1k={nutrients?.n ?? 0}
-        >
-          <Button label="Share" icon="share-variant" onPress={shareAnswer} />
-        </NextSteps>
-        {overArea && <Details answer={overArea} question={question} zones={zones} />}
-        <View>
-          <Fold title="Show the working">
-            <Working answer={outcome} question={question} draft={draft} />
-          </Fold>
-          {draft.form === 'granular' && (
-            <Button
-              kind="plain"
-              icon="tune"
-              label="Calibrate my spreader"
-              onPress={() => go.navigate('CalibrateSpreader')}
-            />
-          )}
-        </View>
-      </>
+  const shareAnswer = (): void => {
+    const { headline, lines, warnings } = answerWords(outcome, question, format);
+    const stated = NUTRIENTS.filter(
+      nutrient => !unstatedNutrients(question.material).includes(nutrient),
     );
-  },
-);
+    const delivered = nutrients
+      ? stated
+          .map(nutrient => `${format.nutrient(nutrients[nutrient])} ${NUTRIENT_NAMES[nutrient]}`)
+          .join(', ')
+      : '';
+    const text = [
+      nameOf(draft),
+      headline,
+      ...lines,
+      delivered && `Per ${format.nutrientBasis}: ${delivered}`,
+      ...warnings.map(warning => `Warning: ${warning.text}`),
+    ];
+    share(text.filter(Boolean), singleParams(draft, question));
+  };
+
+  return (
+    <>
+      <NextSteps
+        // An amount that was used is no rate to remember the product by.
+        applied={[
+          {
+            draft,
+            amount: outcome.amount,
+            per1k: overArea && question.dose.by !== 'amount' ? overArea.per1k : null,
+          },
+        ]}
+        areaSqFt={overArea?.areaSqFt ?? null}
+        zones={zones}
+        nLbPer1k={nutrients?.n ?? 0}
+      >
+        <Button label="Share" icon="share-variant" onPress={shareAnswer} />
+      </NextSteps>
+      {overArea && <Details answer={overArea} question={question} zones={zones} />}
+      <View>
+        <Fold title="Show the working">
+          <Working answer={outcome} question={question} draft={draft} />
+        </Fold>
+        {draft.form === 'granular' && (
+          <Button
+            kind="plain"
+            icon="tune"
+            label="Calibrate my spreader"
+            onPress={() => go.navigate('CalibrateSpreader')}
+          />
+        )}
+      </View>
+    </>
+  );
+});
 
 /** What follows from an answer: when to do it, logging and sharing it, and every figure behind it. */
 export function Aftermath(): ReactNode {
-  const calculation = useAfterPaint<Calculation | null>(useCalculation(), null);
-  return calculation && <Figures calculation={calculation} />;
+  // The first answer doesn't wait for it either.
+  return useAfterPaint(true, false) && <Figures />;
 }

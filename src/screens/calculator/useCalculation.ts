@@ -23,7 +23,7 @@ export function selectForm(state: AppState): Form {
   return mode === 'combined' ? 'granular' : mode;
 }
 
-const selectCalculation = createSelector(
+export const selectCalculation = createSelector(
   [
     (state: AppState) => keptSingles[selectForm(state)].select(state),
     keptSprayer.select,

@@ -1,19 +1,21 @@
-import React, { memo, type ReactElement } from 'react';
+import React, { memo } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { NUTRIENT_NAMES } from '../../components/calculator/problemWords';
 import { Figure, Section } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { useAfterPaint } from '../../components/useAfterPaint';
+import { useLateSelector } from '../../components/afterPaint';
 import { useGo } from '../../components/useGo';
 import { NUTRIENTS } from '../../utils/lawn/nutrients';
 import { useFormat } from '../../utils/store/profile';
 import { formatMoney } from '../../utils/units/formatNumber';
 import { formatMeasure, formatRate } from '../../utils/units/measures';
 import { MixNextSteps } from './MixNextSteps';
-import { useMix, type LiveMix } from './useMix';
+import { selectMix } from './useMix';
 
-const Figures = memo(({ mix }: { mix: LiveMix }) => {
+/** The way on to the mix sheet and the log, and what each product brings. */
+export const Breakdown = memo(() => {
+  const mix = useLateSelector(selectMix);
   const go = useGo();
   const format = useFormat();
   const { batch } = mix.totals;
@@ -51,8 +53,3 @@ const Figures = memo(({ mix }: { mix: LiveMix }) => {
     </>
   );
 });
-
-/** The way on to the mix sheet and the log, and what each product brings. */
-export function Breakdown(): ReactElement {
-  return <Figures mix={useAfterPaint(useMix())} />;
-}

@@ -1,5 +1,6 @@
 import React, { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLateSelector } from '../../components/afterPaint';
 import { Button } from '../../components/Button';
 import { NUTRIENT_NAMES } from '../../components/calculator/problemWords';
 import { CheckField } from '../../components/fields/CheckField';
@@ -7,39 +8,37 @@ import { NumberField } from '../../components/fields/NumberField';
 import { Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
-import { useSteady } from '../../components/useSteady';
-import type { MixDraft } from '../../types/calculatorDraft';
-import type { Entry } from '../../types/entry';
 import { STRAIGHTS } from '../../utils/lawn/calculator/generics';
 import { MAX_ROWS } from '../../utils/lawn/mix/rows';
 import { N_LIMIT_LB_PER_1K, NUTRIENTS, type Nutrient } from '../../utils/lawn/nutrients';
 import { nextId, rowOf } from '../../utils/services/calculator/blankDrafts';
 import { fromGeneric } from '../../utils/services/calculator/editProduct';
 import { withRates } from '../../utils/services/calculator/readMix';
-import { keptMix, useChange, type Change } from '../../utils/store/calculator';
+import { keptMix, useChange } from '../../utils/store/calculator';
 import { useFormat } from '../../utils/store/profile';
+import { useAppSelector } from '../../utils/store/store';
 import { inSystem } from '../../utils/units/entries';
 import type { Format } from '../../utils/units/format';
-import { useMix, type LiveMix } from './useMix';
+import { selectMix, type LiveMix } from './useMix';
 
-const GoalField = memo(
-  ({ nutrient, entry, change }: { nutrient: Nutrient; entry: Entry; change: Change<MixDraft> }) => {
-    const { system } = useFormat();
-    const shown = inSystem(entry, system);
-    return (
-      <View style={styles.field}>
-        <NumberField
-          label={`${NUTRIENT_NAMES[nutrient]} goal`}
-          value={shown.typed}
-          suffix={system === 'metric' ? 'g' : 'lb'}
-          onChange={typed =>
-            change(({ goal }) => ({ goal: { ...goal, [nutrient]: { ...shown, typed, system } } }))
-          }
-        />
-      </View>
-    );
-  },
-);
+const GoalField = memo(({ nutrient }: { nutrient: Nutrient }) => {
+  const { system } = useFormat();
+  const change = useChange(keptMix);
+  const entry = useAppSelector(state => keptMix.select(state).goal[nutrient]);
+  const shown = inSystem(entry, system);
+  return (
+    <View style={styles.field}>
+      <NumberField
+        label={`${NUTRIENT_NAMES[nutrient]} goal`}
+        value={shown.typed}
+        suffix={system === 'metric' ? 'g' : 'lb'}
+        onChange={typed =>
+          change(({ goal }) => ({ goal: { ...goal, [nutrient]: { ...shown, typed, system } } }))
+        }
+      />
+    </View>
+  );
+});
 
 function explanation({ solution, goalProblem }: LiveMix, format: Format): string {
   const blanks = `Per ${format.nutrientBasis}. A blank N means at most ${format.nutrient(N_LIMIT_LB_PER_1K)}; another blank means any.`;
@@ -57,10 +56,9 @@ function explanation({ solution, goalProblem }: LiveMix, format: Format): string
   return `${blanks} ${chosen}${spare}`;
 }
 
-export function GoalFields(): ReactElement {
-  const mix = useMix();
+const Outcome = memo(() => {
+  const mix = useLateSelector(selectMix);
   const change = useChange(keptMix);
-  const setSolving = useSteady((solving: boolean) => change({ solving }));
   const format = useFormat();
   const { draft, solution } = mix;
   const addStraight = (nutrient: Nutrient): void =>
@@ -68,46 +66,53 @@ export function GoalFields(): ReactElement {
       rows: [...rows, rowOf(fromGeneric(STRAIGHTS[nutrient], 'granular'), nextId(rows))],
     }));
   return (
+    <>
+      <Text variant="small" tone="muted">
+        {explanation(mix, format)}
+      </Text>
+      {draft.rows.length < MAX_ROWS &&
+        solution?.short.map(({ nutrient }) => (
+          <Button
+            key={nutrient}
+            kind="plain"
+            icon="plus"
+            label={`Add ${STRAIGHTS[nutrient].name.toLowerCase()}`}
+            onPress={() => addStraight(nutrient)}
+          />
+        ))}
+      {solution && (
+        <Button
+          kind="plain"
+          icon="pencil"
+          label="Keep these rates and edit them"
+          onPress={() =>
+            change(({ rows }) => ({ rows: withRates(rows, solution.rows), solving: false }))
+          }
+        />
+      )}
+    </>
+  );
+});
+
+export function GoalFields(): ReactElement {
+  const change = useChange(keptMix);
+  const solving = useAppSelector(state => keptMix.select(state).solving);
+  return (
     <Stack gap="s">
       <CheckField
         label="Find the rates for me"
         hint="From a soil test’s goals and the products above."
-        value={draft.solving}
-        onChange={setSolving}
+        value={solving}
+        onChange={checked => change({ solving: checked })}
       />
-      {draft.solving && (
+      {solving && (
         <>
           <View style={styles.row}>
             {NUTRIENTS.map(nutrient => (
-              <GoalField
-                key={nutrient}
-                nutrient={nutrient}
-                entry={draft.goal[nutrient]}
-                change={change}
-              />
+              <GoalField key={nutrient} nutrient={nutrient} />
             ))}
           </View>
-          <Text variant="small" tone="muted">
-            {explanation(mix, format)}
-          </Text>
-          {draft.rows.length < MAX_ROWS &&
-            solution?.short.map(({ nutrient }) => (
-              <Button
-                key={nutrient}
-                kind="plain"
-                icon="plus"
-                label={`Add ${STRAIGHTS[nutrient].name.toLowerCase()}`}
-                onPress={() => addStraight(nutrient)}
-              />
-            ))}
-          {solution && (
-            <Button
-              kind="plain"
-              icon="pencil"
-              label="Keep these rates and edit them"
-              onPress={() => change({ rows: withRates(draft.rows, solution.rows), solving: false })}
-            />
-          )}
+          <Outcome />
         </>
       )}
     </Stack>

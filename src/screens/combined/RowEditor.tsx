@@ -1,10 +1,12 @@
 import React, { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual, useStore } from 'react-redux';
 import { Button } from '../../components/Button';
 import { AnalysisFields } from '../../components/calculator/AnalysisFields';
 import { BagField, PriceField } from '../../components/calculator/BagFields';
 import { ControlFields } from '../../components/calculator/ControlFields';
 import { DensityFields } from '../../components/calculator/DensityFields';
+import { blockerReason } from '../../components/calculator/problemWords';
 import { productFields } from '../../components/calculator/productFields';
 import { ProductPicker } from '../../components/calculator/ProductPicker';
 import { RateField } from '../../components/calculator/RateField';
@@ -22,11 +24,17 @@ import {
   wayOf,
 } from '../../components/productWords';
 import { space } from '../../components/theme';
-import type { MixDraft, ProductDraft, RowDraft } from '../../types/calculatorDraft';
+import { useToast } from '../../components/Toast';
+import { useSteady } from '../../components/useSteady';
+import type { ProductDraft, RowDraft } from '../../types/calculatorDraft';
 import type { Field } from '../../utils/lawn/calculator/problems';
 import { isPesticide } from '../../utils/lawn/products';
 import { asForm } from '../../utils/services/calculator/editProduct';
-import { patched, type Change } from '../../utils/store/calculator';
+import { withRates } from '../../utils/services/calculator/readMix';
+import { keptMix, patched, useChange, type Change } from '../../utils/store/calculator';
+import { useFormat } from '../../utils/store/profile';
+import { useAppSelector, type AppState } from '../../utils/store/store';
+import { selectMix } from './useMix';
 
 const WAYS = optionsOf(WAY_LABELS);
 
@@ -63,74 +71,67 @@ const Description = productFields(['formulation', 'ingredients'], ({ draft, chan
   </Fold>
 ));
 
-interface Props {
-  draft: RowDraft;
-  changeMix: Change<MixDraft>;
-  solving: boolean;
-  /** Its rate is the solver's to set. */
-  solved: boolean;
-  errorField?: Field;
-  error?: string;
-  onRemove(id: string): void;
-  onLock(id: string, locked: boolean): void;
-}
-
-export const RowEditor = memo(
-  ({ draft, changeMix, solving, solved, errorField, error, onRemove, onLock }: Props) => {
-    const { id } = draft;
-    const change = useCallback<Change<RowDraft>>(
-      patch =>
-        changeMix(({ rows }) => ({
-          rows: rows.map(row => (row.id === id ? patched(row, patch) : row)),
-        })),
-      [changeMix, id],
-    );
-    const pick = useCallback((product: ProductDraft) => change(product), [change]);
-    const fields = { draft, change };
-    const under = (field: Field): string | undefined => (field === errorField ? error : undefined);
-    return (
-      <View style={styles.editor}>
-        <WayField {...fields} />
-        <ProductPicker
-          form={draft.form}
-          picked={draft.productId ?? draft.genericId}
-          onPick={pick}
-        />
-        <AnalysisFields {...fields} error={under('analysis')} />
-        <ControlFields {...fields} />
-        {solving && !isPesticide(draft) && (
-          <CheckField
-            label="Lock its rate"
-            value={draft.locked}
-            onChange={locked => onLock(id, locked)}
+export const RowEditor = memo(({ draft }: { draft: RowDraft }) => {
+  const { id } = draft;
+  const store = useStore<AppState>();
+  const format = useFormat();
+  const toast = useToast();
+  const changeMix = useChange(keptMix);
+  const solving = useAppSelector(state => keptMix.select(state).solving);
+  const solved = useAppSelector(state => selectMix(state).solution?.solvedIds.includes(id));
+  const blocker = useAppSelector(
+    state => selectMix(state).totals.incomplete.find(row => row.id === id)?.blocker,
+    shallowEqual,
+  );
+  const change = useCallback<Change<RowDraft>>(
+    patch =>
+      changeMix(({ rows }) => ({
+        rows: rows.map(row => (row.id === id ? patched(row, patch) : row)),
+      })),
+    [changeMix, id],
+  );
+  const remove = (): void =>
+    changeMix(({ rows }) => {
+      toast('Removed.', { label: 'Undo', onPress: () => changeMix({ rows }) });
+      return { rows: rows.filter(row => row.id !== id) };
+    });
+  // A row is locked at the rate that the solver had given it.
+  const lock = useSteady((locked: boolean) =>
+    change({ ...withRates([draft], selectMix(store.getState()).rows)[0], locked }),
+  );
+  const pick = useCallback((product: ProductDraft) => change(product), [change]);
+  const fields = { draft, change };
+  const under = (field: Field): string | undefined =>
+    blocker?.field === field ? blockerReason(blocker, format) : undefined;
+  return (
+    <View style={styles.editor}>
+      <WayField {...fields} />
+      <ProductPicker form={draft.form} picked={draft.productId ?? draft.genericId} onPick={pick} />
+      <AnalysisFields {...fields} error={under('analysis')} />
+      <ControlFields {...fields} />
+      {solving && !isPesticide(draft) && (
+        <CheckField label="Lock its rate" value={draft.locked} onChange={lock} />
+      )}
+      {!solved && <RateField {...fields} error={under('rate')} />}
+      <DensityFields {...fields} error={under('density')} />
+      <View>
+        {draft.form === 'liquid' && <Description {...fields} />}
+        <Fold title="Name, size and price">
+          <TextField
+            label="Name"
+            maxLength={80}
+            value={draft.name}
+            onChange={name => change({ name })}
           />
-        )}
-        {!solved && <RateField {...fields} error={under('rate')} />}
-        <DensityFields {...fields} error={under('density')} />
-        <View>
-          {draft.form === 'liquid' && <Description {...fields} />}
-          <Fold title="Name, size and price">
-            <TextField
-              label="Name"
-              maxLength={80}
-              value={draft.name}
-              onChange={name => change({ name })}
-            />
-            <Columns minWidth={150}>
-              <BagField {...fields} />
-              <PriceField {...fields} />
-            </Columns>
-          </Fold>
-          <Button
-            kind="plain"
-            icon="delete-outline"
-            label="Remove this product"
-            onPress={() => onRemove(id)}
-          />
-        </View>
+          <Columns minWidth={150}>
+            <BagField {...fields} />
+            <PriceField {...fields} />
+          </Columns>
+        </Fold>
+        <Button kind="plain" icon="delete-outline" label="Remove this product" onPress={remove} />
       </View>
-    );
-  },
-);
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({ editor: { gap: space.m, paddingTop: space.xs } });

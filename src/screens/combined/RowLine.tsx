@@ -1,25 +1,24 @@
 import React, { memo } from 'react';
 import { View } from 'react-native';
+import { useLateSelector } from '../../components/afterPaint';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { PALETTES, space, themedStyles } from '../../components/theme';
 
+import { useFormat } from '../../utils/store/profile';
+import { rowWords, type RowWords } from './mixWords';
+import { selectMix } from './useMix';
+
 interface Props {
   id: string;
   index: number;
-  name: string;
-  /** Its amount, or what it still needs. */
-  status: string;
-  complete: boolean;
-  fixed: boolean;
   open: boolean;
   onToggle(id: string, open: boolean): void;
 }
 
-/** A row folded to one line. Its number wears the colour of its part of the bars. */
-export const RowLine = memo(
-  ({ id, index, name, status, complete, fixed, open, onToggle }: Props) => {
+const Line = memo(
+  ({ id, index, name, status, complete, fixed, open, onToggle }: Props & RowWords) => {
     const styles = useStyles();
     return (
       <Tappable
@@ -49,6 +48,13 @@ export const RowLine = memo(
     );
   },
 );
+
+/** A row folded to one line. Its number wears the colour of its part of the bars. */
+export const RowLine = memo((props: Props) => {
+  // The lines repeat the panel's amounts, so they may follow it by a frame.
+  const words = rowWords(props.id, useLateSelector(selectMix), useFormat());
+  return words && <Line {...props} {...words} />;
+});
 
 const useStyles = themedStyles(() => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },

@@ -7,7 +7,7 @@ import {
   type Worded,
 } from '../../components/calculator/problemWords';
 import { STRAIGHTS } from '../../utils/lawn/calculator/generics';
-import type { Row } from '../../utils/lawn/mix/rows';
+import { isFixed, type BlockedRow, type DosedRow, type Row } from '../../utils/lawn/mix/rows';
 import type { Solution } from '../../utils/lawn/mix/solve';
 import type { Batch, OverLimit, Totals } from '../../utils/lawn/mix/totals';
 import { NUTRIENTS } from '../../utils/lawn/nutrients';
@@ -15,7 +15,45 @@ import { analysisText } from '../../utils/services/calculator/readProduct';
 import type { Format } from '../../utils/units/format';
 import { formatMoney, listOf } from '../../utils/units/formatNumber';
 
+import { formatMeasure, formatRate } from '../../utils/units/measures';
+import type { LiveMix } from './useMix';
+
 export const namesOf = (rows: readonly Row[]): string => listOf(rows.map(row => row.name));
+
+export interface RowWords {
+  name: string;
+  /** Its amount, or what it still needs. */
+  status: string;
+  complete: boolean;
+  fixed: boolean;
+}
+
+function statusOf(row: DosedRow | BlockedRow, { batch }: Totals, format: Format): string {
+  if (row.kind === 'blocked') {
+    return blockerHeadline(row.blocker);
+  }
+  const portion = batch.kind === 'batch' && batch.portions.find(({ id }) => id === row.id);
+  if (portion) {
+    return formatMeasure(portion.amount, row.material.dry, format);
+  }
+  return row.per1k > 0 ? formatRate(row.per1k, row.material, format) : 'None';
+}
+
+export function rowWords(
+  id: string,
+  { draft, totals }: LiveMix,
+  format: Format,
+): RowWords | undefined {
+  const row = [...totals.dosed, ...totals.incomplete].find(other => other.id === id);
+  return (
+    row && {
+      name: row.name,
+      status: statusOf(row, totals, format),
+      complete: row.kind === 'dosed',
+      fixed: draft.solving && isFixed(row),
+    }
+  );
+}
 
 export function overLimitNotice({ lbPer1k, causes, scale }: OverLimit, format: Format): Worded {
   const pesticides = causes.filter(row => row.material.pesticide);

@@ -10,7 +10,7 @@ import { ListScreen } from '../../components/ListScreen';
 import { loggedAmount } from '../../components/productWords';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
-import { useAfterPaint } from '../../components/useAfterPaint';
+import { useAfterPaint } from '../../components/afterPaint';
 import { useGo } from '../../components/useGo';
 import type { Application } from '../../types/records/application';
 import type { ScreenProps } from '../../types/routes';

@@ -6,7 +6,7 @@ import { TextField } from '../../components/fields/TextField';
 import { ListRow } from '../../components/ListRow';
 import { ListScreen } from '../../components/ListScreen';
 import { CATEGORY_LABELS, WAY_LABELS, wayOf } from '../../components/productWords';
-import { useAfterPaint } from '../../components/useAfterPaint';
+import { useAfterPaint } from '../../components/afterPaint';
 import { useGo } from '../../components/useGo';
 import type { Product } from '../../types/records/product';
 import { analysisText } from '../../utils/services/calculator/readProduct';

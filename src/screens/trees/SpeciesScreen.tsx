@@ -5,7 +5,7 @@ import { TextField } from '../../components/fields/TextField';
 import { ListRow } from '../../components/ListRow';
 import { ListScreen } from '../../components/ListScreen';
 import { Notice } from '../../components/Notice';
-import { useAfterPaint } from '../../components/useAfterPaint';
+import { useAfterPaint } from '../../components/afterPaint';
 import { useGo } from '../../components/useGo';
 import type { ScreenProps } from '../../types/routes';
 import { SPECIES } from '../../utils/lawn/trees/species';

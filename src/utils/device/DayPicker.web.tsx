@@ -10,7 +10,6 @@ export const DayPicker: typeof Native.DayPicker = ({
   children,
 }) => (
   <View>
-    <View aria-hidden>{children}</View>
     <input
       className="cover"
       type="date"
@@ -20,5 +19,6 @@ export const DayPicker: typeof Native.DayPicker = ({
       onClick={event => event.currentTarget.showPicker()}
       onChange={event => event.target.value && onChange(event.target.value)}
     />
+    <View aria-hidden>{children}</View>
   </View>
 );

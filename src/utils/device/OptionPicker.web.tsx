@@ -19,7 +19,6 @@ export const OptionPicker: typeof Native.OptionPicker = ({
   children,
 }) => (
   <View>
-    <View aria-hidden>{children}</View>
     <select
       className="cover"
       aria-label={label}
@@ -33,5 +32,6 @@ export const OptionPicker: typeof Native.OptionPicker = ({
       )}
       <Options options={options} />
     </select>
+    <View aria-hidden>{children}</View>
   </View>
 );

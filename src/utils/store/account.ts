@@ -11,7 +11,7 @@ import { Ledger } from '../services/ledger/Ledger';
 import { keysUnder } from '../services/ledger/Pages';
 import { cancelNotifications } from '../services/reminderNotifications';
 import { Syncer } from '../services/sync/Syncer';
-import { keptSlice } from './keptSlice';
+import { keptLoaded } from './keptReducer';
 import { openKept } from './keptStorage';
 import { ledgerChanged, NO_LEDGER } from './ledgerReducer';
 import { sessionSlice, type Session } from './sessionSlice';
@@ -31,7 +31,7 @@ function close(next: Session): Job {
     dispatch(changed({ status: 'starting' }));
     await Promise.all(running.stops.splice(0).map(stop => stop()));
     dispatch(ledgerChanged(NO_LEDGER));
-    dispatch(keptSlice.actions.loaded({}));
+    dispatch(keptLoaded({}));
     dispatch(changed(next));
   };
 }

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import type * as z from 'zod';
-import { keptSlice } from './keptSlice';
+import { keptChanged } from './keptReducer';
 import { useAppDispatch, useAppSelector, type AppState, type AppThunk } from './store';
 
 /** A value that survives a restart but stays on this device: a draft, a cache, a preference. */
@@ -28,7 +28,7 @@ export function defineKept<Value>(
     update: change => (dispatch, getState) => {
       const value = change(select(getState()));
       last = { raw: value, value };
-      dispatch(keptSlice.actions.set({ key, value }));
+      dispatch(keptChanged({ [key]: value }));
     },
   };
 }

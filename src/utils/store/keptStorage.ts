@@ -1,6 +1,6 @@
 import { storage } from '../device/storage';
 import { keysUnder } from '../services/ledger/Pages';
-import { keptSlice } from './keptSlice';
+import { keptLoaded } from './keptReducer';
 import { sessionSlice } from './sessionSlice';
 import type { AppThunk } from './store';
 
@@ -10,7 +10,7 @@ export function openKept(accountId: string): AppThunk<Promise<void>> {
     const prefix = `${accountId}/kept/`;
     const texts = await storage.getMany(await keysUnder(storage, prefix));
     dispatch(
-      keptSlice.actions.loaded(
+      keptLoaded(
         Object.fromEntries(
           Object.entries(texts).map(([key, text]) => [
             key.slice(prefix.length),

@@ -9,14 +9,14 @@ import {
 import { useDispatch, useSelector } from 'react-redux';
 import type { Ledger } from '../services/ledger/Ledger';
 import type { Syncer } from '../services/sync/Syncer';
-import { keptSlice } from './keptSlice';
+import { keptReducer } from './keptReducer';
 import { ledgerReducer } from './ledgerReducer';
 import { sessionSlice } from './sessionSlice';
 
 const reducer = combineReducers({
   session: sessionSlice.reducer,
   ledger: ledgerReducer,
-  kept: keptSlice.reducer,
+  kept: keptReducer,
 });
 
 /** What is running for the open account, which only thunks reach. */

@@ -1,4 +1,5 @@
 import { calculate } from '../../lawn/calculator/calculate';
+import { totalsOf } from '../../lawn/mix/totals';
 import { queryOf } from './linkValues';
 import { mixFromLink, mixParams } from './mixLink';
 import { readMix } from './readMix';
@@ -62,7 +63,7 @@ describe('a mix', () => {
   const ground = { areaSqFt: 5000, carrierGalPer1k: 2 };
   test('rows are lb per 1,000', () => {
     const { draft } = mixFromLink(paramsOf('area=5000&rows=24-0-6:2.5,46-0-0:1.3'));
-    expect(readMix(draft, ground).totals.nutrients.n).toBeCloseTo(1.198, 9);
+    expect(totalsOf(readMix(draft, 2).rows, ground).nutrients.n).toBeCloseTo(1.198, 9);
   });
   test('keeps tank rows, pesticides, locks, goals and awkward names', () => {
     const rows =
