@@ -13,7 +13,10 @@
     <title>Lawn Calculator</title>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+      <p class="opening"><b>Lawn Calculator</b> Opening…</p>
+    </div>
+    <script src="/headStart.js"></script>
     <script type="module" src="/main.tsx"></script>
   </body>
 </html>

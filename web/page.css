@@ -50,3 +50,23 @@ textarea {
 #root main > [tabindex] > * {
   margin-inline: auto;
 }
+
+/* Shown while the app's code arrives. Drawing it loads the fonts, too. */
+.opening {
+  margin: auto;
+  color: #c9e3d0;
+  font:
+    16px/22px -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
+    Roboto,
+    Helvetica,
+    Arial,
+    sans-serif;
+  text-align: center;
+}
+.opening b {
+  display: block;
+  color: #ffd23f;
+  font: 36px/48px BarlowSemiCondensed-Bold;
+}

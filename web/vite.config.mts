@@ -4,6 +4,7 @@ import { defineConfig } from 'vite';
 import { eitherScreens } from './plugins/eitherScreens.mts';
 import { homeScreen } from './plugins/homeScreen.mts';
 import { precompress } from './plugins/precompress.mts';
+import { quickStart } from './plugins/quickStart.mts';
 import { subsetFonts } from './plugins/subsetFonts.mts';
 
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
@@ -11,7 +12,7 @@ const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
 export default defineConfig({
   root: 'web',
   logLevel: 'warn',
-  plugins: [react(), eitherScreens(), subsetFonts(), homeScreen(), precompress()],
+  plugins: [react(), eitherScreens(), subsetFonts(), quickStart(), homeScreen(), precompress()],
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {
     extensions: [...EXTENSIONS.map(extension => `.web${extension}`), ...EXTENSIONS, '.json'],
@@ -27,7 +28,6 @@ export default defineConfig({
   build: {
     outDir: '../dist/web',
     emptyOutDir: true,
-    chunkSizeWarningLimit: 1200,
     // React Navigation probes for exports that react-native-web lacks.
     rolldownOptions: { checks: { importIsUndefined: false, bundlerTimings: false } },
   },
