@@ -1,5 +1,5 @@
 import { audit } from './support/audit';
-import { expect, test } from './support/fixtures';
+import { expect, signIn, test } from './support/fixtures';
 import { field, fill, paste, pick, result } from './support/fields';
 
 const zone = (id, name, areaSqFt) => ({ type: 'zone', data: { id, name, areaSqFt } });
@@ -125,6 +125,21 @@ test('the area can be measured, and the sprayer calibrated', async ({ app, page 
   await page.reload();
   await expect(page.getByText('From your calibration.')).toBeVisible();
   await expect(result(page)).toContainText('The last of 3 fills takes 8 oz, filled to 2 gal.');
+});
+
+test('a sprayer calibrated on one phone is offered on the next', async ({ app, page, browser }) => {
+  await app.open('/calculator/sprayer');
+  await fill(page, { 'Patch area': '400', 'Water used': '1' });
+  await page.getByRole('button', { name: 'Use this rate' }).click();
+  await expect.poll(async () => (await app.held('profile'))[0].sprayerGalPer1k).toBe(2.5);
+
+  const next = await (await browser.newContext()).newPage();
+  await signIn(next, app);
+  await next.goto('/calculator?mode=liquid&dry=1&area=2000&n=46&by=n&value=0.23');
+  await expect(next.getByText('This isn’t what your sprayer was measured')).toBeVisible();
+  await next.getByRole('button', { name: 'Use my 2.5 gal per 1,000 sq ft' }).click();
+  await expect(result(next)).toContainText('fill to 5 gal');
+  await expect(next.getByText('From your calibration.')).toBeVisible();
 });
 
 test('a shared calculation opens from its link', async ({ app, page, context }) => {

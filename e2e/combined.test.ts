@@ -81,3 +81,22 @@ test('six rows and the totals share a small phone’s screen', async ({ app, pag
   }
   await audit(page);
 });
+
+test('a row is locked at the solver’s rate, and a removed row can be brought back', async ({
+  app,
+  page,
+}) => {
+  await app.open('/combined?area=2000&rows=25-0-0,0-0-50&goal=1--1');
+  const row = page.getByRole('button', { name: /^Row 1/ });
+  await row.click();
+  await page.getByRole('checkbox', { name: 'Lock its rate' }).click();
+  await fill(page, { 'N goal': '0.5', 'K₂O goal': '2' });
+  await expect(row).toHaveAccessibleName('Row 1, 25-0-0, 8 lb, fixed');
+  await expect(page.getByRole('button', { name: 'Row 2, 0-0-50, 8 lb' })).toBeVisible();
+  await expect(result(page)).toContainText('25-0-0 already passes the N goal');
+
+  await press(page, 'Remove this product');
+  await expect(row).toHaveAccessibleName('Row 1, 0-0-50, 8 lb');
+  await press(page, 'Undo');
+  await expect(row).toHaveAccessibleName('Row 1, 25-0-0, 8 lb, fixed');
+});

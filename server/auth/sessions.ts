@@ -1,11 +1,11 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
 import type { SignedIn } from '../../src/types/auth';
+import { DAY_MS } from '../../src/utils/dates';
 import type { Database } from '../database/tables';
 import { HttpError } from '../errors';
 
-const DAY_MS = 86_400_000;
-export const UNUSED_SESSION_MS = 180 * DAY_MS;
+const UNUSED_SESSION_MS = 180 * DAY_MS;
 
 declare module 'fastify' {
   interface FastifyRequest {

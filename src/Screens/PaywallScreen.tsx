@@ -1,22 +1,18 @@
-import React, { useEffect, useMemo, useState, type ReactElement } from 'react';
+import React, { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'react-redux';
 import { Button } from '../components/Button';
-import { useConfirm } from '../components/Confirm';
 import { Section } from '../components/Layout';
 import { ListRow } from '../components/ListRow';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
 import { useAttempt, useToast } from '../components/Toast';
-import type { BillingService, BillingStatus, Plan } from '../types/billing';
+import type { BillingStatus, Plan } from '../types/billing';
 import { deviceDay, formatDay } from '../utils/dates';
-import { localBilling, TRIAL } from '../utils/services/billing';
-import { selectEntitlement, useBillingStatus } from '../utils/store/pro';
-import { syncNow } from '../utils/store/session';
-import type { AppStore } from '../utils/store/store';
-import { writeRecords } from '../utils/store/write';
+import { TRIAL } from '../utils/services/billing';
+import { useBillingStatus } from '../utils/store/pro';
 import { formatMoney } from '../utils/units/formatNumber';
+import { useBilling } from './useBilling';
 
 const FEATURES = [
   ['clipboard-text', 'Log and reminders', 'What went down, and when it is due again'],
@@ -24,33 +20,6 @@ const FEATURES = [
   ['tree', 'Soil pH and trees', 'Trends, care logs and a photo journal'],
   ['archive-arrow-down', 'Seasons and backups', 'A CSV for each year, and everything in one file'],
 ] as const;
-
-function useBilling(): BillingService {
-  const store = useStore() as AppStore;
-  const confirm = useConfirm();
-  return useMemo(
-    () =>
-      localBilling({
-        now: Date.now,
-        read: () => selectEntitlement(store.getState()),
-        write: data => store.dispatch(writeRecords([{ type: 'entitlement', data }])),
-        async pull() {
-          await store.dispatch(syncNow());
-          const { sync } = store.getState().session;
-          if (sync.kind === 'failed') {
-            throw new Error(sync.message);
-          }
-        },
-        approve: plan =>
-          confirm({
-            title: 'Sandbox purchase',
-            text: `${plan.name}, ${formatMoney(plan.price)}. No money is taken.`,
-            confirm: 'Buy',
-          }),
-      }),
-    [confirm, store],
-  );
-}
 
 function statusWords({ state, proUntil }: BillingStatus): string {
   const day = proUntil && formatDay(deviceDay(Date.parse(proUntil)));

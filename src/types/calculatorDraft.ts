@@ -5,7 +5,7 @@ import { categorySchema, formSchema, formulationSchema, ingredientSchema } from 
 // What stands in the calculator's fields, kept on the device. A field added later needs a default,
 // so that a draft from an earlier release still opens.
 
-export const productDraftSchema = z.object({
+const productDraftSchema = z.object({
   form: formSchema,
   /** Dissolved in the tank. It counts only where the form is liquid. */
   dry: z.boolean(),
@@ -30,7 +30,7 @@ export const productDraftSchema = z.object({
 });
 export type ProductDraft = z.infer<typeof productDraftSchema>;
 
-export const startSchema = z.enum(['n', 'p', 'k', 'rate', 'covers', 'amount', 'spot']);
+const startSchema = z.enum(['n', 'p', 'k', 'rate', 'covers', 'amount', 'spot']);
 /** What the user starts from. */
 export type Start = z.infer<typeof startSchema>;
 
@@ -43,7 +43,7 @@ export const singleDraftSchema = productDraftSchema.extend({
 });
 export type SingleDraft = z.infer<typeof singleDraftSchema>;
 
-export const rowDraftSchema = productDraftSchema.extend({ id: z.string(), locked: z.boolean() });
+const rowDraftSchema = productDraftSchema.extend({ id: z.string(), locked: z.boolean() });
 export type RowDraft = z.infer<typeof rowDraftSchema>;
 
 export const mixDraftSchema = z.object({

@@ -3,17 +3,18 @@ import type { Day } from '../types/records/fields';
 
 const DAY = 'YYYY-MM-DD';
 export const HOUR_MS = 3_600_000;
-const MS_PER_DAY = 24 * HOUR_MS;
+export const DAY_MS = 24 * HOUR_MS;
+export const NOON = 12;
 
 // Days are counted in UTC, where none is 23 or 25 hours long. Date.parse reads a bare day as UTC,
 // and is fast enough for loops over years of records.
 export function addDays(day: Day, count: number): Day {
-  return new Date(Date.parse(day) + count * MS_PER_DAY).toISOString().slice(0, 10);
+  return new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
 }
 
 /** Negative when `to` is the earlier day. */
 export function daysBetween(from: Day, to: Day): number {
-  return (Date.parse(to) - Date.parse(from)) / MS_PER_DAY;
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
 /** Each day of a span, both ends included. None when `last` is the earlier day. */

@@ -1,14 +1,14 @@
 import * as z from 'zod';
+import { DAY_MS, HOUR_MS } from '../../../src/utils/dates';
 import { ProviderFailure } from '../provider';
 
 const MAX_WAITING = 100;
-const MINUTE_MS = 60_000;
 
 /** How often each of Open-Meteo's counters clears, by the first word of its refusal. */
 const LIMIT_PERIODS_MS: Partial<Record<string, number>> = {
-  Minutely: MINUTE_MS,
-  Hourly: 60 * MINUTE_MS,
-  Daily: 24 * 60 * MINUTE_MS,
+  Minutely: HOUR_MS / 60,
+  Hourly: HOUR_MS,
+  Daily: DAY_MS,
 };
 
 const refusalSchema = z.object({ reason: z.string() });

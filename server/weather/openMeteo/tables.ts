@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { KM_PER_MILE, toStored } from '../../../src/utils/units/units';
 import { ProviderFailure } from '../provider';
 
 const value = z.number().nullable();
@@ -81,8 +82,8 @@ const TO_STORED: Partial<Record<string, (given: number) => number>> = {
   'wmo code': same,
   '': same,
   '°C': celsius => (celsius * 9) / 5 + 32,
-  'km/h': kmh => kmh / 1.609344,
-  mm: mm => mm / 25.4,
+  'km/h': kmh => kmh / KM_PER_MILE,
+  mm: mm => toStored(mm, 'mm'),
 };
 
 export function inStoredUnits(given: number | null | undefined, unit?: string): number | null {

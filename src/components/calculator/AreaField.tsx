@@ -7,6 +7,7 @@ import { entryOf } from '../../utils/units/entries';
 import { AREA_UNITS } from '../../utils/units/units';
 import { IconButton } from '../Button';
 import { AnyOf } from '../fields/Choices';
+import { namedOptions } from '../fields/options';
 import { QuantityField } from '../fields/QuantityField';
 import { Stack } from '../Layout';
 import { useGo } from '../useGo';
@@ -26,7 +27,7 @@ const measure = <MeasureButton />;
 const ZonePicker = memo(
   ({ ids, onChange }: { ids: string[]; onChange(patch: { zoneIds: string[] }): void }) => {
     const zones = useActiveZones();
-    const options = zones.map(zone => ({ value: zone.id, label: zone.name }));
+    const options = namedOptions(zones);
     return (
       zones.length > 0 && (
         <AnyOf

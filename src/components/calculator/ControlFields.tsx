@@ -2,7 +2,8 @@ import React from 'react';
 import { isPesticide } from '../../utils/lawn/products';
 import { asControl } from '../../utils/services/calculator/editProduct';
 import { CheckField } from '../fields/CheckField';
-import { optionsOf, SelectField } from '../fields/SelectField';
+import { optionsOf } from '../fields/options';
+import { SelectField } from '../fields/SelectField';
 import { Text } from '../Text';
 import { productFields } from './productFields';
 

@@ -1,6 +1,6 @@
 import React, { memo } from 'react';
 import type { Mode } from '../../types/calculatorDraft';
-import { optionsOf } from '../fields/SelectField';
+import { optionsOf } from '../fields/options';
 import { PanelTabs } from '../PanelTabs';
 import { useOpenMode } from './useOpenMode';
 

@@ -1,6 +1,5 @@
 import React, { useMemo, type ReactElement, type ReactNode } from 'react';
 import type { ProductDraft } from '../../types/calculatorDraft';
-import type { Job } from '../../types/job';
 import type { Zone } from '../../types/records/zone';
 import { libraryMatch } from '../../utils/lawn/log/applications';
 import { jobOf } from '../../utils/lawn/products';
@@ -25,9 +24,9 @@ interface Props {
 }
 
 /** The same list from one keystroke to the next, so that what takes it isn't redrawn. */
-function useSteadyList<Item extends string>(items: Item[]): Item[] {
+function useSteadyList(items: string[]): string[] {
   const joined = items.join();
-  return useMemo(() => (joined ? (joined.split(',') as Item[]) : []), [joined]);
+  return useMemo(() => (joined ? joined.split(',') : []), [joined]);
 }
 
 /** Joins a calculation to the weather and to the log. */
@@ -35,7 +34,7 @@ export function NextSteps({ applied, areaSqFt, zones, nLbPer1k, children }: Prop
   const startLog = useStartLog();
   const library = useRecords('product');
   const signedIn = useProfile() !== undefined;
-  const jobs = useSteadyList<Job>(applied.map(({ draft }) => jobOf(draft)));
+  const jobs = applied.map(({ draft }) => jobOf(draft));
   const rows = applied.map(row => logRowOf(row.draft, row, library));
   const productIds = useSteadyList(
     rows.flatMap(({ productId, product }) => productId ?? libraryMatch(product, library)?.id ?? []),

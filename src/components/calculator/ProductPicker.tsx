@@ -36,13 +36,11 @@ export const ProductPicker = memo(({ form, picked, onPick }: Props) => {
       ? []
       : products.filter(product => product.form === form && !product.archived);
   const choices = [
-    ...library
-      .sort((a, b) => byName(a, b))
-      .map(product => ({
-        value: product.id,
-        label: product.name,
-        draft: () => fromLibrary(product),
-      })),
+    ...library.sort(byName).map(product => ({
+      value: product.id,
+      label: product.name,
+      draft: () => fromLibrary(product),
+    })),
     ...genericsFor(form).map(generic => ({
       value: generic.id,
       label: `${genericLabel(generic)}${library.length > 0 ? ' (built-in)' : ''}`,

@@ -1,14 +1,16 @@
 import React, { memo } from 'react';
 import { isCalibrated } from '../../utils/services/calculator/sprayer';
 import { CARRIER_UNITS, TANK_UNITS } from '../../utils/services/calculator/fieldUnits';
-import { keptSprayer, useDraft } from '../../utils/store/calculator';
+import { keptSprayer, useChange } from '../../utils/store/calculator';
 import { useFormat } from '../../utils/store/profile';
+import { selectSprayer } from '../../utils/store/sprayer';
+import { useAppSelector } from '../../utils/store/store';
 import { entryOf } from '../../utils/units/entries';
 import { formatCarrier } from '../../utils/units/measures';
 import { Button } from '../Button';
 import { OneOf } from '../fields/Choices';
+import { optionsOf } from '../fields/options';
 import { QuantityField } from '../fields/QuantityField';
-import { optionsOf } from '../fields/SelectField';
 import { Section } from '../Layout';
 import { useGo } from '../useGo';
 
@@ -24,7 +26,8 @@ const KINDS = optionsOf({ tank: 'Tank or backpack', hoseEnd: 'Hose-end' });
 export const SprayerFields = memo(({ job, carrierError, tankError }: Props) => {
   const go = useGo();
   const format = useFormat();
-  const [sprayer, change] = useDraft(keptSprayer);
+  const sprayer = useAppSelector(selectSprayer);
+  const change = useChange(keptSprayer);
   const { calibratedGalPer1k: measured } = sprayer;
   const hoseEnd = job === 'lawn' && sprayer.hoseEnd;
   const calibrated = isCalibrated(sprayer);
@@ -32,7 +35,9 @@ export const SprayerFields = memo(({ job, carrierError, tankError }: Props) => {
     ? 'More water makes it easier to cover the lawn evenly.'
     : calibrated
       ? 'From your calibration.'
-      : 'Not calibrated. Sprayers and walking paces differ.';
+      : measured === null
+        ? 'Not calibrated. Sprayers and walking paces differ.'
+        : 'This isn’t what your sprayer was measured to put down.';
   return (
     <Section
       title="Sprayer"

@@ -28,8 +28,3 @@ export function SelectField<Value extends string>({
     </FieldFrame>
   );
 }
-
-/** Options from a table of labels, in the table's order. */
-export function optionsOf<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
-  return Object.entries<string>(labels).map(([value, label]) => ({ value: value as Value, label }));
-}

@@ -4,7 +4,7 @@ import type { Place } from '../../types/place';
 import type { UnitSystem } from '../../types/records/profile';
 import type { ApiFailure } from '../../utils/services/api';
 import { findPlace } from '../../utils/services/auth';
-import { optionsOf } from '../fields/SelectField';
+import { optionsOf } from '../fields/options';
 import { FormText } from './FormFields';
 
 export const UNIT_OPTIONS = optionsOf<UnitSystem>({

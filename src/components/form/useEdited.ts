@@ -1,10 +1,17 @@
 import { useState } from 'react';
 import type { Change, RecordOf, RecordType } from '../../types/records';
 import { newId } from '../../utils/services/ids';
+import {
+  selectProductsById,
+  selectUsedProductIds,
+  selectUsedZoneIds,
+  selectZonesById,
+} from '../../utils/store/named';
 import { useRecord, useRefusal } from '../../utils/store/records';
+import { useAppSelector } from '../../utils/store/store';
 import { useWrite } from '../../utils/store/write';
 import { useOpened } from './useOpened';
-import { useRemove } from './useRemove';
+import { useRemove, useRemoveOrArchive } from './useRemove';
 
 interface Edited<T extends RecordType> {
   id: string;
@@ -19,16 +26,15 @@ interface Edited<T extends RecordType> {
   };
 }
 
-/** A new record, or the one with that id. `what` names it in the question before deleting. */
-export function useEdited<T extends RecordType>(
+function useEditing<T extends RecordType>(
   type: T,
   givenId: string | undefined,
-  what: string,
+  held: RecordOf<T> | undefined,
+  remove: (record: Change & { type: T }) => Promise<boolean>,
 ): Edited<T> {
   const write = useWrite();
-  const remove = useRemove();
   const [id] = useState(() => givenId ?? newId());
-  const record = useOpened(useRecord(type, givenId));
+  const record = useOpened(held);
   // Decided once: a form that opened blank must not be saved over a record that syncs in later.
   const [missing] = useState(givenId !== undefined && !record);
   return {
@@ -36,10 +42,38 @@ export function useEdited<T extends RecordType>(
     record,
     screen: {
       onSave: data => write({ type, data } as Change),
-      onDelete:
-        record && (() => remove(what, 'This can’t be undone.', { type, data: record } as Change)),
+      onDelete: record && (() => remove({ type, data: record } as Change & { type: T })),
       refusal: useRefusal(type, id),
       missing,
     },
   };
+}
+
+/** A new record, or the one with that id. `what` names it in the question before deleting. */
+export function useEdited<T extends RecordType>(
+  type: T,
+  id: string | undefined,
+  what: string,
+): Edited<T> {
+  const remove = useRemove();
+  return useEditing(type, id, useRecord(type, id), record =>
+    remove(what, 'This can’t be undone.', record),
+  );
+}
+
+const NAMED = {
+  product: { selectById: selectProductsById, selectUsed: selectUsedProductIds },
+  zone: { selectById: selectZonesById, selectUsed: selectUsedZoneIds },
+};
+
+/** The same for a product or a zone, which lives on, archived, while other records use it. */
+export function useEditedNamed<T extends keyof typeof NAMED>(
+  type: T,
+  id: string | undefined,
+): Edited<T> {
+  const { selectById, selectUsed } = NAMED[type];
+  const removeOrArchive = useRemoveOrArchive();
+  const held = useAppSelector(state => selectById(state).get(id ?? '')) as RecordOf<T> | undefined;
+  const used = useAppSelector(state => selectUsed(state).has(id ?? ''));
+  return useEditing(type, id, held, record => removeOrArchive(record, used));
 }

@@ -2,7 +2,7 @@ import type { Day } from '../../types/records/fields';
 import type { CareType, Tree } from '../../types/records/tree';
 import { daysBetween, formatDay } from '../../utils/dates';
 import { stateOf, type Due } from '../../utils/lawn/log/reminders';
-import { plural } from '../../utils/units/formatNumber';
+import { plural } from '../../utils/units/words';
 
 const CARE_VERBS: Record<CareType, string> = {
   water: 'Water',

@@ -2,7 +2,7 @@ import React, { type ReactElement } from 'react';
 import type { Day } from '../../types/records/fields';
 import { canConfirm, entryFor, type ZoneStep } from '../../utils/lawn/watering/nextSteps';
 import { useFormat } from '../../utils/store/profile';
-import { listOf } from '../../utils/units/formatNumber';
+import { listOf } from '../../utils/units/words';
 import { Button } from '../Button';
 import { dayWord } from './timeWords';
 import { useWateringEntries } from './useWatering';

@@ -1,6 +1,7 @@
 import { GDD_BASE_F, type Gdd, type Pressure } from '../../utils/lawn/weather/gdd';
 import type { Format } from '../../utils/units/format';
-import { formatFixed, listOf, plural } from '../../utils/units/formatNumber';
+import { formatFixed } from '../../utils/units/formatNumber';
+import { listOf, plural } from '../../utils/units/words';
 
 export const PRESSURES: Record<Pressure, { name: string; meaning: string }> = {
   crabgrass: {

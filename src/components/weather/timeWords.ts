@@ -3,10 +3,6 @@ import { daysBetween, formatDay } from '../../utils/dates';
 
 const NEAR: Partial<Record<number, string>> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
 
-export function capital(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 /** "today", "Thursday", or further than a week off, "Jun 3". */
 export function dayWord(date: Day, today: Day): string {
   const distance = daysBetween(today, date);

@@ -3,7 +3,7 @@ import { nextSteps, pauseBefore, type ZoneStep } from '../../utils/lawn/watering
 import type { Pause, PlanDay } from '../../utils/lawn/watering/planDay';
 import { RESTING_BELOW_F, type WateringPlan } from '../../utils/lawn/watering/planWatering';
 import type { Format } from '../../utils/units/format';
-import { listOf } from '../../utils/units/formatNumber';
+import { listOf } from '../../utils/units/words';
 import { dayWord, onDay } from './timeWords';
 
 export const PAUSE_WORDS: Record<Pause, string> = {

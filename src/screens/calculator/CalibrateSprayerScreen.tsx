@@ -4,11 +4,13 @@ import { QuantityField } from '../../components/fields/QuantityField';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Steps } from '../../components/Steps';
+import { useAttempt } from '../../components/Toast';
 import { useGo } from '../../components/useGo';
 import { Verdict } from '../../components/Verdict';
 import { isUsualCarrier, sprayerGalPer1k } from '../../utils/lawn/calculator/calibrate';
-import { keptSprayer, useDraft } from '../../utils/store/calculator';
 import { useFormat } from '../../utils/store/profile';
+import { saveSprayerCalibration } from '../../utils/store/sprayer';
+import { useAppDispatch } from '../../utils/store/store';
 import { entryOf, storedOf } from '../../utils/units/entries';
 import { formatCarrier } from '../../utils/units/measures';
 import { AREA_UNITS, VOLUME_UNITS } from '../../utils/units/units';
@@ -16,14 +18,13 @@ import { AREA_UNITS, VOLUME_UNITS } from '../../utils/units/units';
 export function CalibrateSprayerScreen(): ReactElement {
   const go = useGo();
   const format = useFormat();
-  const [, changeSprayer] = useDraft(keptSprayer);
+  const dispatch = useAppDispatch();
+  const attempt = useAttempt();
   const [patch, setPatch] = useState(entryOf(null, 'sqft'));
   const [used, setUsed] = useState(entryOf(null, 'gal'));
   const galPer1k = sprayerGalPer1k(storedOf(used), storedOf(patch));
-  const save = (): void => {
-    changeSprayer({ carrier: entryOf(galPer1k, 'gal_1k'), calibratedGalPer1k: galPer1k });
-    go.goBack();
-  };
+  const save = (): unknown =>
+    attempt(() => dispatch(saveSprayerCalibration(galPer1k!)).then(go.goBack));
   return (
     <Screen
       title="Calibrate the sprayer"

@@ -8,7 +8,7 @@ import type { Answer, Question, Spray } from '../../utils/lawn/calculator/calcul
 import { fillCount, inFill } from '../../utils/lawn/calculator/fills';
 import type { Material } from '../../utils/lawn/calculator/material';
 import { useFormat } from '../../utils/store/profile';
-import { formatMoney, formatNumber, plural } from '../../utils/units/formatNumber';
+import { formatMoney, formatNumber } from '../../utils/units/formatNumber';
 import {
   formatBagShare,
   formatMeasure,
@@ -16,6 +16,7 @@ import {
   formatStrength,
   formatUnitCosts,
 } from '../../utils/units/measures';
+import { plural } from '../../utils/units/words';
 import { dialWords } from './answerWords';
 
 function AtTheSprayer({

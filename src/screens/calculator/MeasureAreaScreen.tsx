@@ -1,8 +1,9 @@
 import React, { type ReactElement } from 'react';
 import { Button, IconButton } from '../../components/Button';
 import { CheckField } from '../../components/fields/CheckField';
+import { optionsOf } from '../../components/fields/options';
 import { QuantityField } from '../../components/fields/QuantityField';
-import { optionsOf, SelectField } from '../../components/fields/SelectField';
+import { SelectField } from '../../components/fields/SelectField';
 import { Columns, Section } from '../../components/Layout';
 import { PanelText } from '../../components/PanelText';
 import { Screen } from '../../components/Screen';

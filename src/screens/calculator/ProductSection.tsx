@@ -4,7 +4,7 @@ import { ControlFields } from '../../components/calculator/ControlFields';
 import { DensityFields } from '../../components/calculator/DensityFields';
 import { ProductPicker } from '../../components/calculator/ProductPicker';
 import { OneOf } from '../../components/fields/Choices';
-import { optionsOf } from '../../components/fields/SelectField';
+import { optionsOf } from '../../components/fields/options';
 import { Section } from '../../components/Layout';
 import type { ProductDraft, SingleDraft } from '../../types/calculatorDraft';
 import { singleWithDry, singleWithProduct } from '../../utils/services/calculator/editSingle';

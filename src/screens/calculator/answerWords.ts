@@ -4,7 +4,7 @@ import type { Answer, Question, SpotAnswer, Spray } from '../../utils/lawn/calcu
 import { fillCount, inFill } from '../../utils/lawn/calculator/fills';
 import type { Dial } from '../../utils/lawn/calculator/hoseEnd';
 import { formatIn, type Format } from '../../utils/units/format';
-import { formatMoney, plural } from '../../utils/units/formatNumber';
+import { formatMoney } from '../../utils/units/formatNumber';
 import {
   formatBagShare,
   formatCarrier,
@@ -13,6 +13,7 @@ import {
   formatStrength,
 } from '../../utils/units/measures';
 import { toStored } from '../../utils/units/units';
+import { capital, dotted, plural } from '../../utils/units/words';
 
 export interface AnswerWords {
   /** The instruction. */
@@ -20,9 +21,6 @@ export interface AnswerWords {
   lines: string[];
   warnings: Worded[];
 }
-
-const dotted = (...parts: (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
 
 export function dialWords({ label, flOzPerGal }: Dial, format: Format): string {
   return format.system === 'metric'
@@ -88,13 +86,12 @@ function overAreaWords(
   const bag = packageOf(material);
   const bagLine =
     buying &&
-    dotted(
+    dotted([
       formatBagShare(buying.bagsUsed, bag),
       buying.bagsToBuy > 1 && `buy ${plural(buying.bagsToBuy, bag)}`,
       buying.cost && `${formatMoney(buying.cost.application)} used`,
-    );
-  const sentence = (line: string | null): string[] =>
-    line ? [line[0]!.toUpperCase() + line.slice(1)] : [];
+    ]);
+  const bagLines = bagLine ? [capital(bagLine)] : [];
   const measure = formatMeasure(amount, dry, format);
   if (dose.by === 'amount') {
     const headline = nutrients?.n ? `That is ${format.nutrient(nutrients.n)} N` : `That is ${rate}`;
@@ -102,19 +99,19 @@ function overAreaWords(
     return {
       headline,
       lines: [
-        dotted(`${measure} on ${area}`, Boolean(nutrients?.n) && rate, strength),
-        ...sentence(bagLine),
+        dotted([`${measure} on ${area}`, Boolean(nutrients?.n) && rate, strength]),
+        ...bagLines,
       ],
     };
   }
   if (spray) {
     const [headline, line] = sprayWords(answer, spray, dry, format);
     const all = `${inAll(answer, dry, format)} in all on ${area}`;
-    return { headline, lines: [line, dotted(all, formatStrength(spray.perGal, dry, format))] };
+    return { headline, lines: [line, dotted([all, formatStrength(spray.perGal, dry, format)])] };
   }
   return {
     headline: `${dry ? 'Spread' : 'Spray'} ${measure}`,
-    lines: [dotted(`On ${area}`, rate), ...sentence(bagLine)],
+    lines: [dotted([`On ${area}`, rate]), ...bagLines],
   };
 }
 
@@ -132,7 +129,7 @@ export function answerWords(
     headline: `Add ${formatMeasure(answer.amount, material.dry, format)}`,
     lines: [
       `Then fill to ${format.water(answer.tankGal)}.`,
-      dotted('Spot spray', formatStrength(answer.perGal, material.dry, format)),
+      dotted(['Spot spray', formatStrength(answer.perGal, material.dry, format)]),
     ],
     warnings,
   };

@@ -17,8 +17,8 @@ import { sheetFor } from '../../utils/lawn/mix/sheet';
 import type { Batch } from '../../utils/lawn/mix/totals';
 import { mixParams } from '../../utils/services/calculator/mixLink';
 import { isCalibrated } from '../../utils/services/calculator/sprayer';
-import { keptSprayer } from '../../utils/store/calculator';
 import { useFormat } from '../../utils/store/profile';
+import { selectSprayer } from '../../utils/store/sprayer';
 import { useAppSelector } from '../../utils/store/store';
 import { storedOf } from '../../utils/units/entries';
 import { formatMeasure } from '../../utils/units/measures';
@@ -32,7 +32,7 @@ function FilledSheet({ mix, batch }: { mix: LiveMix; batch: Batch }): ReactEleme
   const go = useGo();
   const format = useFormat();
   const share = useShare('combined');
-  const sprayer = useAppSelector(keptSprayer.select);
+  const sprayer = useAppSelector(selectSprayer);
   const tankGal = ifGiven(storedOf(sprayer.tank));
   const { totals, zones } = mix;
   const sheet = sheetFor(batch, tankGal);

@@ -13,9 +13,10 @@ import type { Batch, OverLimit, Totals } from '../../utils/lawn/mix/totals';
 import { NUTRIENTS } from '../../utils/lawn/nutrients';
 import { analysisText } from '../../utils/services/calculator/readProduct';
 import type { Format } from '../../utils/units/format';
-import { formatMoney, listOf } from '../../utils/units/formatNumber';
+import { formatMoney } from '../../utils/units/formatNumber';
 
 import { formatMeasure, formatRate } from '../../utils/units/measures';
+import { dotted, listOf } from '../../utils/units/words';
 import type { LiveMix } from './useMix';
 
 export const namesOf = (rows: readonly Row[]): string => listOf(rows.map(row => row.name));
@@ -66,13 +67,11 @@ export function overLimitNotice({ lbPer1k, causes, scale }: OverLimit, format: F
 
 export function batchLine(batch: Batch, format: Format): string {
   const unpriced = batch.portions.some(({ cost }) => cost === null);
-  return [
+  return dotted([
     `On ${format.area(batch.areaSqFt)}`,
     batch.sprayGal !== null && `${format.water(batch.sprayGal)} of spray`,
     batch.cost !== null && `${formatMoney(batch.cost)}${unpriced ? ' for those with a price' : ''}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 export function nutrientsLine({ nutrients }: Totals, format: Format): string {

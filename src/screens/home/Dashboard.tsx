@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { useGo } from '../../components/useGo';
 import type { Day } from '../../types/records/fields';
 import { formatDay } from '../../utils/dates';
-import { latestBy } from '../../utils/lawn/log/applications';
+import { latestBy } from '../../utils/lawn/lists';
 import { selectProductsById } from '../../utils/store/named';
 import { useFormat } from '../../utils/store/profile';
 import { useRecords } from '../../utils/store/records';

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { CategoryChip } from '../../components/CategoryChip';
 import { EmptyState } from '../../components/EmptyState';
+import { namedOptions } from '../../components/fields/options';
 import { SelectField } from '../../components/fields/SelectField';
 import { Columns, Section } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
@@ -22,6 +23,7 @@ import { useFormat } from '../../utils/store/profile';
 import { useRecords, useRefusal } from '../../utils/store/records';
 import { selectActiveSeasonYear, selectClosedSeasons } from '../../utils/store/seasons';
 import { useAppSelector } from '../../utils/store/store';
+import { dotted } from '../../utils/units/words';
 
 const ALL = 'all';
 
@@ -50,7 +52,7 @@ const EntryRow = memo(({ log }: { log: Application }) => {
   return (
     <ListRow
       title={`${formatDay(log.date)} · ${zone?.name ?? 'Unknown zone'}`}
-      detail={detail.filter(Boolean).join(' · ')}
+      detail={dotted(detail)}
       onPress={() => go.navigate('LogEdit', { id: log.id })}
     >
       {log.notes !== '' && (
@@ -105,10 +107,7 @@ export function HistoryScreen({ route, navigation }: ScreenProps<'Log'>): ReactE
           <Columns>
             <SelectField
               label="Zone"
-              options={[
-                { value: ALL, label: 'All zones' },
-                ...zones.map(({ id, name }) => ({ value: id, label: name })),
-              ]}
+              options={[{ value: ALL, label: 'All zones' }, ...namedOptions(zones)]}
               value={zoneId}
               onChange={setZoneId}
             />

@@ -2,6 +2,7 @@ import React, { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { overLimitWords } from '../../components/calculator/problemWords';
 import { useConfirm } from '../../components/Confirm';
+import { namedOptions } from '../../components/fields/options';
 import { FormAnyOf, FormDay, FormQuantity, FormText } from '../../components/form/FormFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useRecordForm } from '../../components/form/useRecordForm';
@@ -81,9 +82,9 @@ export function LogFormScreen({ title, start, editing, onDelete, children }: Pro
   const preview = previewOf({ ...start, rows, zoneIds, areaSqFt }, context);
   const zoneOptions = useMemo(
     () =>
-      [...zones.values()]
-        .filter(zone => !zone.archived || zone.id === editing?.zoneId)
-        .map(({ id, name }) => ({ value: id, label: name })),
+      namedOptions(
+        [...zones.values()].filter(zone => !zone.archived || zone.id === editing?.zoneId),
+      ),
     [editing, zones],
   );
 

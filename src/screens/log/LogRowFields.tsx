@@ -1,6 +1,7 @@
 import React, { useEffect, useMemo, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { warningWords } from '../../components/calculator/problemWords';
+import { namedOptions } from '../../components/fields/options';
 import { FormNumber, FormQuantity, FormSelect, FormText } from '../../components/form/FormFields';
 import { Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
@@ -32,9 +33,9 @@ export function LogRowFields({ index, row, numbered, products, dose }: Props): R
   const options = useMemo(
     () => [
       ...(typed ? [{ value: NEW_PRODUCT, label: 'Save as a new product' }] : []),
-      ...[...products.values()]
-        .filter(({ id, archived }) => !archived || id === row.productId)
-        .map(({ id, name }) => ({ value: id, label: name })),
+      ...namedOptions(
+        [...products.values()].filter(({ id, archived }) => !archived || id === row.productId),
+      ),
     ],
     [products, row.productId, typed],
   );

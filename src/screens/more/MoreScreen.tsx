@@ -4,6 +4,8 @@ import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { useGo } from '../../components/useGo';
+import { useProAccess } from '../../utils/store/pro';
+import { dotted } from '../../utils/units/words';
 
 const PLACES = [
   ['Zones', 'Zones', 'The parts of your lawn and their sizes', 'vector-square'],
@@ -16,8 +18,11 @@ const PLACES = [
   ['Settings', 'Settings', 'ZIP code, units and account', 'cog'],
 ] as const satisfies [route: string, title: string, detail: string, icon: IconName][];
 
+const FREE = ['Zones', 'Tools', 'Settings'];
+
 export function MoreScreen(): ReactElement {
   const go = useGo();
+  const locked = useProAccess() === 'locked';
   return (
     <Screen title="More">
       <View>
@@ -25,7 +30,7 @@ export function MoreScreen(): ReactElement {
           <ListRow
             key={name}
             title={title}
-            detail={detail}
+            detail={dotted([locked && !FREE.includes(name) && 'Pro', detail])}
             icon={icon}
             onPress={() => go.navigate(name)}
           />

@@ -1,7 +1,7 @@
-import React, { useState, type ReactElement } from 'react';
+import React, { type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { usualDensity } from '../../components/calculator/problemWords';
-import { optionsOf } from '../../components/fields/SelectField';
+import { optionsOf } from '../../components/fields/options';
 import { Fold } from '../../components/Fold';
 import {
   FormAnyOf,
@@ -12,11 +12,9 @@ import {
   FormText,
 } from '../../components/form/FormFields';
 import { FormScreen } from '../../components/form/FormScreen';
-import { useOpened } from '../../components/form/useOpened';
+import { useEditedNamed } from '../../components/form/useEdited';
 import { useRecordForm } from '../../components/form/useRecordForm';
-import { useRemoveOrArchive } from '../../components/form/useRemove';
 import { Columns } from '../../components/Layout';
-import { NotFound } from '../../components/NotFound';
 import {
   AFTERCARE_LABELS,
   CATEGORY_LABELS,
@@ -25,26 +23,18 @@ import {
   INGREDIENT_LABELS,
   WAY_LABELS,
 } from '../../components/productWords';
-import { productSchema, type Product } from '../../types/records/product';
+import { productSchema } from '../../types/records/product';
 import type { ScreenProps } from '../../types/routes';
 import { isPossibleDensity } from '../../utils/lawn/calculator/material';
 import { isDry, isPesticide } from '../../utils/lawn/products';
 import { amountUnits, perAreaUnits } from '../../utils/services/calculator/fieldUnits';
-import { newId } from '../../utils/services/ids';
-import { selectProductsById, selectUsedProductIds } from '../../utils/store/named';
 import { useFormat } from '../../utils/store/profile';
-import { useRefusal } from '../../utils/store/records';
-import { useAppSelector } from '../../utils/store/store';
-import { useWrite } from '../../utils/store/write';
 import { DENSITY_UNITS } from '../../utils/units/units';
 import { recordOf, valuesOf } from './productForm';
 
-function ProductForm({ product }: { product?: Product }): ReactElement {
-  const write = useWrite();
+export function ProductEditScreen({ route }: ScreenProps<'ProductEdit'>): ReactElement {
   const format = useFormat();
-  const removeOrArchive = useRemoveOrArchive();
-  const [id] = useState(() => product?.id ?? newId());
-  const used = useAppSelector(state => selectUsedProductIds(state).has(id));
+  const { id, record: product, screen } = useEditedNamed('product', route.params?.id);
   const schema = productSchema.refine(
     ({ densityLbPerGal }) => densityLbPerGal === null || isPossibleDensity(densityLbPerGal),
     {
@@ -56,13 +46,7 @@ function ProductForm({ product }: { product?: Product }): ReactElement {
   const [way, category] = useWatch({ control: form.control, name: ['way', 'category'] });
   const kind = formOf(way);
   return (
-    <FormScreen
-      title={product ? 'Edit product' : 'New product'}
-      form={form}
-      refusal={useRefusal('product', id)}
-      onSave={data => write({ type: 'product', data })}
-      onDelete={product && (() => removeOrArchive({ type: 'product', data: product }, used))}
-    >
+    <FormScreen title={product ? 'Edit product' : 'New product'} form={form} {...screen}>
       <FormText name="name" label="Name" />
       <FormSelect name="category" label="Category" options={optionsOf(CATEGORY_LABELS)} />
       {!isPesticide({ category }) && (
@@ -130,10 +114,4 @@ function ProductForm({ product }: { product?: Product }): ReactElement {
       )}
     </FormScreen>
   );
-}
-
-export function ProductEditScreen({ route }: ScreenProps<'ProductEdit'>): ReactElement {
-  const id = route.params?.id;
-  const product = useOpened(useAppSelector(state => selectProductsById(state).get(id ?? '')));
-  return id && !product ? <NotFound title="Edit product" /> : <ProductForm product={product} />;
 }

@@ -13,6 +13,7 @@ import { analysisText } from '../../utils/services/calculator/readProduct';
 import { searchIn } from '../../utils/services/search';
 import { selectProducts } from '../../utils/store/named';
 import { useAppSelector } from '../../utils/store/store';
+import { dotted } from '../../utils/units/words';
 
 const ProductRow = memo(({ product }: { product: Product }) => {
   const go = useGo();
@@ -25,7 +26,7 @@ const ProductRow = memo(({ product }: { product: Product }) => {
   return (
     <ListRow
       title={product.name}
-      detail={detail.filter(Boolean).join(' · ')}
+      detail={dotted(detail)}
       onPress={() => go.navigate('ProductEdit', { id: product.id })}
     >
       <CategoryChip category={product.category} />

@@ -18,7 +18,7 @@ import { useRecords } from '../../utils/store/records';
 import { selectActiveSeasonYear, selectClosedSeasons } from '../../utils/store/seasons';
 import { useAppDispatch, useAppSelector } from '../../utils/store/store';
 import { writeRecords } from '../../utils/store/write';
-import { plural } from '../../utils/units/formatNumber';
+import { plural } from '../../utils/units/words';
 import { seasonCsv } from './seasonCsv';
 
 function Totals({ snapshot: { logs, zones, products } }: { snapshot: Snapshot }): ReactElement {

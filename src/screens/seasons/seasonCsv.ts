@@ -4,8 +4,8 @@ import type { Application } from '../../types/records/application';
 import type { Product } from '../../types/records/product';
 import type { UnitSystem } from '../../types/records/profile';
 import type { Zone } from '../../types/records/zone';
+import { newestFirst } from '../../utils/lawn/lists';
 import { isWeight, storedAmount } from '../../utils/lawn/log/amounts';
-import { newestFirst } from '../../utils/lawn/log/applications';
 import { fromStored, UNITS, type UnitId } from '../../utils/units/units';
 
 const UNITS_BY_SYSTEM = {

@@ -15,7 +15,7 @@ import { useProfile } from '../../utils/store/profile';
 import { selectUnsentCount, useSession } from '../../utils/store/session';
 import { useAppDispatch, useAppSelector, type AppThunk } from '../../utils/store/store';
 import { useWrite } from '../../utils/store/write';
-import { plural } from '../../utils/units/formatNumber';
+import { plural } from '../../utils/units/words';
 import { NotificationsRow } from './NotificationsRow';
 import { SyncRow } from './SyncRow';
 

@@ -4,7 +4,7 @@ import { ListRow } from '../../components/ListRow';
 import { useAttempt } from '../../components/Toast';
 import { selectRefusal, selectUnsentCount, syncNow } from '../../utils/store/session';
 import { useAppDispatch, useAppSelector } from '../../utils/store/store';
-import { plural } from '../../utils/units/formatNumber';
+import { plural } from '../../utils/units/words';
 
 export function SyncRow(): ReactElement {
   const dispatch = useAppDispatch();

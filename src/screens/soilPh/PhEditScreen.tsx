@@ -1,4 +1,5 @@
 import React, { type ReactElement } from 'react';
+import { namedOptions } from '../../components/fields/options';
 import { FormDay, FormNumber, FormSelect, FormText } from '../../components/form/FormFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useEdited } from '../../components/form/useEdited';
@@ -23,11 +24,7 @@ export function PhEditScreen({ route: { params } }: ScreenProps<'PhEdit'>): Reac
   return (
     <FormScreen title={record ? 'Edit reading' : 'New reading'} form={form} {...screen}>
       <FormNumber name="ph" label="pH" />
-      <FormSelect
-        name="zoneId"
-        label="Zone"
-        options={zones.map(({ id: value, name: label }) => ({ value, label }))}
-      />
+      <FormSelect name="zoneId" label="Zone" options={namedOptions(zones)} />
       <FormDay name="date" label="Date" latest={today} />
       <FormText name="notes" label="Notes" multiline />
     </FormScreen>

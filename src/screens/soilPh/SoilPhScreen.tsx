@@ -1,6 +1,7 @@
 import React, { useMemo, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { namedOptions } from '../../components/fields/options';
 import { SelectField } from '../../components/fields/SelectField';
 import { ListRow } from '../../components/ListRow';
 import { ListScreen } from '../../components/ListScreen';
@@ -8,12 +9,13 @@ import { Text } from '../../components/Text';
 import { useGo } from '../../components/useGo';
 import type { ScreenProps } from '../../types/routes';
 import { formatDay } from '../../utils/dates';
-import { newestFirst } from '../../utils/lawn/log/applications';
+import { newestFirst } from '../../utils/lawn/lists';
 import { standingOf } from '../../utils/lawn/soilPh';
 import { selectZones } from '../../utils/store/named';
 import { useRecords } from '../../utils/store/records';
 import { useAppSelector } from '../../utils/store/store';
 import { formatNumber } from '../../utils/units/formatNumber';
+import { dotted } from '../../utils/units/words';
 import { PhChart } from './PhChart';
 
 export function SoilPhScreen({ route, navigation }: ScreenProps<'SoilPh'>): ReactElement {
@@ -35,7 +37,7 @@ export function SoilPhScreen({ route, navigation }: ScreenProps<'SoilPh'>): Reac
           <>
             <SelectField
               label="Zone"
-              options={zones.map(({ id, name }) => ({ value: id, label: name }))}
+              options={namedOptions(zones)}
               value={zone.id}
               onChange={zoneId => navigation.setParams({ zoneId })}
             />
@@ -53,7 +55,7 @@ export function SoilPhScreen({ route, navigation }: ScreenProps<'SoilPh'>): Reac
       renderRow={({ id, ph, date, notes }) => (
         <ListRow
           title={`pH ${formatNumber(ph)}, ${standingOf(ph)} the band`}
-          detail={[formatDay(date), notes].filter(Boolean).join(' · ')}
+          detail={dotted([formatDay(date), notes])}
           onPress={() => go.navigate('PhEdit', { id })}
         />
       )}

@@ -1,6 +1,7 @@
 import React, { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
+import { namedOptions } from '../../components/fields/options';
 import { FormNumber, FormQuantity, FormSelect } from '../../components/form/FormFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useRecordForm } from '../../components/form/useRecordForm';
@@ -87,7 +88,7 @@ export function CatchCanScreen({ route }: ScreenProps<'CatchCan'>): ReactElement
       <FormSelect
         name="zoneId"
         label="Zone"
-        options={zones.map(({ id: value, name: label }) => ({ value, label }))}
+        options={namedOptions(zones)}
         hint={zones.length === 0 ? 'Add a zone to save the result.' : undefined}
       />
       <FormNumber name="minutes" label="Run time" suffix="min" />

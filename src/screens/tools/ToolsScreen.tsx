@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useGo } from '../../components/useGo';
 import { formatDay } from '../../utils/dates';
-import { latestBy } from '../../utils/lawn/log/applications';
+import { latestBy } from '../../utils/lawn/lists';
 import { useFormat } from '../../utils/store/profile';
 import { useRecords } from '../../utils/store/records';
 import { useActiveZones } from '../../utils/store/zones';

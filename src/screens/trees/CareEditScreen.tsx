@@ -1,6 +1,6 @@
 import React, { type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { optionsOf } from '../../components/fields/SelectField';
+import { optionsOf } from '../../components/fields/options';
 import {
   FormDay,
   FormOneOf,

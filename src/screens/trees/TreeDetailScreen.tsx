@@ -15,7 +15,7 @@ import type { Tree, TreeCareLog, TreePhoto } from '../../types/records/tree';
 import type { ScreenProps } from '../../types/routes';
 import { formatDay } from '../../utils/dates';
 import { savePhoto } from '../../utils/device/files';
-import { newestFirst } from '../../utils/lawn/log/applications';
+import { newestFirst } from '../../utils/lawn/lists';
 import { newId } from '../../utils/services/ids';
 import { useToday } from '../../utils/services/useNow';
 import { useFormat } from '../../utils/store/profile';
@@ -24,6 +24,7 @@ import { selectReminders } from '../../utils/store/reminders';
 import { useAccountId } from '../../utils/store/session';
 import { useAppSelector } from '../../utils/store/store';
 import { useWrite } from '../../utils/store/write';
+import { dotted } from '../../utils/units/words';
 import { careTitle } from './careWords';
 import { Photo } from './Photo';
 import { PhotoButtons } from './PhotoButtons';
@@ -48,9 +49,11 @@ function Summary({ tree }: { tree: Tree }): ReactElement {
   return (
     <>
       <Text tone="muted">
-        {[tree.commonName, tree.species, tree.plantedOn && `planted ${formatDay(tree.plantedOn)}`]
-          .filter(Boolean)
-          .join(' · ')}
+        {dotted([
+          tree.commonName,
+          tree.species,
+          tree.plantedOn && `planted ${formatDay(tree.plantedOn)}`,
+        ])}
       </Text>
       <Section title="Reminders">
         {due.length === 0 && (
@@ -88,7 +91,7 @@ function EntryRow({ entry }: { entry: Entry }): ReactElement {
   ) : (
     <ListRow
       title={careTitle(entry, format)}
-      detail={[formatDay(date), entry.notes].filter(Boolean).join(' · ')}
+      detail={dotted([formatDay(date), entry.notes])}
       onPress={() => go.navigate('CareEdit', { treeId, id })}
     />
   );

@@ -5,6 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { ListScreen } from '../../components/ListScreen';
 import { treeName } from '../../components/reminders/reminderWords';
 import { useGo } from '../../components/useGo';
+import { byName } from '../../utils/services/search';
 import { useRecords } from '../../utils/store/records';
 
 export function TreesScreen(): ReactElement {
@@ -14,14 +15,14 @@ export function TreesScreen(): ReactElement {
     <ListScreen
       title="Trees"
       items={useMemo(
-        () => [...trees].sort((a, b) => treeName(a).localeCompare(treeName(b))),
+        () => trees.map(tree => ({ ...tree, name: treeName(tree) })).sort(byName),
         [trees],
       )}
       keyOf={tree => tree.id}
       renderRow={tree => (
         <ListRow
           icon="tree"
-          title={treeName(tree)}
+          title={tree.name}
           detail={tree.nickname ? tree.commonName : tree.species}
           onPress={() => go.navigate('TreeDetail', { id: tree.id })}
         />

@@ -4,14 +4,14 @@ import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { JOB_NAMES } from '../../components/weather/sprayWords';
-import { capital, dayWord, hourWord } from '../../components/weather/timeWords';
+import { dayWord, hourWord } from '../../components/weather/timeWords';
 import { useWateringEntries } from '../../components/weather/useWatering';
 import type { Watering } from '../../types/records/watering';
 import { WHOLE_LAWN, type WateringPlan } from '../../utils/lawn/watering/planWatering';
 import { useFormat } from '../../utils/store/profile';
 import { useRecord, useRefusal } from '../../utils/store/records';
 import type { Format } from '../../utils/units/format';
-import { listOf } from '../../utils/units/formatNumber';
+import { capital, listOf } from '../../utils/units/words';
 
 function describe(entry: Watering, zone: string, { depth }: Format): [IconName, string] {
   switch (entry.kind) {

@@ -1,6 +1,6 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import React, { useMemo, type ReactElement } from 'react';
-import { optionsOf } from '../../components/fields/SelectField';
+import { optionsOf } from '../../components/fields/options';
 import { PanelTabs } from '../../components/PanelTabs';
 import { Screen } from '../../components/Screen';
 import { useWateringPlan } from '../../components/weather/useWatering';

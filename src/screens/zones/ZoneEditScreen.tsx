@@ -1,6 +1,6 @@
-import React, { useState, type ReactElement } from 'react';
+import React, { type ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { optionsOf } from '../../components/fields/SelectField';
+import { optionsOf, WEEKDAY_OPTIONS } from '../../components/fields/options';
 import {
   FormAnyOf,
   FormCheck,
@@ -10,22 +10,14 @@ import {
   FormText,
 } from '../../components/form/FormFields';
 import { FormScreen } from '../../components/form/FormScreen';
-import { useOpened } from '../../components/form/useOpened';
+import { useEditedNamed } from '../../components/form/useEdited';
 import { useRecordForm } from '../../components/form/useRecordForm';
-import { useRemoveOrArchive } from '../../components/form/useRemove';
 import { Section } from '../../components/Layout';
-import { NotFound } from '../../components/NotFound';
 import { useGo } from '../../components/useGo';
 import type { Typed } from '../../types/entry';
-import { zoneSchema, type Zone } from '../../types/records/zone';
+import { zoneSchema } from '../../types/records/zone';
 import type { ScreenProps } from '../../types/routes';
-import { WEEKDAYS } from '../../utils/dates';
 import { GRASSES } from '../../utils/lawn/grasses';
-import { newId } from '../../utils/services/ids';
-import { selectUsedZoneIds, selectZonesById } from '../../utils/store/named';
-import { useRefusal } from '../../utils/store/records';
-import { useAppSelector } from '../../utils/store/store';
-import { useWrite } from '../../utils/store/write';
 import { entryOf, numberOf, storedOf } from '../../utils/units/entries';
 import { AREA_UNITS } from '../../utils/units/units';
 
@@ -41,14 +33,10 @@ const SOIL_OPTIONS = optionsOf({
   sandyLoam: 'Sandy loam',
   sand: 'Sand',
 });
-const WEEKDAY_OPTIONS = WEEKDAYS.map((label, weekday) => ({ value: String(weekday), label }));
 
-function ZoneForm({ zone }: { zone?: Zone }): ReactElement {
+export function ZoneEditScreen({ route }: ScreenProps<'ZoneEdit'>): ReactElement {
   const go = useGo();
-  const write = useWrite();
-  const removeOrArchive = useRemoveOrArchive();
-  const [id] = useState(() => zone?.id ?? newId());
-  const used = useAppSelector(state => selectUsedZoneIds(state).has(id));
+  const { id, record: zone, screen } = useEditedNamed('zone', route.params?.id);
   const form = useRecordForm(
     zoneSchema,
     {
@@ -75,13 +63,7 @@ function ZoneForm({ zone }: { zone?: Zone }): ReactElement {
     }),
   );
   return (
-    <FormScreen
-      title={zone ? 'Edit zone' : 'New zone'}
-      form={form}
-      refusal={useRefusal('zone', id)}
-      onSave={data => write({ type: 'zone', data })}
-      onDelete={zone && (() => removeOrArchive({ type: 'zone', data: zone }, used))}
-    >
+    <FormScreen title={zone ? 'Edit zone' : 'New zone'} form={form} {...screen}>
       <FormText name="name" label="Name" />
       <FormQuantity name="areaSqFt" label="Area" units={AREA_UNITS} />
       <FormSelect
@@ -122,10 +104,4 @@ function ZoneForm({ zone }: { zone?: Zone }): ReactElement {
       )}
     </FormScreen>
   );
-}
-
-export function ZoneEditScreen({ route }: ScreenProps<'ZoneEdit'>): ReactElement {
-  const id = route.params?.id;
-  const zone = useOpened(useAppSelector(state => selectZonesById(state).get(id ?? '')));
-  return id && !zone ? <NotFound title="Edit zone" /> : <ZoneForm zone={zone} />;
 }

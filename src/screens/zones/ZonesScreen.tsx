@@ -7,6 +7,7 @@ import { useGo } from '../../components/useGo';
 import { selectZones } from '../../utils/store/named';
 import { useFormat } from '../../utils/store/profile';
 import { useAppSelector } from '../../utils/store/store';
+import { dotted } from '../../utils/units/words';
 
 export function ZonesScreen(): ReactElement {
   const go = useGo();
@@ -19,9 +20,7 @@ export function ZonesScreen(): ReactElement {
       renderRow={({ id, name, areaSqFt, grassType, archived }) => (
         <ListRow
           title={name}
-          detail={[archived && 'Archived', format.area(areaSqFt), grassType]
-            .filter(Boolean)
-            .join(' · ')}
+          detail={dotted([archived && 'Archived', format.area(areaSqFt), grassType])}
           onPress={() => go.navigate('ZoneEdit', { id })}
         />
       )}

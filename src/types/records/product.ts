@@ -33,7 +33,7 @@ export type Formulation = z.infer<typeof formulationSchema>;
 export const ingredientSchema = z.enum(['iron', 'calcium', 'phosphate', 'sulfate', 'amine']);
 export type Ingredient = z.infer<typeof ingredientSchema>;
 
-export const aftercareSchema = z.enum(['keepDry', 'waterIn', 'none']);
+const aftercareSchema = z.enum(['keepDry', 'waterIn', 'none']);
 export type Aftercare = z.infer<typeof aftercareSchema>;
 
 const percent = between(0, 100);

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { between, id, instant } from './fields';
+import { between, id, instant, positive } from './fields';
 
 export const zipSchema = z.string().regex(/^\d{5}$/, 'Enter the 5 digits of your ZIP code.');
 
@@ -17,5 +17,7 @@ export const profileSchema = z.object({
   /** Days on which watering is allowed, 0 for Sunday. Absent means every day. */
   wateringDays: z.array(between(0, 6).int()).max(7).optional(),
   wateringMethod: z.enum(['weeklyInch', 'followWeather']).optional(),
+  /** The water that the user's sprayer was measured to put down. */
+  sprayerGalPer1k: positive(1000).optional(),
 });
 export type Profile = z.infer<typeof profileSchema>;

@@ -3,7 +3,7 @@ import { between, id, name, positive, text } from './fields';
 
 export const MAX_AREA_SQ_FT = 5_000_000;
 
-export const soilSchema = z.enum(['clay', 'loam', 'sandyLoam', 'sand']);
+const soilSchema = z.enum(['clay', 'loam', 'sandyLoam', 'sand']);
 export type Soil = z.infer<typeof soilSchema>;
 
 export const zoneSchema = z.object({

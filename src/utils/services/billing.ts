@@ -1,7 +1,6 @@
 import type { BillingService, BillingStatus, Plan } from '../../types/billing';
 import { ENTITLEMENT_ID, type Entitlement } from '../../types/records/entitlement';
-
-const DAY_MS = 86_400_000;
+import { DAY_MS } from '../dates';
 
 export const TRIAL: Plan = {
   id: 'trial',

@@ -1,6 +1,6 @@
-import type { Day } from '../../types/records/fields';
 import { deviceTime } from '../dates';
 import { cancelEveryNotification, scheduleOnly, type Scheduled } from '../device/notifications';
+import { groupBy } from '../lawn/lists';
 import type { Due } from '../lawn/log/reminders';
 
 const MORNING_HOUR = 8;
@@ -14,11 +14,7 @@ export function notificationsFor(
   titleOf: (due: Due) => string,
   now: number,
 ): Scheduled[] {
-  const byDay = new Map<Day, Due[]>();
-  for (const one of due) {
-    byDay.set(one.dueDate, [...(byDay.get(one.dueDate) ?? []), one]);
-  }
-  return [...byDay]
+  return [...groupBy(due, one => one.dueDate)]
     .map(([day, jobs]) => ({ day, jobs, at: deviceTime(day, MORNING_HOUR).getTime() }))
     .filter(({ at }) => at > now)
     .slice(0, MOST_SCHEDULED)

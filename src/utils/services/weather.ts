@@ -12,7 +12,7 @@ const REFRESH_AFTER_MS = 15 * 60_000;
 const RETRY_AFTER_MS = 50_000;
 
 /** `receivedAt` paces the requests. The age that users see is the payload's own `fetchedAt`. */
-export const weatherCache = defineKept(
+const weatherCache = defineKept(
   'weather',
   z.object({ receivedAt: z.number(), payload: weatherSchema }).nullable(),
   null,

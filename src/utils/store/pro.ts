@@ -12,7 +12,7 @@ export function selectEntitlement(state: AppState): Entitlement | undefined {
   return selectRecord(state, 'entitlement', ENTITLEMENT_ID);
 }
 
-export function accessOf({ state, proUntil }: BillingStatus): ProAccess {
+function accessOf({ state, proUntil }: BillingStatus): ProAccess {
   return state !== 'lapsed' ? 'full' : proUntil ? 'readOnly' : 'locked';
 }
 

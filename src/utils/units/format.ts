@@ -1,8 +1,6 @@
 import type { UnitSystem } from '../../types/records/profile';
 import { formatFixed, formatNumber } from './formatNumber';
-import { fromStored, UNITS, type UnitId } from './units';
-
-const KM_PER_MILE = 1.609344;
+import { fromStored, KM_PER_MILE, UNITS, type UnitId } from './units';
 
 /** Prints stored values in one unit system. */
 export interface Format {

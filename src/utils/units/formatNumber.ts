@@ -43,12 +43,3 @@ export function digitsToDiffer(value: number, limit: number): number {
 export function formatMoney(amount: number): string {
   return `$${formatFixed(amount, 2)}`;
 }
-
-export function plural(count: number, one: string, many = `${one}s`): string {
-  return `${formatNumber(count)} ${count === 1 ? one : many}`;
-}
-
-/** "A", "A and B", "A, B and C". */
-export function listOf(items: readonly string[]): string {
-  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
-}

@@ -1,9 +1,10 @@
 export const SQ_FT_PER_ACRE = 43_560;
-export const SQ_FT_PER_M2 = 10.7639;
-export const OZ_PER_LB = 16;
-export const GRAMS_PER_LB = 453.59237;
+const SQ_FT_PER_M2 = 10.7639;
+const OZ_PER_LB = 16;
+const GRAMS_PER_LB = 453.59237;
 export const FL_OZ_PER_GAL = 128;
-export const ML_PER_GAL = 3785.411784;
+const ML_PER_GAL = 3785.411784;
+export const KM_PER_MILE = 1.609344;
 
 const ACRE = SQ_FT_PER_ACRE / 1000;
 const M2 = SQ_FT_PER_M2 / 1000;

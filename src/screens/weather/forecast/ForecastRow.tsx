@@ -5,10 +5,11 @@ import { Text } from '../../../components/Text';
 import { space, themedStyles } from '../../../components/theme';
 import { degrees, orUnknown, skyOf } from '../../../components/weather/skyWords';
 import { percent } from '../../../components/weather/sprayWords';
-import { capital, dayWord } from '../../../components/weather/timeWords';
+import { dayWord } from '../../../components/weather/timeWords';
 import type { Day } from '../../../types/records/fields';
 import type { ForecastDay } from '../../../types/weather';
 import { useFormat } from '../../../utils/store/profile';
+import { capital } from '../../../utils/units/words';
 
 interface Props {
   day: ForecastDay;

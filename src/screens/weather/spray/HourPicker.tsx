@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
-import { shape, space, themedStyles } from '../../../components/theme';
+import { shape, space, themedStyles, useColors } from '../../../components/theme';
 import { RATING_LOOKS } from '../../../components/weather/RatingBadge';
 import { degrees } from '../../../components/weather/skyWords';
 import { percent } from '../../../components/weather/sprayWords';
@@ -19,6 +19,7 @@ interface Props {
 
 export function HourPicker({ hours, chosen, onChoose }: Props): ReactElement {
   const styles = useStyles();
+  const colors = useColors();
   const format = useFormat();
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const openedAt = useRef(chosen.at).current;
@@ -45,7 +46,7 @@ export function HourPicker({ hours, chosen, onChoose }: Props): ReactElement {
               style={[styles.hour, hour.at === chosen.at && styles.chosen]}
             >
               <Text variant="label">{hourWord(hour.hour)}</Text>
-              <View style={[styles.mark, styles[ground]]}>
+              <View style={[styles.mark, { backgroundColor: colors[ground] }]}>
                 <Icon name={icon} tone={tone} size={16} />
               </View>
               <Text variant="small">{wind}</Text>
@@ -77,8 +78,4 @@ const useStyles = themedStyles(colors => ({
   chosen: { borderColor: colors.action, backgroundColor: colors.goodGround },
   mark: { alignSelf: 'stretch', alignItems: 'center', paddingVertical: 2, borderRadius: 3 },
   rain: { flexDirection: 'row', alignItems: 'center' },
-  good: { backgroundColor: colors.good },
-  cautionGround: { backgroundColor: colors.cautionGround },
-  dangerGround: { backgroundColor: colors.dangerGround },
-  rule: { backgroundColor: colors.rule },
 }));

@@ -7,10 +7,11 @@ import { space, themedStyles } from '../../../components/theme';
 import { RatingBadge } from '../../../components/weather/RatingBadge';
 import { degrees, skyOf } from '../../../components/weather/skyWords';
 import { verdictSentences, windowFigures } from '../../../components/weather/sprayWords';
-import { capital, dayWord, hoursWord, unbroken } from '../../../components/weather/timeWords';
+import { dayWord, hoursWord, unbroken } from '../../../components/weather/timeWords';
 import type { Day } from '../../../types/records/fields';
 import type { SprayDay } from '../../../utils/lawn/spray/sprayDays';
 import { useFormat } from '../../../utils/store/profile';
+import { capital } from '../../../utils/units/words';
 import { HourStrip } from './HourStrip';
 
 interface Props {

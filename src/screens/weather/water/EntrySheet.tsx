@@ -3,12 +3,13 @@ import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-f
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
-import { capital, dayWord } from '../../../components/weather/timeWords';
+import { dayWord } from '../../../components/weather/timeWords';
 import { useWateringEntries } from '../../../components/weather/useWatering';
 import type { Day } from '../../../types/records/fields';
 import type { Watering } from '../../../types/records/watering';
 import { addDays, daysFrom } from '../../../utils/dates';
 import type { Option } from '../../../utils/device/OptionPicker';
+import { capital } from '../../../utils/units/words';
 
 /** The days that the weekly sum covers, latest first. */
 export function recentDayOptions(today: Day): Option<Day>[] {

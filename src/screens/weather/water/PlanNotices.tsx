@@ -8,7 +8,7 @@ import { WHOLE_LAWN, type WateringPlan } from '../../../utils/lawn/watering/plan
 import type { ZonePlan } from '../../../utils/lawn/watering/planZone';
 import { WATER_IN_LEAST_IN } from '../../../utils/lawn/watering/treatments';
 import { useFormat } from '../../../utils/store/profile';
-import { listOf, plural } from '../../../utils/units/formatNumber';
+import { listOf, plural } from '../../../utils/units/words';
 
 /** What the plan doesn't know or can't do, in any zone. */
 export function PlanNotices({ plan }: { plan: WateringPlan }): ReactElement[] {

@@ -4,6 +4,7 @@ import { Text } from '../../../components/Text';
 import { shape, space, themedStyles } from '../../../components/theme';
 import type { Day } from '../../../types/records/fields';
 import { formatDay } from '../../../utils/dates';
+import { sum } from '../../../utils/lawn/limits';
 import type { ChartDay } from '../../../utils/lawn/watering/planZone';
 import { useFormat } from '../../../utils/store/profile';
 
@@ -26,7 +27,7 @@ const RAIN: readonly Series[] = ['fallenIn', 'forecastIn'];
 const WATERING: readonly Series[] = ['wateredIn', 'plannedIn'];
 
 const totalOf = (day: ChartDay, half: readonly Series[]): number =>
-  half.reduce((total, series) => total + day[series], 0);
+  sum(half.map(series => day[series]));
 
 /** Rain stands above the days and watering hangs below. What is still to come is hollow. */
 export function WaterChart({

@@ -1,6 +1,6 @@
 import React, { type ReactElement } from 'react';
 import { AnyOf, OneOf } from '../../../components/fields/Choices';
-import { optionsOf } from '../../../components/fields/SelectField';
+import { optionsOf, WEEKDAY_OPTIONS } from '../../../components/fields/options';
 import { Fold } from '../../../components/Fold';
 import { ListRow } from '../../../components/ListRow';
 import { useAttempt } from '../../../components/Toast';
@@ -12,8 +12,6 @@ import { WHOLE_LAWN } from '../../../utils/lawn/watering/planWatering';
 import type { PlanZone } from '../../../utils/lawn/watering/zoneLedger';
 import { useFormat, useProfile } from '../../../utils/store/profile';
 import { useWrite } from '../../../utils/store/write';
-
-const DAY_OPTIONS = WEEKDAYS.map((label, weekday) => ({ value: String(weekday), label }));
 
 const METHOD_HINTS: Record<MethodName, string> = {
   weeklyInch: 'The rule of thumb, less rain and watering.',
@@ -55,7 +53,7 @@ export function WaterSettings({ zone }: { zone: PlanZone }): ReactElement | null
       />
       <AnyOf
         label="Days on which you may water"
-        options={DAY_OPTIONS}
+        options={WEEKDAY_OPTIONS}
         value={wateringDays.map(String)}
         onChange={days => save({ wateringDays: days.map(Number).sort() })}
       />

@@ -2,6 +2,7 @@ import React, { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { OneOf } from '../../../components/fields/Choices';
+import { namedOptions } from '../../../components/fields/options';
 import { SelectField } from '../../../components/fields/SelectField';
 import { Card, Columns, Section } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
@@ -59,7 +60,7 @@ export function WaterView({ plan }: { plan: WateringPlan }): ReactElement {
       {plan.zones.length > 1 && (
         <ZonePicker
           label="Zone"
-          options={plan.zones.map(({ zone }) => ({ value: zone.id, label: zone.name }))}
+          options={namedOptions(plan.zones.map(({ zone }) => zone))}
           value={zonePlan.zone.id}
           onChange={setZoneId}
         />

@@ -1,7 +1,7 @@
 import React, { type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
-import { optionsOf } from '../../../components/fields/SelectField';
+import { namedOptions, optionsOf } from '../../../components/fields/options';
 import {
   FormAnyOf,
   FormNumber,
@@ -76,7 +76,7 @@ export function WateredSheet({ plan, zoneId, onClose }: Props): ReactElement {
         <FormAnyOf
           name="zoneIds"
           label="Zones"
-          options={plan.zones.map(({ zone }) => ({ value: zone.id, label: zone.name }))}
+          options={namedOptions(plan.zones.map(({ zone }) => zone))}
         />
       )}
       <FormSelect name="date" label="Day" options={recentDayOptions(plan.today)} />

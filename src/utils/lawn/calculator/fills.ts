@@ -1,3 +1,5 @@
+import { sum } from '../limits';
+
 export interface Fill {
   /** How many fills are like this one. */
   count: number;
@@ -21,7 +23,7 @@ export function fillsFor(sprayGal: number, tankGal: number | null): Fill[] {
 }
 
 export function fillCount(fills: readonly Fill[]): number {
-  return fills.reduce((total, fill) => total + fill.count, 0);
+  return sum(fills.map(fill => fill.count));
 }
 
 /** A product's amount, or the area, that falls to one fill. */

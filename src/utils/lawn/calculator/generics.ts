@@ -29,7 +29,7 @@ function generic(
 const soluble = true;
 
 // prettier-ignore
-export const GENERICS: readonly Generic[] = [
+const GENERICS: readonly Generic[] = [
   generic('urea', 'Urea', [46, 0, 0], { soluble, solubilityLbPerGal: 6.5 }),
   generic('ams', 'Ammonium sulfate', [21, 0, 0], { soluble, solubilityLbPerGal: 5.9, ingredients: ['sulfate'] }),
   generic('calciumNitrate', 'Calcium nitrate', [15.5, 0, 0], { soluble, ingredients: ['calcium'] }),

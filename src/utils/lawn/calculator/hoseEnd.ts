@@ -11,7 +11,7 @@ export interface Dial {
   flOzPerGal: number;
 }
 
-export const DIALS: readonly Dial[] = (
+const DIALS: readonly Dial[] = (
   [
     ['1 tsp', 1 / 6],
     ['1½ tsp', 1 / 4],

@@ -110,22 +110,3 @@ export function yearlyNitrogen(
     over: grass !== undefined && exceeds(soFar + added, grass.yearlyNLbPer1k[1]),
   };
 }
-
-/** The latest of each group. Of two on one day, the later saved. */
-export function latestBy<Dated extends { date: Day }>(
-  records: readonly Dated[],
-  keyOf: (record: Dated) => string,
-): Map<string, Dated> {
-  const latest = new Map<string, Dated>();
-  for (const record of records) {
-    const key = keyOf(record);
-    if (record.date >= (latest.get(key)?.date ?? '')) {
-      latest.set(key, record);
-    }
-  }
-  return latest;
-}
-
-export function newestFirst<Dated extends { date: Day }>(records: readonly Dated[]): Dated[] {
-  return [...records].reverse().sort((a, b) => (a.date < b.date ? 1 : a.date > b.date ? -1 : 0));
-}

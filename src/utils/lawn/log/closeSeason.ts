@@ -4,6 +4,7 @@ import type { Day } from '../../../types/records/fields';
 import type { Snapshot } from '../../../types/records/season';
 import { yearOf } from '../../dates';
 import { sum } from '../limits';
+import { groupBy } from '../lists';
 import { seasonIdOf } from '../seasons';
 
 type Names = ReadonlyMap<string, { name: string }>;
@@ -29,9 +30,10 @@ function groupsOf(
   key: 'zoneId' | 'productId',
   names: Names,
 ): { name: string; logs: Application[] }[] {
-  const groups = new Map<string, Application[]>();
-  logs.forEach(log => (groups.get(log[key]) ?? groups.set(log[key], []).get(log[key])!).push(log));
-  return [...groups].map(([id, own]) => ({ name: names.get(id)?.name ?? 'Unknown', logs: own }));
+  return [...groupBy(logs, log => log[key])].map(([id, own]) => ({
+    name: names.get(id)?.name ?? 'Unknown',
+    logs: own,
+  }));
 }
 
 export function snapshotOf(logs: readonly Application[], zones: Names, products: Names): Snapshot {

@@ -5,7 +5,7 @@ import type { Reminder } from '../../../types/records/reminder';
 import type { CareType, Tree, TreeCareLog } from '../../../types/records/tree';
 import type { Zone } from '../../../types/records/zone';
 import { addDays } from '../../dates';
-import { latestBy } from './applications';
+import { compareDays, latestBy } from '../lists';
 
 /** Derived from the logs, so that editing or deleting one recalculates it and logging again ends it. */
 export type Due = Pick<Reminder, 'id' | 'targetId' | 'dueDate'> &
@@ -64,7 +64,7 @@ export function undismissed(due: readonly Due[], dismissals: readonly Reminder[]
   );
   return due
     .filter(({ id }) => !dismissed.has(id))
-    .sort((a, b) => (a.dueDate < b.dueDate ? -1 : a.dueDate > b.dueDate ? 1 : 0));
+    .sort((a, b) => compareDays(a.dueDate, b.dueDate));
 }
 
 export function stateOf({ dueDate }: Due, today: Day): 'scheduled' | 'due' | 'overdue' {

@@ -4,6 +4,7 @@ import {
   type Ingredient,
 } from '../../../types/records/product';
 import { fillsFor, inFill, type Fill } from '../calculator/fills';
+import { sum } from '../limits';
 import type { Row } from './rows';
 import { isInTank, type Batch, type Portion } from './totals';
 
@@ -58,7 +59,7 @@ function holds(row: Row, ingredient: Ingredient): boolean {
   );
 }
 
-export function clashesIn(tank: readonly Row[]): Clash[] {
+function clashesIn(tank: readonly Row[]): Clash[] {
   return CLASHES.flatMap(ingredients =>
     tank
       .filter(first => holds(first, ingredients[0]))
@@ -76,10 +77,7 @@ export function sheetFor({ areaSqFt, portions, sprayGal }: Batch, tankGal: numbe
     tank.map(row => ({ row, amount: row.amount * share }));
   const loadFor = (fill: Fill): TankLoad => {
     const measures = measuresFor(fill.share);
-    const liquidGal = measures.reduce(
-      (gal, { row, amount }) => gal + (row.material.dry ? 0 : amount),
-      0,
-    );
+    const liquidGal = sum(measures.map(({ row, amount }) => (row.material.dry ? 0 : amount)));
     // Half of the water, not of the tank, so that a strong mix still fits.
     return {
       ...fill,

@@ -5,7 +5,7 @@ import type { Conditions } from './conditions';
 import { isSpread, JOB_RULES, SPRAY_LIMITS, type Factor, type Rule } from './rules';
 
 /** Best first. */
-export const RATINGS = ['good', 'marginal', 'unknown', 'poor'] as const;
+const RATINGS = ['good', 'marginal', 'unknown', 'poor'] as const;
 export type Rating = (typeof RATINGS)[number];
 
 export interface Limit {

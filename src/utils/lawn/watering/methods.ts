@@ -15,7 +15,7 @@ export const ROOT_ZONE_IN = 1;
 export const RUNNING_DAYS = 14;
 
 /** One zone's days. `wateredIn` holds what is logged and what has been planned so far. */
-export interface Ledger {
+export interface WaterLedger {
   days: readonly OutlookDay[];
   wateredIn: readonly number[];
   cropCoefficient: number;
@@ -36,15 +36,15 @@ export interface Balance {
 export interface Method {
   /** It takes no account of how much the grass is using. */
   flat: boolean;
-  balance(ledger: Ledger, day: number): Balance;
+  balance(ledger: WaterLedger, day: number): Balance;
   /** `gap` is the number of days until the next chance to water. */
   isDue(needIn: number, dailyUseIn: number, gap: number): boolean;
   mostAtOnceIn(dailyUseIn: number, gap: number): number;
-  dailyUseIn(ledger: Ledger, day: number): number;
+  dailyUseIn(ledger: WaterLedger, day: number): number;
 }
 
 /** ET0 × the crop coefficient. A day whose ET0 is unknown takes its share of the week's inch. */
-function grassUseIn({ days, cropCoefficient }: Ledger, day: number): number {
+function grassUseIn({ days, cropCoefficient }: WaterLedger, day: number): number {
   const { et0In } = days[day]!;
   return et0In === null ? WEEKLY_TARGET_IN / WEEK : et0In * cropCoefficient;
 }
@@ -58,7 +58,7 @@ export interface UnusualUse {
 }
 
 /** By the seven days around today. */
-export function unusualUseOf(ledger: Ledger): UnusualUse | undefined {
+export function unusualUseOf(ledger: WaterLedger): UnusualUse | undefined {
   const weeklyIn = hundredths(sum(span(TODAY - 3, TODAY + 3).map(day => grassUseIn(ledger, day))));
   if (weeklyIn >= USUAL_USE_IN.most) {
     return { kind: 'more', weeklyIn };
@@ -68,7 +68,7 @@ export function unusualUseOf(ledger: Ledger): UnusualUse | undefined {
 
 /** The terms of the days from `first` to `day`. Rain forecast before `day` has come by then. */
 function termsOf(
-  { days, wateredIn }: Ledger,
+  { days, wateredIn }: WaterLedger,
   first: number,
   day: number,
 ): Pick<Balance, 'rainIn' | 'wateredIn' | 'forecastIn'> {

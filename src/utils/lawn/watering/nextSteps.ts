@@ -1,6 +1,7 @@
 import type { Day } from '../../../types/records/fields';
 import type { Watering } from '../../../types/records/watering';
 import { daysBetween } from '../../dates';
+import { compareDays } from '../lists';
 import type { Pause, PlanDay } from './planDay';
 import type { WateringPlan } from './planWatering';
 import type { ZonePlan } from './planZone';
@@ -13,7 +14,7 @@ export interface ZoneStep {
 /** The steps that ask something of the user, the most pressing first. */
 const ASKS: readonly PlanDay['action'][] = ['waterIn', 'water', 'timerSkip', 'timerCut'];
 
-export function asksAction(day: PlanDay): boolean {
+function asksAction(day: PlanDay): boolean {
   return ASKS.includes(day.action);
 }
 
@@ -23,7 +24,7 @@ export function nextSteps({ zones }: WateringPlan): ZoneStep[] {
     .flatMap(plan => plan.days.filter(asksAction).map(day => ({ plan, day })))
     .sort(
       (a, b) =>
-        a.day.date.localeCompare(b.day.date) ||
+        compareDays(a.day.date, b.day.date) ||
         ASKS.indexOf(a.day.action) - ASKS.indexOf(b.day.action),
     );
   const first = steps[0]?.day;

@@ -2,7 +2,7 @@ import type { Day } from '../../../types/records/fields';
 import type { Profile } from '../../../types/records/profile';
 import type { WateringOf } from '../../../types/records/watering';
 import type { Weather } from '../../../types/weather';
-import { addDays, daysFrom, weekdayOf } from '../../dates';
+import { addDays, daysFrom, NOON, weekdayOf } from '../../dates';
 import { sum } from '../limits';
 import { daysByDate, lawnTime } from '../weather/lawnTime';
 import type { Reading } from '../weather/readings';
@@ -11,9 +11,6 @@ import { rainHours, type RainHour } from './rain';
 /** Today's place in an outlook's days: two weeks lie on each side of it. */
 export const TODAY = 14;
 export const WEEK = 7;
-
-/** From this hour on, today's morning has gone and its timers have run. */
-const NOON = 12;
 
 export interface OutlookDay {
   date: Day;
@@ -29,6 +26,7 @@ export interface OutlookDay {
 export interface Outlook {
   days: OutlookDay[];
   rain: RainHour[];
+  /** From noon on, today's timers have run too. */
   morningOver: boolean;
 }
 

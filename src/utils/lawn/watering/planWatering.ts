@@ -6,13 +6,13 @@ import type { Profile } from '../../../types/records/profile';
 import type { Watering } from '../../../types/records/watering';
 import type { Weather } from '../../../types/weather';
 import { addDays } from '../../dates';
+import { latestBy, newestFirst } from '../lists';
 import { exceeds } from '../limits';
 import { lawnTime } from '../weather/lawnTime';
 import { fiveDayMean } from '../weather/soil';
 import { METHODS, RUNNING_DAYS, type MethodName } from './methods';
 import { outlookOf, TODAY, WEEK, type Outlook } from './outlook';
 import { planZone, type ZonePlan } from './planZone';
-import { latestRates } from './runTime';
 import { loggedTreatments, plannedTreatments } from './treatments';
 import type { PlanZone } from './zoneLedger';
 
@@ -69,7 +69,7 @@ export function planWatering(weather: Weather, now: number, records: LawnRecords
       .flatMap(spray => plannedTreatments(outlook, spray)),
   ];
   const given = entries.filter(entry => entry.kind === 'watered' || entry.kind === 'timerRun');
-  const rates = latestRates(records.calibrations);
+  const tests = latestBy(records.calibrations, test => test.zoneId);
   const resting = restingOf(weather, now);
 
   const zones = records.zones.length > 0 ? records.zones : [WHOLE_LAWN];
@@ -79,7 +79,7 @@ export function planWatering(weather: Weather, now: number, records: LawnRecords
       zoneId === zone.id || zoneId === WHOLE_LAWN.id;
     const facts = {
       zone,
-      rateInPerHr: rates.get(zone.id) ?? null,
+      rateInPerHr: tests.get(zone.id)?.rateInPerHr ?? null,
       entries: given.filter(isHere),
       treatments: treatments.filter(isHere),
     };
@@ -94,7 +94,7 @@ export function planWatering(weather: Weather, now: number, records: LawnRecords
     outlook,
     resting,
     zones: plans,
-    entries: entries.sort((a, b) => Number(a.date < b.date) - Number(a.date > b.date)),
+    entries: newestFirst(entries),
     unknownDays: {
       rain: summed.filter(day => day.rainUnknown).length,
       use: method === 'weeklyInch' ? 0 : summed.filter(day => day.et0In === null).length,

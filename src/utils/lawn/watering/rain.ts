@@ -1,7 +1,7 @@
 import type { Day } from '../../../types/records/fields';
 import type { WateringOf } from '../../../types/records/watering';
 import type { Weather } from '../../../types/weather';
-import { HOUR_MS } from '../../dates';
+import { HOUR_MS, NOON } from '../../dates';
 import { sum } from '../limits';
 import { daysByDate } from '../weather/lawnTime';
 import { likelyRainIn, type Reading } from '../weather/readings';
@@ -16,8 +16,6 @@ export interface RainHour {
   /** Forecast rain is here only if it is likely. */
   inches: Reading;
 }
-
-const NOON = 12;
 
 function modelledRain(
   weather: Weather,

@@ -1,4 +1,3 @@
-import type { Calibration } from '../../../types/records/calibration';
 import type { Soil } from '../../../types/records/zone';
 
 import { wholeNeeded } from '../limits';
@@ -29,10 +28,4 @@ export function runTime(inches: number, rateInPerHr: number, soil?: Soil): RunTi
 
 export function depthOfRun(minutes: number, rateInPerHr: number): number {
   return (minutes / 60) * rateInPerHr;
-}
-
-/** The rate of each zone's latest catch-can test. Of two on one day, the later saved. */
-export function latestRates(calibrations: readonly Calibration[]): Map<string, number> {
-  const oldestFirst = [...calibrations].sort((a, b) => Date.parse(a.date) - Date.parse(b.date));
-  return new Map(oldestFirst.map(({ zoneId, rateInPerHr }) => [zoneId, rateInPerHr]));
 }

@@ -2,7 +2,7 @@ import type { Job } from '../../../types/job';
 import type { Application } from '../../../types/records/application';
 import type { Day } from '../../../types/records/fields';
 import type { Aftercare, Product } from '../../../types/records/product';
-import { daysBetween } from '../../dates';
+import { daysBetween, NOON } from '../../dates';
 import { sum } from '../limits';
 import { aftercareOf, aftercareOfJob } from '../products';
 import { hundredths } from '../weather/readings';
@@ -10,9 +10,6 @@ import { span, TODAY, type Outlook } from './outlook';
 
 export const WATER_IN_DAYS = 3;
 export const WATER_IN_LEAST_IN = 0.25;
-
-/** A log has no time of day. Rain that came before this hour is taken to have missed it. */
-const LOGGED_HOUR = 12;
 
 /** Something put on the lawn, or planned, that the watering must work around. */
 export interface Treatment {
@@ -45,7 +42,8 @@ export function loggedTreatments(
     .flatMap(({ productId, zoneId, date }) => {
       const product = products.find(({ id }) => id === productId);
       const day = dayIndex(outlook, date);
-      return product ? [{ day, hour: LOGGED_HOUR, aftercare: aftercareOf(product), zoneId }] : [];
+      // A log has no time of day. Rain that came before noon is taken to have missed it.
+      return product ? [{ day, hour: NOON, aftercare: aftercareOf(product), zoneId }] : [];
     });
 }
 
@@ -57,7 +55,7 @@ export function heldDays(treatments: readonly Treatment[]): Set<number> {
 }
 
 /** The days on which a water-in counts. */
-export function waterInDays({ day }: Treatment): number[] {
+function waterInDays({ day }: Treatment): number[] {
   return span(day, day + WATER_IN_DAYS);
 }
 

@@ -3,7 +3,7 @@ import type { Zone } from '../../../types/records/zone';
 import { grassNamed } from '../grasses';
 import { sum } from '../limits';
 import { hundredths } from '../weather/readings';
-import { unusualUseOf, type Ledger, type UnusualUse } from './methods';
+import { unusualUseOf, type WaterLedger, type UnusualUse } from './methods';
 import { TODAY, WEEK, type Outlook } from './outlook';
 import { depthOfRun } from './runTime';
 import { heldDays, rainAfter, WATER_IN_DAYS, type Treatment } from './treatments';
@@ -21,7 +21,7 @@ export interface ZoneFacts {
 }
 
 /** One zone's water, day by day, which the plan adds to as it goes. */
-export class ZoneLedger implements Ledger {
+export class ZoneLedger implements WaterLedger {
   readonly days: Outlook['days'];
   readonly cropCoefficient: number;
   readonly wateredIn: number[];

@@ -2,7 +2,7 @@ import type { Day } from '../../../types/records/fields';
 import type { ForecastDay, PastDay, Weather } from '../../../types/weather';
 import { addDays, deviceDay, HOUR_MS } from '../../dates';
 
-export const STALE_AFTER_MS = 6 * HOUR_MS;
+const STALE_AFTER_MS = 6 * HOUR_MS;
 
 export interface LawnTime {
   date: Day;

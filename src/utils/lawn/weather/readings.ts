@@ -23,7 +23,7 @@ export function hundredths(inches: number): number {
 }
 
 /** Forecast rain is relied on from this chance up. */
-export const LIKELY_RAIN_PCT = 50;
+const LIKELY_RAIN_PCT = 50;
 
 export function likelyRainIn({ rainIn, rainProb }: { rainIn: Reading; rainProb: Reading }): number {
   return rainIn !== null && rainProb !== null && rainProb >= LIKELY_RAIN_PCT ? rainIn : 0;

@@ -1,0 +1,19 @@
+import { formatNumber } from './formatNumber';
+
+export function plural(count: number, one: string, many = `${one}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? one : many}`;
+}
+
+/** "A", "A and B", "A, B and C". */
+export function listOf(items: readonly string[]): string {
+  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}
+
+/** "A · B", without the parts that are absent. */
+export function dotted(parts: readonly (string | false | 0 | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function capital(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
