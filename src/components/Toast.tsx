@@ -65,5 +65,6 @@ export function useAttempt(): (job: () => Promise<unknown>) => Promise<boolean> 
 }
 
 const styles = StyleSheet.create({
-  clearOfBars: { bottom: 68, maxWidth: shape.column, alignSelf: 'center' },
+  // Above the tab bar and a screen's main button, which is often what is tapped next.
+  clearOfBars: { bottom: 124, maxWidth: shape.column, alignSelf: 'center' },
 });

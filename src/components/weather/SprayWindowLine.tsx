@@ -7,6 +7,7 @@ import { useWeather } from '../../utils/services/weather';
 import { useFormat } from '../../utils/store/profile';
 import { ListRow } from '../ListRow';
 import { JOB_NAMES, sprayAnswer, windowWord } from './sprayWords';
+import { unbroken } from './timeWords';
 import { useOpenWeather } from './useOpenWeather';
 import { caveatOf, CREDIT } from './WeatherStatus';
 
@@ -36,7 +37,7 @@ const Line = memo(({ jobList }: { jobList: string }) => {
   return (
     <ListRow
       icon="weather-windy"
-      title={title}
+      title={unbroken(title)}
       detail={detail}
       onPress={() => open({ view: 'spray', job, also: others.join() || undefined })}
     />

@@ -14,7 +14,7 @@ import { formatMeasure } from '../../utils/units/measures';
 import { batchLine, mixNotices, overLimitNotice, solutionNotices } from './mixWords';
 import { useMix } from './useMix';
 
-/** More amounts than this would push the rows, which show them too, off a small screen. */
+/** More lines of amounts than this would push the rows, which show them too, off a small screen. */
 const MOST_AMOUNTS = 3;
 
 export function TotalsPanel(): ReactElement {
@@ -45,7 +45,11 @@ export function TotalsPanel(): ReactElement {
     <View testID="result" style={styles.panel}>
       <NutrientBars large total={started ? totals.nutrients : null} segments={segments} />
       <View aria-live="polite">
-        {amounts.length > 0 && <PanelText variant="label">{amounts.join(' · ')}</PanelText>}
+        {amounts.length > 0 && (
+          <PanelText variant="label">
+            {amounts.join(amounts.length > MOST_AMOUNTS ? ' · ' : '\n')}
+          </PanelText>
+        )}
         <PanelText variant="small">
           {batch.kind === 'blocked'
             ? `${blockerHeadline(batch.blocker)} for the amounts.`

@@ -28,7 +28,7 @@ function Totals({ snapshot: { logs, zones, products } }: { snapshot: Snapshot })
       <Text>
         {logs === 0
           ? 'No logs.'
-          : `${plural(logs, 'log')} of ${plural(products.length, 'product')}. N · P₂O₅ · K₂O per ${format.nutrientBasis}:`}
+          : `${plural(logs, 'log')} of ${plural(products.length, 'product')}.\nN · P₂O₅ · K₂O per ${format.nutrientBasis}:`}
       </Text>
       {zones.map(({ name, n, p, k }, index) => (
         <Figure
