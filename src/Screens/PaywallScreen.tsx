@@ -12,7 +12,7 @@ import { deviceDay, formatDay } from '../utils/dates';
 import { TRIAL } from '../utils/services/billing';
 import { useBillingStatus } from '../utils/store/pro';
 import { formatMoney } from '../utils/units/formatNumber';
-import { useBilling } from './useBilling';
+import { useBilling } from './PaywallBilling';
 
 const FEATURES = [
   ['clipboard-text', 'Log and reminders', 'What went down, and when it is due again'],

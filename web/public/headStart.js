@@ -2,4 +2,4 @@
 // code is still being compiled on other threads.
 new Intl.NumberFormat().format(1);
 document.fonts.forEach(font => font.load());
-indexedDB.databases().catch(() => {});
+window.indexedDB.databases().catch(() => {});
