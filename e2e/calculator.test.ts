@@ -142,6 +142,20 @@ test('a sprayer calibrated on one phone is offered on the next', async ({ app, p
   await expect(next.getByText('From your calibration.')).toBeVisible();
 });
 
+test('the last calculation never shows as a link’s answer', async ({ app, page }) => {
+  await app.open('/calculator?area=5000&n=24&p=0&k=6&by=n&value=1');
+  await expect(page.getByText('Product in all')).toBeVisible();
+  await page.addInitScript(() => {
+    window.seen = new Set();
+    new MutationObserver(() =>
+      window.seen.add(/Spread \S+ lb/.exec(document.body?.textContent)?.[0]),
+    ).observe(document, { childList: true, characterData: true, subtree: true });
+  });
+  await page.goto('/calculator?area=1000&n=25&p=0&k=0&by=n&value=1');
+  await expect(result(page)).toContainText('Spread 4 lb');
+  expect(await page.evaluate(() => [...window.seen].filter(Boolean))).toEqual(['Spread 4 lb']);
+});
+
 test('a shared calculation opens from its link', async ({ app, page, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await app.open('/calculator?mode=granular&area=5000&n=24&p=0&k=6&by=n&value=1&bag=40&price=32');

@@ -1,8 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import React, { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
+import React, {
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import type { LinkParams } from '../../types/routes/calculator';
 import { BadLink } from '../../utils/services/calculator/linkValues';
 import { useAppDispatch, type AppThunk } from '../../utils/store/store';
+import { useAfterPaint } from '../afterPaint';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
@@ -10,16 +17,19 @@ import { Text } from '../Text';
 interface Props {
   params: LinkParams | undefined;
   open(params: LinkParams): AppThunk<void>;
+  children: ReactNode;
 }
 
 /** Moves a link's values into the fields, or says why it can't. */
-export function OpenLink({ params, open }: Props): ReactNode {
+export function OpenLink({ params, open, children }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [refusal, setRefusal] = useState<string>();
   const link = params && Object.keys(params).length > 0 ? params : null;
 
-  // Before paint, so that the last calculation never flashes up as the link's answer.
+  // The fields wait for it, so that the last calculation never flashes up as the link's answer.
+  const [opening, setOpening] = useState(link !== null);
+  const opened = useAfterPaint(link, null);
   useLayoutEffect(() => {
     try {
       if (link) {
@@ -31,25 +41,29 @@ export function OpenLink({ params, open }: Props): ReactNode {
       }
       setRefusal(error.message);
     }
+    setOpening(false);
   }, [dispatch, link, open]);
 
   // Or a reload would undo what the user has changed since.
   useEffect(() => {
-    if (link) {
+    if (opened) {
       navigation.replaceParams({} as never);
     }
-  }, [link, navigation]);
+  }, [opened, navigation]);
 
   const dismiss = (): void => setRefusal(undefined);
   return (
-    refusal && (
-      <Sheet
-        title="This link can’t be opened"
-        onDismiss={dismiss}
-        buttons={<Button label="Close" onPress={dismiss} />}
-      >
-        <Text>{refusal} Your last calculation is unchanged.</Text>
-      </Sheet>
-    )
+    <>
+      {!opening && children}
+      {refusal && (
+        <Sheet
+          title="This link can’t be opened"
+          onDismiss={dismiss}
+          buttons={<Button label="Close" onPress={dismiss} />}
+        >
+          <Text>{refusal} Your last calculation is unchanged.</Text>
+        </Sheet>
+      )}
+    </>
   );
 }

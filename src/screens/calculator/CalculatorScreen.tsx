@@ -1,4 +1,4 @@
-import React, { useMemo, type ReactElement } from 'react';
+import React, { memo, useMemo, type ReactElement } from 'react';
 import { AreaField } from '../../components/calculator/AreaField';
 import { ModeSwitch } from '../../components/calculator/ModeSwitch';
 import { OpenLink } from '../../components/calculator/OpenLink';
@@ -48,7 +48,7 @@ function Fields({ form }: { form: Form }): ReactElement {
   );
 }
 
-export function CalculatorScreen({ route }: ScreenProps<'Single'>): ReactElement {
+const Calculator = memo(() => {
   const form = useAppSelector(selectForm);
   const blank = useMemo(() => blankSingle(form), [form]);
   return (
@@ -58,9 +58,16 @@ export function CalculatorScreen({ route }: ScreenProps<'Single'>): ReactElement
       pinned={<AnswerPanel />}
       panel={<ModeSwitch mode={form} />}
     >
-      <OpenLink params={route.params} open={openSingleLink} />
       <Fields form={form} />
       <Aftermath />
     </Screen>
+  );
+});
+
+export function CalculatorScreen({ route }: ScreenProps<'Single'>): ReactElement {
+  return (
+    <OpenLink params={route.params} open={openSingleLink}>
+      <Calculator />
+    </OpenLink>
   );
 }

@@ -1,4 +1,4 @@
-import React, { useEffect, type ReactElement } from 'react';
+import React, { memo, useEffect, type ReactElement } from 'react';
 import { AreaField } from '../../components/calculator/AreaField';
 import { ModeSwitch } from '../../components/calculator/ModeSwitch';
 import { OpenLink } from '../../components/calculator/OpenLink';
@@ -29,7 +29,7 @@ function useErrorUnder(field: Field): string | undefined {
   });
 }
 
-export function CombinedScreen({ route }: ScreenProps<'Combined'>): ReactElement {
+const Combined = memo(() => {
   const hasTank = useAppSelector(state => selectMix(state).rows.some(isInTank));
   const [areaError, carrierError] = [useErrorUnder('area'), useErrorUnder('carrier')];
   // A link opens this mode too, and the next start should return to it.
@@ -42,12 +42,19 @@ export function CombinedScreen({ route }: ScreenProps<'Combined'>): ReactElement
       pinned={<TotalsPanel />}
       panel={<ModeSwitch mode="combined" />}
     >
-      <OpenLink params={route.params} open={openMixLink} />
       <AreaField error={areaError} />
       <Rows />
       <GoalFields />
       {hasTank && <SprayerFields job="mix" carrierError={carrierError} />}
       <Breakdown />
     </Screen>
+  );
+});
+
+export function CombinedScreen({ route }: ScreenProps<'Combined'>): ReactElement {
+  return (
+    <OpenLink params={route.params} open={openMixLink}>
+      <Combined />
+    </OpenLink>
   );
 }
