@@ -19,16 +19,16 @@ test('acceptance 3: two rows totalling 1.2 lb N show the over-limit warning', as
   await audit(page);
 
   await press(page, 'Scale down to the limit');
-  await expect(result(page)).toContainText('10.4 lb of 24-0-6 · 12.5 lb of 20-0-0');
+  await expect(result(page)).toContainText('10.4 lb of 24-0-6\n12.5 lb of 20-0-0');
   await expect(result(page)).not.toContainText('over the');
   await page.reload();
-  await expect(result(page)).toContainText('10.4 lb of 24-0-6 · 12.5 lb of 20-0-0');
+  await expect(result(page)).toContainText('10.4 lb of 24-0-6\n12.5 lb of 20-0-0');
 });
 
 test('the solver meets a soil test, and offers what would close a gap', async ({ app, page }) => {
   await app.open('/combined?area=3500&rows=21-22-4,32-0-4,0-0-60&goal=1-0.5-1');
   await expect(result(page)).toContainText(
-    '7.95 lb of 21-22-4 · 5.72 lb of 32-0-4 · 4.92 lb of 0-0-60',
+    '7.95 lb of 21-22-4\n5.72 lb of 32-0-4\n4.92 lb of 0-0-60',
   );
   await page.goto('/combined?area=1000&rows=32-0-4&goal=--1');
   await expect(result(page)).toContainText('K₂O falls short by 0.875 lb');

@@ -128,7 +128,7 @@ test('a mix is logged in two taps under one id, with one guard, and reopens', as
 
   await page.goto(`/history/${(await mixed())[0].id}`);
   await press(page, 'Open this mix in the calculator');
-  await expect(result(page)).toContainText('15 lb of Turf Food · 15 lb of Potash');
+  await expect(result(page)).toContainText('15 lb of Turf Food\n15 lb of Potash');
 });
 
 test('a product is created, found, and archived once a log uses it', async ({ app, page }) => {

@@ -30,7 +30,7 @@ test('acceptance 7: offline with an 8-hour-old cache, weather is stale and the c
   await given(page);
   await app.open('/calculator?mode=granular&area=5000&n=24&p=0&k=6&by=n&value=1');
   await expect(page.getByTestId('result')).toContainText('20.8 lb');
-  await page.getByText(/^Good for granular fertilizer: today 7 am/).click();
+  await page.getByText('Good for granular fertilizer: today 7 am').click();
   await expect(page.getByTestId('spray-answer')).toContainText('Best: today 7 am–7 pm');
 
   await page.clock.setFixedTime(MONDAY + 8 * HOUR_MS);
