@@ -13,7 +13,7 @@ import { MAX_ROWS } from '../../utils/lawn/mix/rows';
 import { N_LIMIT_LB_PER_1K, NUTRIENTS, type Nutrient } from '../../utils/lawn/nutrients';
 import { nextId, rowOf } from '../../utils/services/calculator/blankDrafts';
 import { fromGeneric } from '../../utils/services/calculator/editProduct';
-import { withRates } from '../../utils/services/calculator/readMix';
+import { withRates } from '../../utils/services/calculator/editMix';
 import { keptMix, useChange } from '../../utils/store/calculator';
 import { useFormat } from '../../utils/store/profile';
 import { useAppSelector } from '../../utils/store/store';

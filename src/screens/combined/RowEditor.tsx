@@ -6,7 +6,7 @@ import { AnalysisFields } from '../../components/calculator/AnalysisFields';
 import { BagField, PriceField } from '../../components/calculator/BagFields';
 import { ControlFields } from '../../components/calculator/ControlFields';
 import { DensityFields } from '../../components/calculator/DensityFields';
-import { blockerReason } from '../../components/calculator/problemWords';
+import { errorUnder } from '../../components/calculator/problemWords';
 import { productFields } from '../../components/calculator/productFields';
 import { ProductPicker } from '../../components/calculator/ProductPicker';
 import { RateField } from '../../components/calculator/RateField';
@@ -30,8 +30,8 @@ import { useSteady } from '../../components/useSteady';
 import type { ProductDraft, RowDraft } from '../../types/calculatorDraft';
 import type { Field } from '../../utils/lawn/calculator/problems';
 import { isPesticide } from '../../utils/lawn/products';
+import { withRates, withRowBack } from '../../utils/services/calculator/editMix';
 import { asForm } from '../../utils/services/calculator/editProduct';
-import { withRates } from '../../utils/services/calculator/readMix';
 import { keptMix, patched, useChange, type Change } from '../../utils/store/calculator';
 import { useFormat } from '../../utils/store/profile';
 import { useAppSelector, type AppState } from '../../utils/store/store';
@@ -91,19 +91,22 @@ export const RowEditor = memo(({ draft }: { draft: RowDraft }) => {
       })),
     [changeMix, id],
   );
-  const remove = (): void =>
-    changeMix(({ rows }) => {
-      toast('Removed.', { label: 'Undo', onPress: () => changeMix({ rows }) });
-      return { rows: rows.filter(row => row.id !== id) };
+  const remove = (): void => {
+    const { rows } = keptMix.select(store.getState());
+    const index = rows.findIndex(row => row.id === id);
+    changeMix({ rows: rows.filter(row => row.id !== id) });
+    toast('Removed.', {
+      label: 'Undo',
+      onPress: () => changeMix(mix => ({ rows: withRowBack(mix.rows, draft, index) })),
     });
+  };
   // A row is locked at the rate that the solver had given it.
   const lock = useSteady((locked: boolean) =>
     change({ ...withRates([draft], selectMix(store.getState()).rows)[0], locked }),
   );
   const pick = useCallback((product: ProductDraft) => change(product), [change]);
   const fields = { draft, change };
-  const under = (field: Field): string | undefined =>
-    blocker?.field === field ? blockerReason(blocker, format) : undefined;
+  const under = (field: Field): string | undefined => errorUnder(field, blocker ?? null, format);
   return (
     <View style={styles.editor}>
       <WayField {...fields} />

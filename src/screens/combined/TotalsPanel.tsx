@@ -7,7 +7,7 @@ import { Notice } from '../../components/Notice';
 import { PanelText } from '../../components/PanelText';
 import { space } from '../../components/theme';
 import { scaledToLimit, type OverLimit } from '../../utils/lawn/mix/totals';
-import { withRates } from '../../utils/services/calculator/readMix';
+import { withRates } from '../../utils/services/calculator/editMix';
 import { keptMix, useChange } from '../../utils/store/calculator';
 import { useFormat } from '../../utils/store/profile';
 import { formatMeasure } from '../../utils/units/measures';

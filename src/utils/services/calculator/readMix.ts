@@ -3,8 +3,7 @@ import type { MixDraft, RowDraft } from '../../../types/calculatorDraft';
 import type { Given } from '../../lawn/calculator/problems';
 import type { Row } from '../../lawn/mix/rows';
 import { solveMix, type Goal, type Solution } from '../../lawn/mix/solve';
-import { entryOf, storedOf, unitOf } from '../../units/entries';
-import { hasUnitIn, rateUnits, strengthUnits, usualRateUnit } from './fieldUnits';
+import { storedOf } from '../../units/entries';
 import { materialOf, nameOf, rateOf } from './readProduct';
 
 export interface Mix {
@@ -48,19 +47,4 @@ export function readMix(draft: MixDraft, carrierGalPer1k: Given): Mix {
   const problem = goals.some(Number.isNaN) ? 'unreadable' : goals.some(Boolean) ? null : 'missing';
   const solution = draft.solving && !problem ? solveMix(typed, goal, carrierGalPer1k) : null;
   return { rows: solution?.rows ?? typed, solution, goalProblem: draft.solving ? problem : null };
-}
-
-/** Writes worked-out rates into the rows' fields, each in its own unit where that can hold it. */
-export function withRates(drafts: readonly RowDraft[], rows: readonly Row[]): RowDraft[] {
-  return drafts.map(draft => {
-    const rate = rows.find(row => row.id === draft.id)?.rate;
-    const typed = rateOf(draft);
-    if (!rate || (Object.is(rate.value, typed.value) && rate.per === typed.per)) {
-      return draft;
-    }
-    const perSpray = hasUnitIn(draft.rate, strengthUnits(draft));
-    const fits = hasUnitIn(draft.rate, rateUnits(draft)) && perSpray === (rate.per === 'spray');
-    const entry = entryOf(rate.value, fits ? unitOf(draft.rate) : usualRateUnit(draft));
-    return { ...draft, rate: fits ? { ...entry, system: draft.rate.system } : entry };
-  });
 }
