@@ -8,11 +8,9 @@ import {
 } from '@react-navigation/native';
 import React, { useState, type ReactElement } from 'react';
 import { useStore } from 'react-redux';
-
 import { CalculatorScreen } from '../screens/calculator/CalculatorScreen';
 import { keptMode } from '../utils/store/calculator';
 import type { AppState } from '../utils/store/store';
-
 import { onDemand } from './onDemand';
 
 type Props = DefaultNavigatorOptions<

@@ -125,7 +125,6 @@ const useStyles = themedStyles(colors => ({
   indent: { marginLeft: space.m },
   panel: { paddingHorizontal: space.l, paddingBottom: space.m, gap: space.s },
   page: { padding: space.l, paddingBottom: space.xl, gap: space.l },
-
   footer: { borderTopWidth: 1, borderColor: colors.rule, backgroundColor: colors.surface },
   footerContent: { paddingHorizontal: space.l, paddingVertical: space.s, gap: space.s },
 }));

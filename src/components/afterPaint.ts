@@ -5,6 +5,11 @@ import type { AppState } from '../utils/store/store';
 // What is drawn from these hooks never holds up the frame that answers a keystroke, as it still
 // can with useDeferredValue.
 
+/** Calls back once the next frame has been drawn. */
+export function oncePainted(callback: () => void): void {
+  requestAnimationFrame(() => setTimeout(callback));
+}
+
 const waiting = new Set<() => void>();
 
 function runWaiting(): void {
@@ -15,7 +20,7 @@ function runWaiting(): void {
 
 function afterPaint(job: () => void): void {
   if (waiting.size === 0) {
-    requestAnimationFrame(() => setTimeout(runWaiting));
+    oncePainted(runWaiting);
   }
   waiting.add(job);
 }

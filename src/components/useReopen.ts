@@ -1,5 +1,5 @@
 import type { Application } from '../types/records/application';
-import { openApplications } from '../utils/store/openInCalculator';
+import { openApplications } from '../utils/store/openApplications';
 import { useAppDispatch } from '../utils/store/store';
 import { useOpenMode } from './calculator/useOpenMode';
 

@@ -4,7 +4,8 @@ import { N_LIMIT_LB_PER_1K, NUTRIENTS, type Npk, type Nutrient } from '../../uti
 import { useFormat } from '../../utils/store/profile';
 import { PanelText } from '../PanelText';
 import { COLUMN_GAP, NutrientTracks, type Segment } from './NutrientTracks';
-import { nitrogenDigits, NUTRIENT_NAMES } from './problemWords';
+import { NUTRIENT_NAMES } from './nutrientWords';
+import { nitrogenDigits } from './problemWords';
 
 interface Props {
   /** Null while there is nothing to show. */

@@ -1,7 +1,7 @@
 import { MAX_AREA_SQ_FT } from '../../types/records/zone';
 import { LIGHTEST_SPREAD_LB_PER_1K } from '../../utils/lawn/calculator/guards';
 import type { Blocker, Field, Warning } from '../../utils/lawn/calculator/problems';
-import { isOverNitrogenLimit, N_LIMIT_LB_PER_1K, type Nutrient } from '../../utils/lawn/nutrients';
+import { isOverNitrogenLimit, N_LIMIT_LB_PER_1K } from '../../utils/lawn/nutrients';
 import type { Format } from '../../utils/units/format';
 import { digitsToDiffer, formatNumber } from '../../utils/units/formatNumber';
 import {
@@ -15,8 +15,7 @@ import {
   type Measured,
 } from '../../utils/units/measures';
 import { fromStored } from '../../utils/units/units';
-
-export const NUTRIENT_NAMES: Record<Nutrient, string> = { n: 'N', p: 'P₂O₅', k: 'K₂O' };
+import { NUTRIENT_NAMES } from './nutrientWords';
 
 const FIELD_NAMES: Record<Field, string> = {
   area: 'the area',

@@ -1,6 +1,5 @@
 import { memo, type ComponentType, type ReactNode } from 'react';
 import type { ProductDraft } from '../../types/calculatorDraft';
-
 import type { Change } from '../../utils/store/calculator';
 
 export interface ProductFieldsProps {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useStore } from 'react-redux';
+import { oncePainted } from '../../components/afterPaint';
 import { useConfirm } from '../../components/Confirm';
 import { deviceDay } from '../../utils/dates';
 import { pickFile } from '../../utils/device/pickFile';
@@ -38,7 +39,7 @@ export function useBackupJobs(): BackupJobs {
   /** Lets the words be drawn before long work blocks the thread. */
   const announce = (text: string): Promise<void> => {
     progress(text);
-    return new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)));
+    return new Promise(oncePainted);
   };
 
   const run = (job: Job) => async (): Promise<void> => {

@@ -2,13 +2,12 @@ import React, { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { NextSteps } from '../../components/calculator/NextSteps';
-import { NUTRIENT_NAMES } from '../../components/calculator/problemWords';
+import { nutrientsLine } from '../../components/calculator/nutrientWords';
 import { useShare } from '../../components/calculator/useShare';
 import { Fold } from '../../components/Fold';
 import { useAfterPaint, useLateSelector } from '../../components/afterPaint';
 import { useGo } from '../../components/useGo';
 import { unstatedNutrients } from '../../utils/lawn/calculator/material';
-import { NUTRIENTS } from '../../utils/lawn/nutrients';
 import { nameOf } from '../../utils/services/calculator/readProduct';
 import { singleParams } from '../../utils/services/calculator/singleLink';
 import { useFormat } from '../../utils/store/profile';
@@ -30,19 +29,11 @@ const Figures = memo(() => {
 
   const shareAnswer = (): void => {
     const { headline, lines, warnings } = answerWords(outcome, question, format);
-    const stated = NUTRIENTS.filter(
-      nutrient => !unstatedNutrients(question.material).includes(nutrient),
-    );
-    const delivered = nutrients
-      ? stated
-          .map(nutrient => `${format.nutrient(nutrients[nutrient])} ${NUTRIENT_NAMES[nutrient]}`)
-          .join(', ')
-      : '';
     const text = [
       nameOf(draft),
       headline,
       ...lines,
-      delivered && `Per ${format.nutrientBasis}: ${delivered}`,
+      nutrients ? nutrientsLine(nutrients, format, unstatedNutrients(question.material)) : '',
       ...warnings.map(warning => `Warning: ${warning.text}`),
     ];
     share(text.filter(Boolean), singleParams(draft, question));

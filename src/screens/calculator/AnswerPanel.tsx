@@ -5,9 +5,7 @@ import { blockerHeadline, blockerReason } from '../../components/calculator/prob
 import { Notice } from '../../components/Notice';
 import { space } from '../../components/theme';
 import { Verdict } from '../../components/Verdict';
-
 import { unstatedNutrients } from '../../utils/lawn/calculator/material';
-
 import { useFormat } from '../../utils/store/profile';
 import { answerWords } from './answerWords';
 import { useCalculation } from './useCalculation';

@@ -11,7 +11,7 @@ import type { ScreenProps } from '../../types/routes';
 import { blankSingle } from '../../utils/services/calculator/blankDrafts';
 import { startOf } from '../../utils/services/calculator/readSingle';
 import { keptSingles, useDraft } from '../../utils/store/calculator';
-import { openSingleLink } from '../../utils/store/openInCalculator';
+import { openSingleLink } from '../../utils/store/openSingleLink';
 import { useFormat } from '../../utils/store/profile';
 import { useAppSelector } from '../../utils/store/store';
 import { Aftermath } from './Aftermath';

@@ -1,6 +1,7 @@
 import React, { memo, type ReactElement, type ReactNode } from 'react';
 import { BagField, packageOf } from '../../components/calculator/BagFields';
-import { errorUnder, NUTRIENT_NAMES } from '../../components/calculator/problemWords';
+import { NUTRIENT_NAMES } from '../../components/calculator/nutrientWords';
+import { errorUnder } from '../../components/calculator/problemWords';
 import { RateField } from '../../components/calculator/RateField';
 import { QuantityField } from '../../components/fields/QuantityField';
 import { SelectField } from '../../components/fields/SelectField';

@@ -1,4 +1,4 @@
-import { NUTRIENT_NAMES } from '../../components/calculator/problemWords';
+import { NUTRIENT_NAMES } from '../../components/calculator/nutrientWords';
 import type { SingleDraft } from '../../types/calculatorDraft';
 import type { Entry } from '../../types/entry';
 import type { Answer, Question, SpotAnswer } from '../../utils/lawn/calculator/calculate';

@@ -1,7 +1,7 @@
 import React, { memo } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { NUTRIENT_NAMES } from '../../components/calculator/problemWords';
+import { nutrientWords } from '../../components/calculator/nutrientWords';
 import { Figure, Section } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useLateSelector } from '../../components/afterPaint';
@@ -38,8 +38,8 @@ export const Breakdown = memo(() => {
             <Text variant="small" tone="muted">
               {[
                 formatRate(per1k, material, format),
-                ...NUTRIENTS.filter(nutrient => nutrients[nutrient] > 0).map(
-                  nutrient => `${format.nutrient(nutrients[nutrient])} ${NUTRIENT_NAMES[nutrient]}`,
+                ...NUTRIENTS.filter(nutrient => nutrients[nutrient] > 0).map(nutrient =>
+                  nutrientWords(nutrients, nutrient, format),
                 ),
                 ...(cost === null ? [] : [formatMoney(cost)]),
               ].join(' · ')}

@@ -12,7 +12,7 @@ import { isInTank } from '../../utils/lawn/mix/totals';
 import { BLANK_MIX } from '../../utils/services/calculator/blankDrafts';
 import { keptMix, keptMode } from '../../utils/store/calculator';
 import { useSetKept } from '../../utils/store/kept';
-import { openMixLink } from '../../utils/store/openInCalculator';
+import { openMixLink } from '../../utils/store/openMixLink';
 import { useFormat } from '../../utils/store/profile';
 import { useAppSelector } from '../../utils/store/store';
 import { Breakdown } from './Breakdown';

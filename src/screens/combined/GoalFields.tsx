@@ -2,7 +2,7 @@ import React, { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLateSelector } from '../../components/afterPaint';
 import { Button } from '../../components/Button';
-import { NUTRIENT_NAMES } from '../../components/calculator/problemWords';
+import { NUTRIENT_NAMES } from '../../components/calculator/nutrientWords';
 import { CheckField } from '../../components/fields/CheckField';
 import { NumberField } from '../../components/fields/NumberField';
 import { Stack } from '../../components/Layout';

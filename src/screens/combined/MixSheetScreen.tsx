@@ -1,5 +1,6 @@
 import React, { type ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { nutrientsLine } from '../../components/calculator/nutrientWords';
 import { blockerHeadline } from '../../components/calculator/problemWords';
 import { useOpenMode } from '../../components/calculator/useOpenMode';
 import { useShare } from '../../components/calculator/useShare';
@@ -24,7 +25,7 @@ import { storedOf } from '../../utils/units/entries';
 import { formatMeasure } from '../../utils/units/measures';
 import { ChecklistSection } from './ChecklistSection';
 import { MixNextSteps } from './MixNextSteps';
-import { batchLine, mixNotices, nutrientsLine, overLimitNotice } from './mixWords';
+import { batchLine, mixNotices, overLimitNotice } from './mixWords';
 import { checklistsOf, clashNotices, jarTestSteps, LABEL_FIRST } from './sheetWords';
 import { useMix, type LiveMix } from './useMix';
 
@@ -36,7 +37,7 @@ function FilledSheet({ mix, batch }: { mix: LiveMix; batch: Batch }): ReactEleme
   const tankGal = ifGiven(storedOf(sprayer.tank));
   const { totals, zones } = mix;
   const sheet = sheetFor(batch, tankGal);
-  const summary = [batchLine(batch, format), nutrientsLine(totals, format)];
+  const summary = [batchLine(batch, format), nutrientsLine(totals.nutrients, format)];
   const notices = [
     ...(totals.overLimit ? [overLimitNotice(totals.overLimit, format)] : []),
     ...clashNotices(sheet),

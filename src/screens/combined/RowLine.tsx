@@ -5,7 +5,6 @@ import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { PALETTES, space, themedStyles } from '../../components/theme';
-
 import { useFormat } from '../../utils/store/profile';
 import { rowWords, type RowWords } from './mixWords';
 import { selectMix } from './useMix';

@@ -1,7 +1,7 @@
+import { NUTRIENT_NAMES } from '../../components/calculator/nutrientWords';
 import {
   blockerHeadline,
   blockerReason,
-  NUTRIENT_NAMES,
   overLimitWords,
   warningWords,
   type Worded,
@@ -10,11 +10,9 @@ import { STRAIGHTS } from '../../utils/lawn/calculator/generics';
 import { isFixed, type BlockedRow, type DosedRow, type Row } from '../../utils/lawn/mix/rows';
 import type { Solution } from '../../utils/lawn/mix/solve';
 import type { Batch, OverLimit, Totals } from '../../utils/lawn/mix/totals';
-import { NUTRIENTS } from '../../utils/lawn/nutrients';
 import { analysisText } from '../../utils/services/calculator/readProduct';
 import type { Format } from '../../utils/units/format';
 import { formatMoney } from '../../utils/units/formatNumber';
-
 import { formatMeasure, formatRate } from '../../utils/units/measures';
 import { dotted, listOf } from '../../utils/units/words';
 import type { LiveMix } from './useMix';
@@ -72,13 +70,6 @@ export function batchLine(batch: Batch, format: Format): string {
     batch.sprayGal !== null && `${format.water(batch.sprayGal)} of spray`,
     batch.cost !== null && `${formatMoney(batch.cost)}${unpriced ? ' for those with a price' : ''}`,
   ]);
-}
-
-export function nutrientsLine({ nutrients }: Totals, format: Format): string {
-  const each = NUTRIENTS.map(
-    nutrient => `${format.nutrient(nutrients[nutrient])} ${NUTRIENT_NAMES[nutrient]}`,
-  );
-  return `Per ${format.nutrientBasis}: ${each.join(', ')}`;
 }
 
 /** Everything but the nitrogen limit, which has a button of its own. */

@@ -16,7 +16,6 @@ import { AnswerPanel } from './AnswerPanel';
 import { ForecastView } from './forecast/ForecastView';
 import { NowPanel } from './forecast/NowPanel';
 import { SprayView } from './spray/SprayView';
-
 import { WaterView } from './water/WaterView';
 
 const TITLE = 'Weather';

@@ -2,6 +2,7 @@ import { deviceTime } from '../dates';
 import { cancelEveryNotification, scheduleOnly, type Scheduled } from '../device/notifications';
 import { groupBy } from '../lawn/lists';
 import type { Due } from '../lawn/log/reminders';
+import { takeTurns } from './turns';
 
 const MORNING_HOUR = 8;
 /** iOS keeps 64 and Android 50. The rest are scheduled as these pass. */
@@ -29,14 +30,8 @@ export function notificationsFor(
     }));
 }
 
-let queue: Promise<unknown> = Promise.resolve();
-
-/** One after another, or an earlier list could be scheduled over a later one. */
-function inTurn(work: () => Promise<void>): Promise<void> {
-  const done = queue.then(work);
-  queue = done.catch(() => {});
-  return done;
-}
+// Or an earlier list could be scheduled over a later one.
+const inTurn = takeTurns();
 
 export function reconcileNotifications(wanted: readonly Scheduled[]): Promise<void> {
   return inTurn(() => scheduleOnly(wanted));

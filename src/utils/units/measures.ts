@@ -8,6 +8,8 @@ const TSP_PER_TBSP = 3;
 /** A spoon is named only when it is this close, so that rounding never changes a dose. */
 const SPOON_TOLERANCE = 0.025;
 const BAG_TOLERANCE = 0.07;
+/** A lighter dry rate reads better in ounces. */
+export const OUNCES_UNDER_LB_PER_1K = 0.5;
 
 type Fractions = readonly (readonly [value: number, glyph: string])[];
 
@@ -70,7 +72,7 @@ export function rateUnitFor(per1k: number, { dry, form }: Measured, format: Form
   if (format.system === 'metric') {
     return !dry ? 'mL_100m2' : form === 'granular' ? 'g_m2' : 'g_100m2';
   }
-  return !dry ? 'floz_1k' : per1k < 0.5 ? 'oz_1k' : 'lb_1k';
+  return !dry ? 'floz_1k' : per1k < OUNCES_UNDER_LB_PER_1K ? 'oz_1k' : 'lb_1k';
 }
 
 /** "4.17 lb per 1,000 sq ft". */

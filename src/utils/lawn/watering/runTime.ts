@@ -1,5 +1,4 @@
 import type { Soil } from '../../../types/records/zone';
-
 import { wholeNeeded } from '../limits';
 
 /** Intake is NMSU's. Surface storage is common practice, with no source that we could check. */

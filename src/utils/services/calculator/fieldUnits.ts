@@ -2,6 +2,7 @@ import type { Entry } from '../../../types/entry';
 import type { Product } from '../../../types/records/product';
 import { isDry } from '../../lawn/products';
 import { unitOf } from '../../units/entries';
+import { OUNCES_UNDER_LB_PER_1K } from '../../units/measures';
 import { VOLUME_UNITS, WEIGHT_UNITS, type UnitId } from '../../units/units';
 
 type Kind = Pick<Product, 'form' | 'dry'>;
@@ -48,7 +49,11 @@ export function readableAmountUnit(product: Kind, stored: number | null): UnitId
 }
 
 export function readableRateUnit(product: Kind, per1k: number): UnitId {
-  return isDry(product) && per1k < 0.5 ? 'oz_1k' : usualRateUnit(product);
+  return isDry(product) && per1k < OUNCES_UNDER_LB_PER_1K ? 'oz_1k' : usualRateUnit(product);
+}
+
+export function usualAmountUnit(product: Kind): UnitId {
+  return isDry(product) ? 'lb' : 'floz';
 }
 
 /** The unit that a rate starts in. A powder's is one that metric users see per 100 m². */

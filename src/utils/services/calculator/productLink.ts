@@ -13,8 +13,9 @@ import { genericWithId } from '../../lawn/calculator/generics';
 import type { Given } from '../../lawn/calculator/problems';
 import { isDry, isPesticide } from '../../lawn/products';
 import { entryOf, storedOf } from '../../units/entries';
-import { fromStored, toStored, type UnitId } from '../../units/units';
+import { fromStored, toStored } from '../../units/units';
 import { blankProduct } from './blankDrafts';
+import { usualAmountUnit, usualRateUnit } from './fieldUnits';
 import { flagParam, linkFlag, linkNumber, numberParam } from './linkValues';
 import { materialOf } from './readProduct';
 
@@ -98,16 +99,12 @@ export function productParams(draft: ProductDraft): LinkParams {
 }
 
 /** A link counts a dry product in lb and a liquid in fl oz. */
-function linkUnit(product: ProductDraft): UnitId {
-  return isDry(product) ? 'lb' : 'floz';
-}
-
 export function amountParam(product: ProductDraft, amount: Given): string | undefined {
-  return numberParam(amount && fromStored(amount, linkUnit(product)));
+  return numberParam(amount && fromStored(amount, usualAmountUnit(product)));
 }
 
 export function amountFromLink(product: ProductDraft, value: number | undefined): Entry {
-  return entryOf(value && toStored(value, linkUnit(product)), linkUnit(product));
+  return entryOf(value && toStored(value, usualAmountUnit(product)), usualAmountUnit(product));
 }
 
 export function rateParam(product: ProductDraft, rate: Rate): string | undefined {
@@ -120,8 +117,8 @@ export function rateFromLink(
   perGal = false,
 ): Entry {
   const stored = storedOf(amountFromLink(product, value));
-  const dryUnit = perGal ? 'oz_gal' : product.form === 'liquid' ? 'oz_1k' : 'lb_1k';
+  const perGalUnit = isDry(product) ? 'oz_gal' : 'floz_gal';
   return value === undefined
     ? product.rate
-    : entryOf(stored, isDry(product) ? dryUnit : perGal ? 'floz_gal' : 'floz_1k');
+    : entryOf(stored, perGal ? perGalUnit : usualRateUnit(product));
 }

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { FIRST_CURSOR } from '../../../types/sync';
+import { takeTurns } from '../turns';
 import type { Stored, Tables, Update } from './entries';
 import { keysUnder, Pages, type Storage } from './Pages';
 import { readable } from './updates';
@@ -46,7 +47,7 @@ export class Ledger {
   meta = FIRST_META;
   onChange: () => void = () => {};
   private pages!: Pages;
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly queue = takeTurns();
   private closed = false;
 
   private constructor(
@@ -132,10 +133,8 @@ export class Ledger {
   }
 
   private inTurn(work: () => Promise<void>): Promise<void> {
-    const done = this.queue.then(() =>
+    return this.queue(() =>
       this.closed ? Promise.reject(new Error('This account is no longer open here.')) : work(),
     );
-    this.queue = done.catch(() => {});
-    return done;
   }
 }

@@ -72,12 +72,7 @@ export function restoreUpdates(tables: Tables, records: readonly Change[]): Upda
         ? [
             {
               type: 'profile',
-              data: {
-                ...change.data,
-                id: profile.id,
-                createdAt: change.data.createdAt,
-                proUntil: profile.proUntil,
-              },
+              data: { ...change.data, id: profile.id, proUntil: profile.proUntil },
             },
           ]
         : [];

@@ -1,38 +1,17 @@
 import type { Mode } from '../../types/calculatorDraft';
 import type { Application } from '../../types/records/application';
-
-import type { LinkParams } from '../../types/routes/calculator';
 import { exceeds, sum } from '../lawn/limits';
 import { storedAmount } from '../lawn/log/amounts';
 import { MAX_ROWS } from '../lawn/mix/rows';
 import { perThousand } from '../lawn/nutrients';
-import { isDry, isPesticide } from '../lawn/products';
+import { isPesticide } from '../lawn/products';
 import { BLANK_MIX, blankSingle, rowOf } from '../services/calculator/blankDrafts';
 import { fromLibrary } from '../services/calculator/editProduct';
-import { usualRateUnit } from '../services/calculator/fieldUnits';
-import { mixFromLink } from '../services/calculator/mixLink';
-import { singleFromLink } from '../services/calculator/singleLink';
+import { usualAmountUnit, usualRateUnit } from '../services/calculator/fieldUnits';
 import { entryOf } from '../units/entries';
-import { keptArea, keptMix, keptMode, keptSingles, setPlace } from './calculator';
+import { keptArea, keptMix, keptSingles } from './calculator';
 import { selectDeleted, selectRecords } from './records';
 import type { AppThunk } from './store';
-
-export function openSingleLink(params: LinkParams): AppThunk<void> {
-  return dispatch => {
-    const { draft, place } = singleFromLink(params);
-    dispatch(keptSingles[draft.form].update(() => draft));
-    dispatch(keptMode.update(() => draft.form));
-    dispatch(setPlace(place));
-  };
-}
-
-export function openMixLink(params: LinkParams): AppThunk<void> {
-  return dispatch => {
-    const { draft, place } = mixFromLink(params);
-    dispatch(keptMix.update(() => draft));
-    dispatch(setPlace(place));
-  };
-}
 
 /** Puts one logged entry, or the entries of a mix, back in the fields. Returns the mode that holds them. */
 export function openApplications(logs: readonly Application[]): AppThunk<Mode> {
@@ -69,7 +48,7 @@ export function openApplications(logs: readonly Application[]): AppThunk<Mode> {
     const { draft, amount, rate } = used[0]!;
     // What was logged of a pesticide is an amount to check against its label, not a new label rate.
     const dose = isPesticide(draft)
-      ? { start: 'amount' as const, amount: entryOf(amount, isDry(draft) ? 'lb' : 'floz') }
+      ? { start: 'amount' as const, amount: entryOf(amount, usualAmountUnit(draft)) }
       : { start: 'rate' as const, rate };
     dispatch(
       keptSingles[draft.form].update(() => ({
