@@ -3,6 +3,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import React, { memo, useContext, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFieldInView } from '../utils/device/useFieldInView';
 import { IconButton } from './Button';
 import { LapsedNotice } from './ReadOnly';
 import { Text } from './Text';
@@ -62,6 +63,7 @@ export function Screen({
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const fieldInView = useFieldInView();
   const insets = {
     paddingBottom: aboveTabBar ? 0 : bottom,
     paddingLeft: left,
@@ -85,7 +87,7 @@ export function Screen({
           )}
         </View>
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+          <ScrollView {...fieldInView} keyboardShouldPersistTaps="handled" tabIndex={0}>
             {panel && (
               <View style={styles.enamel}>
                 <View style={[styles.column, styles.panel]}>{panel}</View>
