@@ -1,5 +1,5 @@
 import { audit } from './support/audit';
-import { fill, paste, pick, press, result } from './support/fields';
+import { field, fill, paste, pick, press, result } from './support/fields';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 3: two rows totalling 1.2 lb N show the over-limit warning', async ({
@@ -80,6 +80,38 @@ test('six rows and the totals share a small phone’s screen', async ({ app, pag
     await expect(part).toBeInViewport({ ratio: 0.99 });
   }
   await audit(page);
+});
+
+test('six solved rows, their amounts and one shared warning fit a small phone', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 680 });
+  const fixed = '0-0-0:2:locked=1:name=';
+  await app.open(
+    `/combined?area=2000&goal=0.46-0.9-0.6&rows=46-0-0,0-45-0,0-0-60,${fixed}Lime,${fixed}Sulfur,${fixed}Gypsum`,
+  );
+  await expect(result(page)).toContainText(/1\s+2 lb\s+2\s+4 lb\s+3\s+2 lb\s+4\s+4 lb/, {
+    useInnerText: true,
+  });
+  await expect(result(page)).toContainText('46-0-0 and 0-0-60: Under 1.5 lb');
+  const rows = page.getByRole('button', { name: /^Row \d/ });
+  await rows.first().evaluate(row => row.scrollIntoView());
+  for (const part of [result(page), rows.first(), rows.last()]) {
+    await expect(part).toBeInViewport({ ratio: 0.99 });
+  }
+  await audit(page);
+});
+
+test('a goal stays in view when its answer makes the panel grow', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open('/combined?area=3500&rows=21-22-4,32-0-4,0-0-60');
+  await page.getByRole('checkbox', { name: 'Find the rates for me' }).click();
+  const goal = field(page, 'K₂O goal');
+  await goal.evaluate(input => input.scrollIntoView({ block: 'end' }));
+  await goal.press('1');
+  await expect(result(page)).toContainText('5.83 lb of 0-0-60');
+  await expect(goal).toBeInViewport({ ratio: 0.99 });
 });
 
 test('a row is locked at the solver’s rate, and a removed row can be brought back', async ({

@@ -61,6 +61,7 @@ export const DensityFields = productFields(
             units={DENSITY_UNITS}
             value={draft.density}
             onChange={density => change({ density })}
+            hint="Needed only if it holds N, P or K."
             error={error}
           />
         ) : (

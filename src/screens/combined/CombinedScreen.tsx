@@ -31,6 +31,7 @@ function useErrorUnder(field: Field): string | undefined {
 
 const Combined = memo(() => {
   const hasTank = useAppSelector(state => selectMix(state).rows.some(isInTank));
+  const solving = useAppSelector(state => keptMix.select(state).solving);
   const [areaError, carrierError] = [useErrorUnder('area'), useErrorUnder('carrier')];
   // A link opens this mode too, and the next start should return to it.
   const setMode = useSetKept(keptMode);
@@ -43,7 +44,8 @@ const Combined = memo(() => {
       panel={<ModeSwitch mode="combined" />}
     >
       <AreaField error={areaError} />
-      <Rows />
+      {/* The key folds the rows, so that their amounts stand just above the goals. */}
+      <Rows key={String(solving)} />
       <GoalFields />
       {hasTank && <SprayerFields job="mix" carrierError={carrierError} />}
       <Breakdown />

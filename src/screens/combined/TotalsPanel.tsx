@@ -10,16 +10,14 @@ import { scaledToLimit, type OverLimit } from '../../utils/lawn/mix/totals';
 import { withRates } from '../../utils/services/calculator/editMix';
 import { keptMix, useChange } from '../../utils/store/calculator';
 import { useFormat } from '../../utils/store/profile';
-import { formatMeasure } from '../../utils/units/measures';
+import { Amounts } from './Amounts';
 import { batchLine, mixNotices, overLimitNotice, solutionNotices } from './mixWords';
 import { useMix } from './useMix';
 
-/** More lines of amounts than this would push the rows, which show them too, off a small screen. */
-const MOST_AMOUNTS = 3;
-
 export function TotalsPanel(): ReactElement {
   const format = useFormat();
-  const { rows, totals, solution } = useMix();
+  const mix = useMix();
+  const { rows, totals, solution } = mix;
   const change = useChange(keptMix);
   const { batch, dosed, overLimit } = totals;
   const started = dosed.length > 0;
@@ -27,11 +25,6 @@ export function TotalsPanel(): ReactElement {
     nutrients,
     series: rows.findIndex(row => row.id === id),
   }));
-  const portions =
-    batch.kind === 'batch' && (solution || rows.length <= MOST_AMOUNTS) ? batch.portions : [];
-  const amounts = portions.map(
-    ({ name, amount, material }) => `${formatMeasure(amount, material.dry, format)} of ${name}`,
-  );
   const scale = (over: OverLimit): void =>
     change(draft => ({
       rows: withRates(withRates(draft.rows, rows), scaledToLimit(over)),
@@ -45,11 +38,7 @@ export function TotalsPanel(): ReactElement {
     <View testID="result" style={styles.panel}>
       <NutrientBars large total={started ? totals.nutrients : null} segments={segments} />
       <View aria-live="polite">
-        {amounts.length > 0 && (
-          <PanelText variant="label">
-            {amounts.join(amounts.length > MOST_AMOUNTS ? ' · ' : '\n')}
-          </PanelText>
-        )}
+        <Amounts mix={mix} />
         <PanelText variant="small">
           {batch.kind === 'blocked'
             ? `${blockerHeadline(batch.blocker)} for the amounts.`

@@ -7,6 +7,7 @@ import {
   type Worded,
 } from '../../components/calculator/problemWords';
 import { STRAIGHTS } from '../../utils/lawn/calculator/generics';
+import { groupBy } from '../../utils/lawn/lists';
 import { isFixed, type BlockedRow, type DosedRow, type Row } from '../../utils/lawn/mix/rows';
 import type { Solution } from '../../utils/lawn/mix/solve';
 import type { Batch, OverLimit, Totals } from '../../utils/lawn/mix/totals';
@@ -72,6 +73,18 @@ export function batchLine(batch: Batch, format: Format): string {
   ]);
 }
 
+/** Rows with the same warning share one notice. */
+function warningNotices(warnings: Totals['warnings'], format: Format): Worded[] {
+  const worded = warnings.map(({ row, warning }) => ({
+    row,
+    ...warningWords(warning, row?.material ?? { dry: false, form: 'liquid' }, format),
+  }));
+  return [...groupBy(worded, ({ text }) => text)].map(([text, alike]) => {
+    const names = namesOf(alike.flatMap(({ row }) => row ?? []));
+    return { tone: alike[0]!.tone, text: names ? `${names}: ${text}` : text };
+  });
+}
+
 /** Everything but the nitrogen limit, which has a button of its own. */
 export function mixNotices(
   { incomplete, understated, batch, warnings }: Totals,
@@ -90,14 +103,7 @@ export function mixNotices(
     ...(blocked
       ? [{ tone: 'danger' as const, text: `${blockerHeadline(batch.blocker)}. ${blocked}` }]
       : []),
-    ...warnings.map(({ row, warning }) => {
-      const { tone, text } = warningWords(
-        warning,
-        row?.material ?? { dry: false, form: 'liquid' },
-        format,
-      );
-      return { tone, text: row ? `${row.name}: ${text}` : text };
-    }),
+    ...warningNotices(warnings, format),
     ...(understated.length > 0
       ? [caution(`A blank N, P or K is counted as none: ${namesOf(understated)}.`)]
       : []),

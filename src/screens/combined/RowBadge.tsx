@@ -1,0 +1,23 @@
+import React, { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text';
+import { PALETTES } from '../../components/theme';
+
+/** A row's number, in the colour of its part of the bars. */
+export const RowBadge = memo(({ index }: { index: number }) => (
+  <View style={[styles.badge, { backgroundColor: PALETTES.dark.series[index] }]}>
+    <Text variant="label" tone="onMarking">
+      {index + 1}
+    </Text>
+  </View>
+));
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: 20,
+    minHeight: 20,
+    borderRadius: 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
