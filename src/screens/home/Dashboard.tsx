@@ -8,9 +8,10 @@ import { NotificationsOff } from '../../components/reminders/NotificationsOff';
 import { ReminderRow } from '../../components/reminders/ReminderRow';
 import { Text } from '../../components/Text';
 import { useGo } from '../../components/useGo';
+import type { Application } from '../../types/records/application';
 import type { Day } from '../../types/records/fields';
 import { formatDay } from '../../utils/dates';
-import { latestBy } from '../../utils/lawn/lists';
+import { lastApplications } from '../../utils/lawn/log/history';
 import { selectProductsById } from '../../utils/store/named';
 import { useFormat } from '../../utils/store/profile';
 import { useRecords } from '../../utils/store/records';
@@ -18,6 +19,7 @@ import { selectReminders } from '../../utils/store/reminders';
 import { useAppSelector } from '../../utils/store/store';
 import { useActiveZones } from '../../utils/store/zones';
 import { formatNumber } from '../../utils/units/formatNumber';
+import { dotted, listOf } from '../../utils/units/words';
 
 const SHOWN = 4;
 
@@ -59,7 +61,9 @@ export function LastApplications(): ReactElement {
   const zones = useActiveZones();
   const logs = useRecords('application');
   const products = useAppSelector(selectProductsById);
-  const latest = useMemo(() => latestBy(logs, log => log.zoneId), [logs]);
+  const latest = useMemo(() => lastApplications(logs), [logs]);
+  const nameOf = (log: Application): string =>
+    products.get(log.productId)?.name ?? 'Unknown product';
   return (
     <Section title="Last application">
       <View>
@@ -67,12 +71,17 @@ export function LastApplications(): ReactElement {
           <ListRow title="Add a zone" icon="plus" onPress={() => go.navigate('ZoneEdit')} />
         )}
         {zones.map(({ id, name }) => {
-          const log = latest.get(id);
+          const mixed = latest.get(id) ?? [];
+          const [log] = mixed;
           return log ? (
             <ListRow
               key={id}
               title={name}
-              detail={`${products.get(log.productId)?.name ?? 'Unknown product'} · ${loggedAmount(log, format)} · ${formatDay(log.date)}`}
+              detail={dotted([
+                listOf(mixed.map(nameOf)),
+                mixed.length === 1 && loggedAmount(log, format),
+                formatDay(log.date),
+              ])}
               onPress={() => go.navigate('LogEdit', { id: log.id })}
             />
           ) : (

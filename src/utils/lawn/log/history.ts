@@ -1,5 +1,5 @@
 import type { Application } from '../../../types/records/application';
-import { groupBy, newestFirst } from '../lists';
+import { groupBy, latestBy, newestFirst } from '../lists';
 
 export type HistoryItem =
   { kind: 'product'; id: string; count: number } | { kind: 'entry'; id: string; log: Application };
@@ -12,4 +12,14 @@ export function groupedByProduct(logs: readonly Application[]): HistoryItem[] {
       ...own.map(log => ({ kind: 'entry' as const, id: log.id, log })),
     ],
   );
+}
+
+/** By zone, its latest entry and any that were mixed with it. */
+export function lastApplications(logs: readonly Application[]): Map<string, Application[]> {
+  const latest = latestBy(logs, log => log.zoneId);
+  const isLast = (log: Application): boolean => {
+    const last = latest.get(log.zoneId)!;
+    return log === last || (last.mixId !== null && log.mixId === last.mixId);
+  };
+  return groupBy(logs.filter(isLast), log => log.zoneId);
 }
