@@ -177,5 +177,5 @@ test('zones are added, tested with cans, and shared out in the calculator', asyn
   for (const name of ['Front', 'Back']) {
     await page.getByRole('checkbox', { name }).click();
   }
-  await expect(page.getByText('Done: 0.8 gal left')).toBeVisible();
+  await expect(page.getByText('When it is done: 0.8 gal left')).toBeVisible();
 });

@@ -8,6 +8,7 @@ import { useFormat } from '../utils/store/profile';
 import { useRecords } from '../utils/store/records';
 import { selectApplicationsDue } from '../utils/store/reminders';
 import { useAppSelector } from '../utils/store/store';
+import { saidOnce } from '../utils/units/words';
 import { Stack } from './Layout';
 import { Notice } from './Notice';
 
@@ -40,27 +41,22 @@ export function YearlyNitrogen({ zones, nLbPer1k, productIds }: Props): ReactEle
       ),
     [due, productIds, today, zones],
   );
+  const years = zones.map((zone, index) => {
+    const grass = grassNamed(zone.grassType);
+    const { total, over } = yearlyNitrogen(soFar[index]!, nLbPer1k, grass);
+    const range = grass
+      ? `${over ? 'That is more than' : 'A year’s range for'} ${grass.name}${over ? ' needs' : ''}: ${grass.yearlyNLbPer1k.map(lb => format.nutrient(lb)).join(' to ')}.`
+      : 'Set the zone’s grass to see its yearly range.';
+    const sum = `${format.nutrient(soFar[index]!)} N logged this year + ${format.nutrient(nLbPer1k)} = ${format.nutrient(total)} per ${format.nutrientBasis}.`;
+    return { name: zone.name, text: `${sum} ${range}`, over };
+  });
   return (
     <Stack gap="s">
-      {notDue.map(text => (
-        <Notice key={text} tone="caution" text={text} />
-      ))}
+      {notDue.length > 0 && <Notice tone="caution" text={notDue.join('\n')} />}
       {nLbPer1k > 0 &&
-        zones.map((zone, index) => {
-          const grass = grassNamed(zone.grassType);
-          const { total, over } = yearlyNitrogen(soFar[index]!, nLbPer1k, grass);
-          const range = grass
-            ? `${over ? 'That is more than' : 'A year’s range for'} ${grass.name}${over ? ' needs' : ''}: ${grass.yearlyNLbPer1k.map(lb => format.nutrient(lb)).join(' to ')}.`
-            : 'Set the zone’s grass to see its yearly range.';
-          const sum = `${format.nutrient(soFar[index]!)} N logged this year + ${format.nutrient(nLbPer1k)} = ${format.nutrient(total)} per ${format.nutrientBasis}.`;
-          return (
-            <Notice
-              key={zone.id}
-              tone={over ? 'caution' : 'water'}
-              text={`${zone.name}: ${sum} ${range}`}
-            />
-          );
-        })}
+        saidOnce(years).map(({ name, text, over }, index) => (
+          <Notice key={index} tone={over ? 'caution' : 'water'} text={`${name}: ${text}`} />
+        ))}
     </Stack>
   );
 }

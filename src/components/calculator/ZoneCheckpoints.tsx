@@ -1,7 +1,9 @@
 import React, { type ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Zone } from '../../types/records/zone';
 import { zoneShares } from '../../utils/lawn/calculator/zoneShares';
 import { Figure, Section } from '../Layout';
+import { Text } from '../Text';
 
 interface Props {
   title?: string;
@@ -24,11 +26,12 @@ export function ZoneCheckpoints({
     zones.length > 1 && (
       <Section title={title}>
         {zoneShares(zones, total, fillSize).map(({ zone, amount, fill, left }) => (
-          <Figure
-            key={zone.id}
-            label={`${zone.name} takes ${print(amount)}`}
-            value={`Done: ${left > 0 ? print(left) : 'none'} left${fillSize < total ? ` in fill ${fill}` : ''}`}
-          />
+          <View key={zone.id}>
+            <Figure label={zone.name} value={print(amount)} />
+            <Text variant="small" tone="muted">
+              {`When it is done: ${left > 0 ? print(left) : 'none'} left${fillSize < total ? ` in fill ${fill}` : ''}`}
+            </Text>
+          </View>
         ))}
       </Section>
     )

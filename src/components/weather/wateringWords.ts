@@ -3,7 +3,7 @@ import { nextSteps, pauseBefore, type ZoneStep } from '../../utils/lawn/watering
 import type { Pause, PlanDay } from '../../utils/lawn/watering/planDay';
 import { RESTING_BELOW_F, type WateringPlan } from '../../utils/lawn/watering/planWatering';
 import type { Format } from '../../utils/units/format';
-import { listOf } from '../../utils/units/words';
+import { listOf, saidOnce } from '../../utils/units/words';
 import { dayWord, onDay } from './timeWords';
 
 export const PAUSE_WORDS: Record<Pause, string> = {
@@ -25,6 +25,20 @@ export function cyclesSentence({ run }: PlanDay): string | undefined {
   return run && run.cycles > 1
     ? `Run it as ${run.cycles} cycles of ${run.cycleMinutes} min, 30–60 min apart, so that it soaks in.`
     : undefined;
+}
+
+/** What the one answer can't hold: each zone's minutes, and any cycles. */
+export function stepLines(steps: readonly ZoneStep[], format: Format): string[] {
+  if (steps.length === 1) {
+    return steps.flatMap(({ day }) => cyclesSentence(day) ?? []);
+  }
+  const runs = steps
+    .filter(({ day }) => day.inches > 0)
+    .map(({ plan, day }) => ({
+      name: plan.zone.name,
+      text: `${amountWord(day, format)}. ${cyclesSentence(day) ?? ''}`.trim(),
+    }));
+  return saidOnce(runs).map(({ name, text }) => `${name}, ${text}`);
 }
 
 function whenWord({ date, action }: PlanDay, plan: WateringPlan): string {
@@ -74,7 +88,7 @@ function reasonFor(step: ZoneStep, plan: WateringPlan, format: Format): string {
     const after = pause?.why === 'held' ? ', once it has had its dry day' : '';
     return goesDown && day.appliedOn === day.date
       ? 'Water after the product is down, to wash it into the soil.'
-      : `This waters in the product of ${dayWord(day.appliedOn, today)}${after}.`;
+      : `This waters in ${dayWord(day.appliedOn, today)}’s product${after}.`;
   }
   if (day.action === 'timerSkip' && day.why !== 'enough') {
     return day.why === 'held'

@@ -7,7 +7,6 @@ import {
   type Worded,
 } from '../../components/calculator/problemWords';
 import { STRAIGHTS } from '../../utils/lawn/calculator/generics';
-import { groupBy } from '../../utils/lawn/lists';
 import { isFixed, type BlockedRow, type DosedRow, type Row } from '../../utils/lawn/mix/rows';
 import type { Solution } from '../../utils/lawn/mix/solve';
 import type { Batch, OverLimit, Totals } from '../../utils/lawn/mix/totals';
@@ -15,7 +14,7 @@ import { analysisText } from '../../utils/services/calculator/readProduct';
 import type { Format } from '../../utils/units/format';
 import { formatMoney } from '../../utils/units/formatNumber';
 import { formatMeasure, formatRate } from '../../utils/units/measures';
-import { dotted, listOf } from '../../utils/units/words';
+import { dotted, listOf, saidOnce } from '../../utils/units/words';
 import type { LiveMix } from './useMix';
 
 export const namesOf = (rows: readonly Row[]): string => listOf(rows.map(row => row.name));
@@ -73,16 +72,15 @@ export function batchLine(batch: Batch, format: Format): string {
   ]);
 }
 
-/** Rows with the same warning share one notice. */
 function warningNotices(warnings: Totals['warnings'], format: Format): Worded[] {
   const worded = warnings.map(({ row, warning }) => ({
-    row,
+    name: row?.name ?? '',
     ...warningWords(warning, row?.material ?? { dry: false, form: 'liquid' }, format),
   }));
-  return [...groupBy(worded, ({ text }) => text)].map(([text, alike]) => {
-    const names = namesOf(alike.flatMap(({ row }) => row ?? []));
-    return { tone: alike[0]!.tone, text: names ? `${names}: ${text}` : text };
-  });
+  return saidOnce(worded).map(({ name, tone, text }) => ({
+    tone,
+    text: name ? `${name}: ${text}` : text,
+  }));
 }
 
 /** Everything but the nitrogen limit, which has a button of its own. */

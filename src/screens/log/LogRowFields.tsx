@@ -3,7 +3,7 @@ import { useFormContext } from 'react-hook-form';
 import { warningWords } from '../../components/calculator/problemWords';
 import { namedOptions } from '../../components/fields/options';
 import { FormNumber, FormQuantity, FormSelect, FormText } from '../../components/form/FormFields';
-import { Stack } from '../../components/Layout';
+import { Card, Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import type { Product } from '../../types/records/product';
 import { materialOfProduct } from '../../utils/lawn/log/amounts';
@@ -47,8 +47,9 @@ export function LogRowFields({ index, row, numbered, products, dose }: Props): R
     }
   }, [index, needsUnit, setValue, units]);
 
+  const Group = numbered ? Card : Stack;
   return (
-    <Stack>
+    <Group>
       <FormSelect name={`rows.${index}.productId`} label={`Product${number}`} options={options} />
       {row.productId === NEW_PRODUCT && (
         <>
@@ -70,6 +71,6 @@ export function LogRowFields({ index, row, numbered, products, dose }: Props): R
       {dose?.aboveLabel && (
         <Notice {...warningWords(dose.aboveLabel, materialOfProduct(dose.label), format)} />
       )}
-    </Stack>
+    </Group>
   );
 }

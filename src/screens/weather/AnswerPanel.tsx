@@ -8,13 +8,12 @@ import { ConfirmSteps } from '../../components/weather/ConfirmSteps';
 import { orUnknown, skyOf } from '../../components/weather/skyWords';
 import { JOB_NAMES, sprayAnswer } from '../../components/weather/sprayWords';
 import { hoursOnOwnLine, unbroken } from '../../components/weather/timeWords';
-import { amountWord, cyclesSentence, wateringAnswer } from '../../components/weather/wateringWords';
+import { stepLines, wateringAnswer } from '../../components/weather/wateringWords';
 import { placeAndAge } from '../../components/weather/WeatherStatus';
 import type { Job } from '../../types/job';
 import type { WeatherView } from '../../types/routes/weather';
 import type { Weather } from '../../types/weather';
 import { bestWindow, type SprayDay } from '../../utils/lawn/spray/sprayDays';
-import type { ZoneStep } from '../../utils/lawn/watering/nextSteps';
 import type { WateringPlan } from '../../utils/lawn/watering/planWatering';
 import { soilOf } from '../../utils/lawn/weather/soil';
 import { useFormat } from '../../utils/store/profile';
@@ -35,23 +34,6 @@ interface Props {
   jobs: readonly [Job, ...Job[]];
   plan: WateringPlan;
   onShow(view: WeatherView): void;
-}
-
-/** What the one answer can't hold: each zone's minutes, and any cycles. */
-function StepDetails({ steps }: { steps: readonly ZoneStep[] }): ReactElement[] {
-  const format = useFormat();
-  return steps.flatMap(({ plan, day }) => {
-    const amount =
-      steps.length > 1 && day.inches > 0 ? `${plan.zone.name}, ${amountWord(day, format)}. ` : '';
-    const line = `${amount}${cyclesSentence(day) ?? ''}`.trim();
-    return line
-      ? [
-          <Text key={plan.zone.id} variant="strong" tone="onEnamel">
-            {line}
-          </Text>,
-        ]
-      : [];
-  });
 }
 
 /** Both answers at a glance: the open view's in full, and the other's a tap from its own view. */
@@ -77,7 +59,12 @@ export function AnswerPanel({ view, weather, now, days, jobs, plan, onShow }: Pr
         <Text variant="answer" tone="marking">
           {unbroken(hoursOnOwnLine(main.answer))}
         </Text>
-        {main === water && <StepDetails steps={steps} />}
+        {main === water &&
+          stepLines(steps, format).map(line => (
+            <Text key={line} variant="strong" tone="onEnamel">
+              {line}
+            </Text>
+          ))}
         <Text tone="onEnamel">{unbroken(main.reason)}</Text>
       </View>
       {main === water && <ConfirmSteps steps={steps} today={plan.today} kind="main" />}

@@ -1,3 +1,4 @@
+import { groupBy } from '../lawn/lists';
 import { formatNumber } from './formatNumber';
 
 export function plural(count: number, one: string, many = `${one}s`): string {
@@ -7,6 +8,16 @@ export function plural(count: number, one: string, many = `${one}s`): string {
 /** "A", "A and B", "A, B and C". */
 export function listOf(items: readonly string[]): string {
   return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}
+
+/** Keeps one of each text, named for all that share it: "Front and Back". */
+export function saidOnce<Said extends { name: string; text: string }>(
+  all: readonly Said[],
+): Said[] {
+  return [...groupBy(all, ({ text }) => text).values()].map(alike => ({
+    ...alike[0]!,
+    name: listOf(alike.map(({ name }) => name)),
+  }));
 }
 
 /** "A · B", without the parts that are absent. */
