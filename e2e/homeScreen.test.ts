@@ -1,4 +1,4 @@
-import { fill, result } from './support/fields';
+import { fill, result, tab } from './support/fields';
 import { expect, test } from './support/fixtures';
 
 test.use({ serviceWorkers: 'allow' });
@@ -19,4 +19,21 @@ test('the browser build can be installed, and then opens with no network', async
   await page.goto('/combined?area=1000&rows=20-0-0:2');
   await fill(page, { Area: '5000' });
   await expect(result(page)).toContainText('10 lb of 20-0-0');
+});
+
+test.describe('with no service worker, as over plain http', () => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('a tab opens for the first time after the network has gone', async ({
+    app,
+    page,
+    context,
+  }) => {
+    await app.open('/calculator');
+    await page.waitForResponse('**/MoreScreen-*');
+    await page.waitForTimeout(1000);
+    await context.setOffline(true);
+    await tab(page, 'More');
+    await expect(page.getByText('Area converter and sprinkler test')).toBeVisible();
+  });
 });

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import React, { type ReactElement } from 'react';
+import React, { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
@@ -8,6 +8,8 @@ import { TAB_ROUTES } from './routes';
 
 const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 56;
+/** Long enough to stay out of the way of the first screen. */
+const PRELOAD_AFTER_MS = 700;
 
 const ICONS: Record<string, [resting: IconName, chosen: IconName]> = {
   Home: ['home-outline', 'home'],
@@ -23,9 +25,18 @@ const iconOf =
     <Icon name={ICONS[tab]![focused ? 1 : 0]} tone={focused ? 'action' : 'muted'} size={24} />
   );
 
+/** Readies each tab for its first tap. One that fails here is tried again when it is opened. */
+function preloadTabs(): void {
+  void Promise.allSettled(TAB_ROUTES.map(({ preload }) => preload?.()));
+}
+
 export function Tabs(): ReactElement {
   const colors = useColors();
   const height = BAR_HEIGHT + useSafeAreaInsets().bottom;
+  useEffect(() => {
+    const timer = setTimeout(preloadTabs, PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <Tab.Navigator
       screenOptions={{

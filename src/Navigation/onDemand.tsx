@@ -16,17 +16,20 @@ export function guarded(Inner: AnyScreen): AnyScreen {
  * Loads a screen's code when it is first opened, which keeps the first load small. React.lazy
  * would hold its fallback for 300 ms, and never try again after a failure.
  */
-export function onDemand(title: string, load: () => Promise<ComponentType<never>>): AnyScreen {
+export function onDemand(
+  title: string,
+  load: () => Promise<ComponentType<never>>,
+): AnyScreen & { preload(): Promise<void> } {
   let Loaded: AnyScreen | undefined;
+  const preload = async (): Promise<void> => {
+    Loaded = (await load()) as AnyScreen;
+  };
   function Loader(props: object): ReactElement {
-    const [, settle] = useState(false);
+    const [ready, settle] = useState(Loaded !== undefined);
     useEffect(() => {
-      if (!Loaded) {
-        load().then(
-          screen => {
-            Loaded = screen as AnyScreen;
-            settle(true);
-          },
+      if (!ready) {
+        preload().then(
+          () => settle(true),
           // Thrown while rendering, where the boundary catches it.
           error =>
             settle(() => {
@@ -34,8 +37,8 @@ export function onDemand(title: string, load: () => Promise<ComponentType<never>
             }),
         );
       }
-    }, []);
+    }, [ready]);
     return Loaded ? <Loaded {...props} /> : <Screen title={title} />;
   }
-  return guarded(Loader);
+  return Object.assign(guarded(Loader), { preload });
 }

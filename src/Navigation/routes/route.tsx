@@ -19,6 +19,7 @@ export interface Route {
   path: string;
   title: string;
   component: AnyScreen;
+  preload?(): Promise<void>;
 }
 
 export function route<N extends Name>({ name, path, title, pro, load }: Definition<N>): Route {
@@ -28,5 +29,5 @@ export function route<N extends Name>({ name, path, title, pro, load }: Definiti
       <Free {...props} />
     </ProGate>
   );
-  return { name, path, title, component: pro ? Pro : Free };
+  return { name, path, title, component: pro ? Pro : Free, preload: Free.preload };
 }
