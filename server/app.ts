@@ -1,7 +1,9 @@
+import { createHash } from 'node:crypto';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import fastify, { type FastifyInstance } from 'fastify';
+import { HEAD_START } from '../web/headStart.mts';
 import { accountRoutes } from './auth/accountRoutes';
 import { userIdOf } from './auth/sessions';
 import { signInRoutes } from './auth/signInRoutes';
@@ -26,7 +28,14 @@ export async function buildApp(settings: Settings, db: Database): Promise<Fastif
   await app.register(helmet, {
     // A home server on plain http has to work too.
     contentSecurityPolicy: {
-      directives: { imgSrc: ["'self'", 'data:', 'blob:'], upgradeInsecureRequests: null },
+      directives: {
+        scriptSrc: [
+          "'self'",
+          `'sha256-${createHash('sha256').update(HEAD_START).digest('base64')}'`,
+        ],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        upgradeInsecureRequests: null,
+      },
     },
     strictTransportSecurity: settings.PUBLIC_URL?.startsWith('https:')
       ? { includeSubDomains: false }

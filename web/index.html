@@ -11,12 +11,14 @@
     <link rel="icon" href="/icon.svg" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>Lawn Calculator</title>
+    <style>
+      @import './page.css';
+    </style>
   </head>
   <body>
     <div id="root">
       <p class="opening"><b>Lawn Calculator</b> Opening…</p>
     </div>
-    <script src="/headStart.js"></script>
     <script type="module" src="/main.tsx"></script>
   </body>
 </html>

@@ -31,20 +31,17 @@ export function subsetFonts(): Plugin {
   const glyphs = usedGlyphs();
   return {
     name: 'subset-fonts',
-    resolveId: id => (/^virtual:(glyphs|fonts\.css)$/.test(id) ? `\0${id}` : null),
-    async load(id) {
-      if (id === '\0virtual:glyphs') {
-        return `export default ${JSON.stringify(glyphs)}`;
-      }
-      if (id === '\0virtual:fonts.css') {
-        const icons = String.fromCodePoint(...Object.values(glyphs));
-        const display = 'BarlowSemiCondensed-Bold';
-        return [
-          await fontFace('MaterialDesignIcons', `${ICONS}/fonts/MaterialDesignIcons.ttf`, icons),
-          await fontFace(display, `assets/fonts/${display}.ttf`, `${LATIN}⅓⅔⅛₂₅–’“”…−`),
-        ].join('\n');
-      }
-      return null;
+    resolveId: id => (id === 'virtual:glyphs' ? `\0${id}` : null),
+    load: id => (id === '\0virtual:glyphs' ? `export default ${JSON.stringify(glyphs)}` : null),
+    // In the page itself, since a style sheet would queue behind the app's code.
+    async transformIndexHtml() {
+      const icons = String.fromCodePoint(...Object.values(glyphs));
+      const display = 'BarlowSemiCondensed-Bold';
+      const faces = [
+        await fontFace('MaterialDesignIcons', `${ICONS}/fonts/MaterialDesignIcons.ttf`, icons),
+        await fontFace(display, `assets/fonts/${display}.ttf`, `${LATIN}⅓⅔⅛₂₅–’“”…−`),
+      ];
+      return [{ tag: 'style', children: faces.join('\n'), injectTo: 'head' }];
     },
   };
 }
