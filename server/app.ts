@@ -3,7 +3,7 @@ import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import fastify, { type FastifyInstance } from 'fastify';
-import { HEAD_START } from '../web/headStart.mts';
+import { HEAD_START } from '../src/utils/headStart.mts';
 import { accountRoutes } from './auth/accountRoutes';
 import { userIdOf } from './auth/sessions';
 import { signInRoutes } from './auth/signInRoutes';

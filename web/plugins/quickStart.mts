@@ -1,5 +1,5 @@
 import type { Plugin } from 'vite';
-import { HEAD_START } from '../headStart.mts';
+import { HEAD_START } from '../../src/utils/headStart.mts';
 
 /** The first load, in three parts of about one size and a small one. Each takes what those before it left. */
 const PARTS = {
