@@ -1,7 +1,11 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // zod 4 uses `export * as`, which the preset leaves alone.
-  plugins: ['@babel/plugin-transform-export-namespace-from'],
+  plugins: [
+    // It has to see the source before any other plugin does.
+    'babel-plugin-react-compiler',
+    // zod 4 uses `export * as`, which the preset leaves alone.
+    '@babel/plugin-transform-export-namespace-from',
+  ],
   // Jest can't run import(), which loads each screen.
   env: {
     test: {

@@ -1,9 +1,7 @@
-import { createHash } from 'node:crypto';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import fastify, { type FastifyInstance } from 'fastify';
-import { HEAD_START } from '../src/utils/headStart.mts';
 import { accountRoutes } from './auth/accountRoutes';
 import { userIdOf } from './auth/sessions';
 import { signInRoutes } from './auth/signInRoutes';
@@ -29,10 +27,6 @@ export async function buildApp(settings: Settings, db: Database): Promise<Fastif
     // A home server on plain http has to work too.
     contentSecurityPolicy: {
       directives: {
-        scriptSrc: [
-          "'self'",
-          `'sha256-${createHash('sha256').update(HEAD_START).digest('base64')}'`,
-        ],
         imgSrc: ["'self'", 'data:', 'blob:'],
         upgradeInsecureRequests: null,
       },

@@ -1,4 +1,4 @@
-import { addDays } from '../src/utils/dates';
+import { addDays } from '../src/utils/base/dates';
 import { planWatering } from '../src/utils/lawn/watering/planWatering';
 import { MONDAY, weatherWith } from './weather';
 

@@ -12,7 +12,14 @@ const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
 export default defineConfig({
   root: 'web',
   logLevel: 'warn',
-  plugins: [react(), eitherScreens(), subsetFonts(), quickStart(), homeScreen(), precompress()],
+  plugins: [
+    react({ compiler: true }),
+    eitherScreens(),
+    subsetFonts(),
+    quickStart(),
+    homeScreen(),
+    precompress(),
+  ],
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {
     extensions: [...EXTENSIONS.map(extension => `.web${extension}`), ...EXTENSIONS, '.json'],

@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
 import type { SignedIn } from '../../src/types/auth';
-import { DAY_MS } from '../../src/utils/dates';
+import { DAY_MS } from '../../src/utils/base/dates';
 import type { Database } from '../database/tables';
 import { HttpError } from '../errors';
 

@@ -1,9 +1,9 @@
-// The app's own ledger and sync, against the real routes.
+// The app's own storage and sync, against the real routes.
 import fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
-import { Ledger } from '../../src/utils/services/ledger/Ledger';
-import { editUpdates, restoreUpdates } from '../../src/utils/services/ledger/updates';
-import { syncOnce } from '../../src/utils/services/sync/syncOnce';
+import { DeviceRecords } from '../../src/utils/storage/DeviceRecords';
+import { editUpdates, restoreUpdates } from '../../src/utils/storage/updates';
+import { syncOnce } from '../../src/utils/api/sync/syncOnce';
 import { memoryStorage } from '../../test/memoryStorage';
 import { zone } from '../../test/records';
 import { dump, onEachDatabase, putBack } from '../testing/backend';
@@ -20,19 +20,19 @@ async function deviceOf(user, accepted = []) {
   };
   const device = {
     storage,
-    restart: async () => (device.ledger = await Ledger.open(storage, user.userId)),
+    restart: async () => (device.deviceRecords = await DeviceRecords.open(storage, user.userId)),
     edit: (id, name, deleted = false) =>
-      device.ledger.update(() => editUpdates([{ ...zone(id, { name }), deleted }])),
+      device.deviceRecords.update(() => editUpdates([{ ...zone(id, { name }), deleted }])),
     held: () =>
       Object.fromEntries(
-        [...(device.ledger.tables.zone ?? [])].map(([id, { data, deleted, unsent }]) => [
+        [...(device.deviceRecords.tables.zone ?? [])].map(([id, { data, deleted, unsent }]) => [
           id,
           { name: data.name, deleted, unsent },
         ]),
       ),
     /** `trouble` strikes between the server taking a push and the device hearing so. */
     sync: (trouble = () => {}) =>
-      syncOnce(device.ledger, {
+      syncOnce(device.deviceRecords, {
         pull: (since, head) => call('GET', `/sync?since=${since}${head ? `&head=${head}` : ''}`),
         async push(writes) {
           const send = () => call('PUT', '/records', { writes });
@@ -184,7 +184,7 @@ onEachDatabase(backend => {
     await devices[1].edit('a', 'before');
     await devices[1].edit('b', 'before');
     await settle(devices);
-    await devices[0].ledger.replace(
+    await devices[0].deviceRecords.replace(
       tables => restoreUpdates(tables, [zone('a', { name: 'restored' })]),
       true,
     );

@@ -4,7 +4,7 @@ import { ENTITLEMENT_ID } from '../../src/types/records/entitlement';
 import type { Accepted, PushReply, Write } from '../../src/types/sync';
 import { accountGone } from '../auth/sessions';
 import type { Database } from '../database/tables';
-import { Batch, keyOf, type Row } from './Batch';
+import { WriteBatch, keyOf, type Row } from './WriteBatch';
 import { checkWrite } from './checkWrite';
 
 // Lists travel as one JSON parameter, and each item is looked up by key. The `limit 1` keeps the
@@ -45,7 +45,7 @@ async function repeatsAmong(
 
 async function save(
   tx: Database,
-  { account, changed, taken }: Batch,
+  { account, changed, taken }: WriteBatch,
   batch: string,
 ): Promise<void> {
   const { id: userId, ...counts } = account;
@@ -79,7 +79,7 @@ export function push(db: Database, userId: string, given: readonly unknown[]): P
       .where('id', '=', userId)
       .forUpdate()
       .executeTakeFirstOrThrow(accountGone);
-    const batch = new Batch(
+    const batch = new WriteBatch(
       account,
       await rowsTouched(tx, userId, writes),
       await repeatsAmong(tx, userId, writes),

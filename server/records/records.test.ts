@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { ONE_OF_EACH, zone } from '../../test/records';
 import { onEachDatabase } from '../testing/backend';
-import { MAX_RECORDS_PER_ACCOUNT } from './Batch';
+import { MAX_RECORDS_PER_ACCOUNT } from './WriteBatch';
 
 const writeOf = ({ type, data }) => ({ type, id: data.id, writeId: randomUUID(), data });
 const front = name => zone('front', { name }).data;

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Place } from '../../src/types/place';
 import type { Day } from '../../src/types/records/fields';
 import type { PastDay, Weather } from '../../src/types/weather';
-import { addDays, daysFrom, newYearsDay } from '../../src/utils/dates';
+import { addDays, daysFrom, newYearsDay } from '../../src/utils/base/dates';
 import { localClock } from './localClock';
 import { PAST_DAYS, type WeatherProvider } from './provider';
 

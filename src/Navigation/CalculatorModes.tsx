@@ -9,7 +9,7 @@ import {
 import React, { useState, type ReactElement } from 'react';
 import { useStore } from 'react-redux';
 import { CalculatorScreen } from '../screens/calculator/CalculatorScreen';
-import { keptMode } from '../utils/store/calculator';
+import { persistedMode } from '../utils/store/calculator/drafts';
 import type { AppState } from '../utils/store/store';
 import { onDemand } from './onDemand';
 
@@ -42,7 +42,7 @@ const CombinedScreen = onDemand(
 export function CalculatorModes(): ReactElement {
   const store = useStore<AppState>();
   const [first] = useState(() =>
-    keptMode.select(store.getState()) === 'combined' ? 'Combined' : 'Single',
+    persistedMode.select(store.getState()) === 'combined' ? 'Combined' : 'Single',
   );
   return (
     <Modes.Navigator initialRouteName={first}>

@@ -2,11 +2,11 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import React, { type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../components/Button';
-import { Text } from '../components/Text';
-import { space, themedStyles } from '../components/theme';
-import { start } from '../utils/store/account';
-import { useAppDispatch } from '../utils/store/store';
+import { Button } from '../components/ui/Button';
+import { Text } from '../components/ui/Text';
+import { space, themedStyles } from '../components/ui/theme';
+import { useAppDispatch } from '../utils/store/hooks';
+import { start } from '../utils/store/session/account';
 import { TAB_ROUTES } from './routes';
 
 const Tab = createBottomTabNavigator();

@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import React, { type ComponentType, type ReactElement } from 'react';
-import { useScheme } from '../components/theme';
+import { useScheme } from '../components/ui/theme';
 import type { RootRoutes } from '../types/routes';
 
 const Stack = createStackNavigator();

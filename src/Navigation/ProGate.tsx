@@ -1,6 +1,6 @@
 import React, { type ReactElement, type ReactNode } from 'react';
 import { LapsedContext } from '../components/ReadOnly';
-import { useProAccess } from '../utils/store/pro';
+import { useProAccess } from '../utils/store/billing/proAccess';
 import { onDemand } from './onDemand';
 
 const Paywall = onDemand(

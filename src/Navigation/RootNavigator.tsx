@@ -1,17 +1,17 @@
 import React, { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Button } from '../components/Button';
 import { Notifier } from '../components/reminders/Notifier';
-import { Standstill } from '../components/Standstill';
-import { useToast } from '../components/Toast';
-import { signOut, start } from '../utils/store/account';
-import { selectProfile } from '../utils/store/profile';
-import { useSession } from '../utils/store/session';
-import { useAppDispatch, useAppSelector } from '../utils/store/store';
+import { Button } from '../components/ui/Button';
+import { ErrorScreen } from '../components/ui/ErrorBoundary';
+import { useToast } from '../components/ui/Toast';
+import { useAppDispatch, useAppSelector } from '../utils/store/hooks';
+import { selectProfile } from '../utils/store/records/profile';
+import { signOut, start } from '../utils/store/session/account';
+import { useSession } from '../utils/store/session/selectors';
 import { GuestTabs } from './GuestTabs';
 import { GUEST_LINKING, LINKING } from './linking';
 import { Navigator } from './Navigator';
-import { GUEST_ROUTES, STACKED_ROUTES } from './routes';
 import { onDemand } from './onDemand';
+import { GUEST_ROUTES, STACKED_ROUTES } from './routes';
 import { Tabs } from './Tabs';
 import { useStartAndMagicLinks } from './useMagicLinks';
 
@@ -31,7 +31,7 @@ const GUEST = [{ name: 'Tabs', title: 'Calculator', component: GuestTabs }, ...G
 
 function SignedIn(): ReactElement {
   // Only the server's word makes an account new, or a second device could overwrite the real profile.
-  const needsOnboarding = useAppSelector(state => state.ledger.isNew && !selectProfile(state));
+  const needsOnboarding = useAppSelector(state => state.records.isNew && !selectProfile(state));
   return needsOnboarding ? (
     <Navigator key="onboarding" screens={ONBOARDING} />
   ) : (
@@ -66,7 +66,7 @@ export function RootNavigator(): ReactNode {
       return <SignedIn />;
     case 'elsewhere':
       return (
-        <Standstill
+        <ErrorScreen
           title="Open in another tab"
           text="The app runs in one tab at a time, so that nothing is overwritten."
           action="Use it here"
@@ -75,14 +75,14 @@ export function RootNavigator(): ReactNode {
       );
     case 'unreadable':
       return (
-        <Standstill
+        <ErrorScreen
           title="Your records can’t be read"
           text={`Nothing has been changed. ${'reason' in session && session.reason}`}
           action="Try again"
           onPress={restart}
         >
           <Button label="Sign out" onPress={() => dispatch(signOut())} />
-        </Standstill>
+        </ErrorScreen>
       );
   }
 }

@@ -2,8 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import React, { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, type IconName } from '../components/Icon';
-import { DISPLAY_FONT, useColors } from '../components/theme';
+import { Icon, type IconName } from '../components/ui/Icon';
+import { DISPLAY_FONT, useColors } from '../components/ui/theme';
 import { TAB_ROUTES } from './routes';
 
 const Tab = createBottomTabNavigator();

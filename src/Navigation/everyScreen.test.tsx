@@ -7,7 +7,7 @@ import { ONE_OF_EACH } from '../../test/records';
 import { openLink, renderApp } from '../../test/renderApp';
 import { SCREENS } from '../../test/screens';
 import { weatherWith } from '../../test/weather';
-import { signOut } from '../utils/store/account';
+import { signOut } from '../utils/store/session/account';
 import { createStore } from '../utils/store/store';
 import { STACKED_ROUTES, TAB_ROUTES } from './routes';
 

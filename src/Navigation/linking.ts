@@ -2,7 +2,7 @@ import type { LinkingOptions } from '@react-navigation/native';
 import type { RootRoutes } from '../types/routes';
 import { openedLink } from '../utils/device/links';
 import { serverUrl } from '../utils/device/serverUrl';
-import { linkTokenIn } from '../utils/services/auth';
+import { linkTokenIn } from '../utils/api/auth';
 import { GUEST_ROUTES, STACKED_ROUTES, TAB_ROUTES } from './routes';
 import type { Route } from './routes/route';
 

@@ -1,14 +1,14 @@
 import React, { useEffect, useState, type ComponentType, type ReactElement } from 'react';
-import { Screen } from '../components/Screen';
-import { ScreenBoundary } from '../components/Standstill';
+import { Screen } from '../components/ui/Screen';
+import { ErrorBoundary } from '../components/ui/ErrorBoundary';
 
 export type AnyScreen = ComponentType<object>;
 
 export function guarded(Inner: AnyScreen): AnyScreen {
   return props => (
-    <ScreenBoundary>
+    <ErrorBoundary>
       <Inner {...props} />
-    </ScreenBoundary>
+    </ErrorBoundary>
   );
 }
 
@@ -20,16 +20,16 @@ export function onDemand(
   title: string,
   load: () => Promise<ComponentType<never>>,
 ): AnyScreen & { preload(): Promise<void> } {
-  let Loaded: AnyScreen | undefined;
+  let loaded: AnyScreen | undefined;
   const preload = async (): Promise<void> => {
-    Loaded = (await load()) as AnyScreen;
+    loaded = (await load()) as AnyScreen;
   };
   function Loader(props: object): ReactElement {
-    const [ready, settle] = useState(Loaded !== undefined);
+    const [Loaded, settle] = useState(() => loaded);
     useEffect(() => {
-      if (!ready) {
+      if (!Loaded) {
         preload().then(
-          () => settle(true),
+          () => settle(() => loaded),
           // Thrown while rendering, where the boundary catches it.
           error =>
             settle(() => {
@@ -37,7 +37,7 @@ export function onDemand(
             }),
         );
       }
-    }, [ready]);
+    }, [Loaded]);
     return Loaded ? <Loaded {...props} /> : <Screen title={title} />;
   }
   return Object.assign(guarded(Loader), { preload });

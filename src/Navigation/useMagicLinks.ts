@@ -1,12 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
-import { useConfirm } from '../components/Confirm';
-import { useAttempt } from '../components/Toast';
+import { useConfirm } from '../components/ui/Confirm';
+import { useAttempt } from '../components/ui/Toast';
+import { linkTokenIn, redeemLink, revoke } from '../utils/api/auth';
 import { forgetLink, onLink, openedLink } from '../utils/device/links';
-import { linkTokenIn, redeemLink, revoke } from '../utils/services/auth';
-import { enter, start } from '../utils/store/account';
-import { selectAccountId } from '../utils/store/session';
-import { useAppDispatch, type AppState } from '../utils/store/store';
+import { useAppDispatch } from '../utils/store/hooks';
+import { enter, start } from '../utils/store/session/account';
+import { selectAccountId } from '../utils/store/session/selectors';
+import type { AppState } from '../utils/store/store';
 
 /** Starts the app, and signs in from magic links. True while one is being checked at the start. */
 export function useStartAndMagicLinks(): boolean {

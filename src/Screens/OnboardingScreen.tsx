@@ -1,21 +1,21 @@
 import React, { useState, type ReactElement } from 'react';
 import * as z from 'zod';
-import { Button } from '../components/Button';
 import { FormOneOf, FormQuantity, FormText } from '../components/form/FormFields';
 import { FormScreen } from '../components/form/FormScreen';
 import { placeOrAskAgain, tidyZip, UNIT_OPTIONS, ZipField } from '../components/form/PlaceFields';
 import { useRecordForm } from '../components/form/useRecordForm';
-import { Section } from '../components/Layout';
-import { Text } from '../components/Text';
+import { Button } from '../components/ui/Button';
+import { Section } from '../components/ui/Layout';
+import { Text } from '../components/ui/Text';
 import { unitSystemSchema, zipSchema, type UnitSystem } from '../types/records/profile';
 import { zoneSchema } from '../types/records/zone';
+import { newId } from '../utils/base/ids';
 import { locale } from '../utils/device/locale';
-import { newId } from '../utils/services/ids';
-import { signOut } from '../utils/store/account';
-import { keptArea } from '../utils/store/calculator';
-import { useAccountId } from '../utils/store/session';
-import { useAppDispatch } from '../utils/store/store';
-import { useWrite } from '../utils/store/write';
+import { persistedArea } from '../utils/store/calculator/drafts';
+import { useAppDispatch } from '../utils/store/hooks';
+import { useWrite } from '../utils/store/records/write';
+import { signOut } from '../utils/store/session/account';
+import { useAccountId } from '../utils/store/session/selectors';
 import { storedOf } from '../utils/units/entries';
 import { AREA_UNITS } from '../utils/units/units';
 
@@ -60,7 +60,7 @@ export function OnboardingScreen(): ReactElement {
       };
       await write({ type: 'zone', data: zone }, { type: 'profile', data: profile });
       // The calculator opens on the lawn that was just measured.
-      dispatch(keptArea.update(area => ({ ...area, zoneIds: [zone.id] })));
+      dispatch(persistedArea.update(area => ({ ...area, zoneIds: [zone.id] })));
     }
     return place !== null;
   };

@@ -1,15 +1,16 @@
 import { useMemo } from 'react';
 import { useStore } from 'react-redux';
-import { useConfirm } from '../components/Confirm';
+import { useConfirm } from '../components/ui/Confirm';
 import type { BillingService } from '../types/billing';
-import { localBilling } from '../utils/services/billing';
-import { selectEntitlement } from '../utils/store/pro';
-import { syncNow } from '../utils/store/session';
+import { localBilling } from '../utils/store/billing/localBilling';
+import { selectEntitlement } from '../utils/store/billing/proAccess';
+import { useFormat } from '../utils/store/records/profile';
+import { writeRecords } from '../utils/store/records/write';
+import { syncNow } from '../utils/store/session/selectors';
 import type { AppStore } from '../utils/store/store';
-import { writeRecords } from '../utils/store/write';
-import { formatMoney } from '../utils/units/formatNumber';
 
 export function useBilling(): BillingService {
+  const format = useFormat();
   const store = useStore() as AppStore;
   const confirm = useConfirm();
   return useMemo(
@@ -28,10 +29,10 @@ export function useBilling(): BillingService {
         approve: plan =>
           confirm({
             title: 'Sandbox purchase',
-            text: `${plan.name}, ${formatMoney(plan.price)}. No money is taken.`,
+            text: `${plan.name}, ${format.money(plan.price)}. No money is taken.`,
             confirm: 'Buy',
           }),
       }),
-    [confirm, store],
+    [confirm, format, store],
   );
 }

@@ -1,17 +1,17 @@
 import React, { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../components/Button';
-import { Section } from '../components/Layout';
-import { ListRow } from '../components/ListRow';
-import { Notice } from '../components/Notice';
-import { Screen } from '../components/Screen';
-import { Text } from '../components/Text';
-import { useAttempt, useToast } from '../components/Toast';
+import { Button } from '../components/ui/Button';
+import { Section } from '../components/ui/Layout';
+import { ListRow } from '../components/ui/ListRow';
+import { Notice } from '../components/ui/Notice';
+import { Screen } from '../components/ui/Screen';
+import { Text } from '../components/ui/Text';
+import { useAttempt, useToast } from '../components/ui/Toast';
 import type { BillingStatus, Plan } from '../types/billing';
-import { deviceDay, formatDay } from '../utils/dates';
-import { TRIAL } from '../utils/services/billing';
-import { useBillingStatus } from '../utils/store/pro';
-import { formatMoney } from '../utils/units/formatNumber';
+import { deviceDay, formatDay } from '../utils/base/dates';
+import { TRIAL } from '../utils/store/billing/localBilling';
+import { useBillingStatus } from '../utils/store/billing/proAccess';
+import { useFormat } from '../utils/store/records/profile';
 import { useBilling } from './PaywallBilling';
 
 const FEATURES = [
@@ -31,6 +31,7 @@ function statusWords({ state, proUntil }: BillingStatus): string {
 }
 
 export function PaywallScreen(): ReactElement {
+  const format = useFormat();
   const billing = useBilling();
   const status = useBillingStatus();
   const attempt = useAttempt();
@@ -70,7 +71,7 @@ export function PaywallScreen(): ReactElement {
               plan === TRIAL
                 ? `Start the ${plan.name}`
                 : plan.price > 0
-                  ? `${plan.name}: ${formatMoney(plan.price)}`
+                  ? `${plan.name}: ${format.money(plan.price)}`
                   : plan.name
             }
             onPress={() => attempt(() => billing.startPurchase(plan.id))}

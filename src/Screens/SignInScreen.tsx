@@ -1,19 +1,19 @@
 import React, { useEffect, useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import type * as z from 'zod';
-import { Button } from '../components/Button';
 import { FormText } from '../components/form/FormFields';
-import { Stack } from '../components/Layout';
-import { Notice } from '../components/Notice';
-import { Screen } from '../components/Screen';
-import { Text } from '../components/Text';
+import { Button } from '../components/ui/Button';
+import { Stack } from '../components/ui/Layout';
+import { Notice } from '../components/ui/Notice';
+import { Screen } from '../components/ui/Screen';
+import { Text } from '../components/ui/Text';
 import { addressSchema, signInSchema, signUpSchema } from '../types/auth';
 import { fieldsOf } from '../types/records/check';
-import type { ApiFailure } from '../utils/services/api';
-import { askForLink, isServerReachable, signInWithPassword } from '../utils/services/auth';
-import { enter, enterAsGuest } from '../utils/store/account';
-import { useSession } from '../utils/store/session';
-import { useAppDispatch } from '../utils/store/store';
+import { askForLink, isServerReachable, signInWithPassword } from '../utils/api/auth';
+import type { ApiFailure } from '../utils/api/client';
+import { useAppDispatch } from '../utils/store/hooks';
+import { enter, enterAsGuest } from '../utils/store/session/account';
+import { useSession } from '../utils/store/session/selectors';
 
 const SENT = {
   mail: 'Check your e-mail. The link works once, for 15 minutes.',

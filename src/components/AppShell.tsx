@@ -1,9 +1,9 @@
 import React, { type ReactElement, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
-import { ConfirmProvider } from './Confirm';
-import { DISPLAY_FONT, PALETTES, SchemeContext, shape, type Colors } from './theme';
-import { ToastProvider } from './Toast';
+import { ConfirmProvider } from './ui/Confirm';
+import { DISPLAY_FONT, PALETTES, SchemeContext, shape, type Colors } from './ui/theme';
+import { ToastProvider } from './ui/Toast';
 
 function paperTheme(base: MD3Theme, colors: Colors): MD3Theme {
   const { surface } = colors;

@@ -66,15 +66,5 @@ export const sprayerDraftSchema = z.object({
 });
 export type SprayerDraft = z.infer<typeof sprayerDraftSchema>;
 
-export const shapeDraftSchema = z.object({
-  id: z.string(),
-  kind: z.enum(['rectangle', 'triangle', 'circle', 'halfCircle', 'quarterCircle']),
-  subtract: z.boolean(),
-  a: entry,
-  b: entry,
-});
-export type ShapeDraft = z.infer<typeof shapeDraftSchema>;
-export type ShapeKind = ShapeDraft['kind'];
-
 export const modeSchema = z.enum([...formSchema.options, 'combined']);
 export type Mode = z.infer<typeof modeSchema>;

@@ -1,5 +1,4 @@
 import type { Plugin } from 'vite';
-import { HEAD_START } from '../../src/utils/headStart.mts';
 
 /** The first load, in three parts of about one size and a small one. Each takes what those before it left. */
 const PARTS = {
@@ -14,7 +13,6 @@ const PARTS = {
 export function quickStart(): Plugin {
   return {
     name: 'quick-start',
-    transformIndexHtml: () => [{ tag: 'script', children: HEAD_START, injectTo: 'body' }],
     outputOptions: options => ({
       ...options,
       codeSplitting: {

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { DAY_MS, HOUR_MS } from '../../../src/utils/dates';
+import { DAY_MS, HOUR_MS } from '../../../src/utils/base/dates';
 import { ProviderFailure } from '../provider';
 
 const MAX_WAITING = 100;

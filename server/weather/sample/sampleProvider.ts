@@ -1,5 +1,5 @@
 import type { Place } from '../../../src/types/place';
-import { daysBetween, daysFrom, newYearsDay } from '../../../src/utils/dates';
+import { daysBetween, daysFrom, newYearsDay } from '../../../src/utils/base/dates';
 import type { WeatherProvider } from '../provider';
 import { sketchWeather, type DaySketch } from './sketchWeather';
 

@@ -1,8 +1,8 @@
 import type { Place } from '../../../src/types/place';
 import type { Day } from '../../../src/types/records/fields';
 import type { ForecastDay, Weather, WeatherHour } from '../../../src/types/weather';
-import { addDays, daysBetween, daysFrom, HOUR_MS } from '../../../src/utils/dates';
-import { sum } from '../../../src/utils/lawn/limits';
+import { addDays, daysBetween, daysFrom, HOUR_MS } from '../../../src/utils/base/dates';
+import { sum } from '../../../src/utils/base/numbers';
 import { assembleWeather } from '../assembleWeather';
 import { localClock } from '../localClock';
 import { DAYS_AHEAD, PAST_DAYS } from '../provider';

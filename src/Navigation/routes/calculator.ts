@@ -11,27 +11,6 @@ export const calculatorRoutes: Route[] = [
     component: guarded(CalculatorModes),
   },
   route({
-    name: 'MeasureArea',
-    path: 'calculator/measure',
-    title: 'Measure the lawn',
-    load: async () =>
-      (await import('../../screens/calculator/MeasureAreaScreen')).MeasureAreaScreen,
-  }),
-  route({
-    name: 'CalibrateSprayer',
-    path: 'calculator/sprayer',
-    title: 'Calibrate the sprayer',
-    load: async () =>
-      (await import('../../screens/calculator/CalibrateSprayerScreen')).CalibrateSprayerScreen,
-  }),
-  route({
-    name: 'CalibrateSpreader',
-    path: 'calculator/spreader',
-    title: 'Calibrate the spreader',
-    load: async () =>
-      (await import('../../screens/calculator/CalibrateSpreaderScreen')).CalibrateSpreaderScreen,
-  }),
-  route({
     name: 'MixSheet',
     path: 'combined/sheet',
     title: 'Mix sheet',

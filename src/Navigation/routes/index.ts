@@ -1,6 +1,7 @@
 import { accountRoutes } from './account';
 import { calculatorRoutes } from './calculator';
 import { route, type Route } from './route';
+import { toolRoutes } from './tools';
 import { trackerRoutes } from './tracker';
 import { weatherRoutes } from './weather';
 import { yardRoutes } from './yard';
@@ -9,6 +10,7 @@ const TAB_NAMES = ['Home', 'Calculator', 'Weather', 'Log', 'More'];
 
 const ROUTES: Route[] = [
   ...calculatorRoutes,
+  ...toolRoutes,
   ...weatherRoutes,
   ...trackerRoutes,
   ...yardRoutes,
@@ -23,4 +25,6 @@ const ROUTES: Route[] = [
 
 export const TAB_ROUTES = TAB_NAMES.flatMap(tab => ROUTES.filter(({ name }) => name === tab));
 export const STACKED_ROUTES = ROUTES.filter(({ name }) => !TAB_NAMES.includes(name));
-export const GUEST_ROUTES = calculatorRoutes.filter(({ name }) => !TAB_NAMES.includes(name));
+export const GUEST_ROUTES = [...calculatorRoutes, ...toolRoutes].filter(
+  ({ name }) => !TAB_NAMES.includes(name),
+);

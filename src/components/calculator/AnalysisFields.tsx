@@ -2,13 +2,13 @@ import React, { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Typed } from '../../types/entry';
 import { NUTRIENTS, type Nutrient } from '../../utils/lawn/nutrients';
-import { unpicked } from '../../utils/services/calculator/editProduct';
+import { unpicked } from '../../utils/product/editProduct';
 import { readTyped } from '../../utils/units/entries';
 import { readAnalysis } from '../../utils/units/readAnalysis';
 import { NumberField } from '../fields/NumberField';
-import { Stack } from '../Layout';
-import { Text } from '../Text';
-import { space } from '../theme';
+import { Stack } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { space } from '../ui/theme';
 import { productFields, type ProductFieldsProps } from './productFields';
 
 interface Props extends Pick<ProductFieldsProps, 'change'> {
@@ -19,7 +19,8 @@ interface Props extends Pick<ProductFieldsProps, 'change'> {
 const PercentField = memo(({ nutrient, value, change }: Props) => {
   // A whole analysis stays as it is typed until the field is left, or 10-10-1 would take its 0 as N.
   const [whole, setWhole] = useState<{ text: string; mine: string } | null>(null);
-  const type = (text: string): void => {
+  const type = (typed: Typed): void => {
+    const text = typeof typed === 'object' ? typed.text : String(typed);
     const parts = readTyped(text).kind === 'invalid' ? readAnalysis(text, nutrient === 'n') : null;
     const patch = parts ? { n: parts[0], p: parts[1], k: parts[2] } : { [nutrient]: text };
     setWhole(parts && { text, mine: patch[nutrient]! });

@@ -1,24 +1,24 @@
 import React, { memo, useCallback } from 'react';
 import type { Entry } from '../../types/entry';
-import { keptArea, selectArea, useDraft } from '../../utils/store/calculator';
-import { useAppSelector } from '../../utils/store/store';
-import { useActiveZones } from '../../utils/store/zones';
+import { persistedArea, selectArea, useDraft } from '../../utils/store/calculator/drafts';
+import { useAppSelector } from '../../utils/store/hooks';
+import { useActiveZones } from '../../utils/store/records/productsAndZones';
 import { entryOf } from '../../utils/units/entries';
 import { AREA_UNITS } from '../../utils/units/units';
-import { IconButton } from '../Button';
 import { AnyOf } from '../fields/Choices';
 import { namedOptions } from '../fields/options';
 import { QuantityField } from '../fields/QuantityField';
-import { Stack } from '../Layout';
-import { useGo } from '../useGo';
+import { IconButton } from '../ui/Button';
+import { Stack } from '../ui/Layout';
+import { useNavigate } from '../useNavigate';
 
 const MeasureButton = memo(() => {
-  const go = useGo();
+  const navigation = useNavigate();
   return (
     <IconButton
       icon="ruler-square"
       label="Measure by shapes"
-      onPress={() => go.navigate('MeasureArea')}
+      onPress={() => navigation.navigate('MeasureArea')}
     />
   );
 });
@@ -45,7 +45,7 @@ const NO_ZONES: string[] = [];
 
 /** The one area of every mode: typed, measured, or the sum of zones. */
 export const AreaField = memo(({ error }: { error?: string }) => {
-  const [draft, change] = useDraft(keptArea);
+  const [draft, change] = useDraft(persistedArea);
   const { sqFt, zones } = useAppSelector(selectArea);
   const type = useCallback((typed: Entry) => change({ typed, zoneIds: NO_ZONES }), [change]);
   return (

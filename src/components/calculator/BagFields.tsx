@@ -1,7 +1,7 @@
 import React from 'react';
 import type { ProductDraft } from '../../types/calculatorDraft';
 import { isDry } from '../../utils/lawn/products';
-import { amountUnits } from '../../utils/services/calculator/fieldUnits';
+import { amountUnits } from '../../utils/product/fieldUnits';
 import { NumberField } from '../fields/NumberField';
 import { QuantityField } from '../fields/QuantityField';
 import { productFields } from './productFields';

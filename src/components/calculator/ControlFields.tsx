@@ -1,10 +1,10 @@
 import React from 'react';
 import { isPesticide } from '../../utils/lawn/products';
-import { asControl } from '../../utils/services/calculator/editProduct';
+import { asControl } from '../../utils/product/editProduct';
 import { CheckField } from '../fields/CheckField';
 import { optionsOf } from '../fields/options';
 import { SelectField } from '../fields/SelectField';
-import { Text } from '../Text';
+import { Text } from '../ui/Text';
 import { productFields } from './productFields';
 
 const KINDS = optionsOf({

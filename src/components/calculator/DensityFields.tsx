@@ -1,14 +1,14 @@
 import React from 'react';
 import { isDry } from '../../utils/lawn/products';
-import { densityOf } from '../../utils/services/calculator/readProduct';
-import { useFormat } from '../../utils/store/profile';
+import { densityOf } from '../../utils/product/readProduct';
+import { useFormat } from '../../utils/store/records/profile';
 import { formatDensity } from '../../utils/units/measures';
 import { DENSITY_UNITS, VOLUME_UNITS, WEIGHT_UNITS } from '../../utils/units/units';
 import { OneOf } from '../fields/Choices';
 import { optionsOf } from '../fields/options';
 import { QuantityField } from '../fields/QuantityField';
-import { Columns } from '../Layout';
-import { Text } from '../Text';
+import { Columns } from '../ui/Layout';
+import { Text } from '../ui/Text';
 import { productFields } from './productFields';
 
 const SOURCES = optionsOf({

@@ -1,7 +1,7 @@
 import React, { memo } from 'react';
 import type { Mode } from '../../types/calculatorDraft';
 import { optionsOf } from '../fields/options';
-import { PanelTabs } from '../PanelTabs';
+import { PanelTabs } from '../ui/PanelTabs';
 import { useOpenMode } from './useOpenMode';
 
 const MODES = optionsOf<Mode>({

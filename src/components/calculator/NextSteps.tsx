@@ -1,17 +1,17 @@
 import React, { useMemo, type ReactElement, type ReactNode } from 'react';
 import type { ProductDraft } from '../../types/calculatorDraft';
 import type { Zone } from '../../types/records/zone';
+import { logRowOf, type Applied } from '../../utils/drafts/toLog';
+import { jobOf } from '../../utils/lawn/jobs';
 import { libraryMatch } from '../../utils/lawn/log/applications';
-import { jobOf } from '../../utils/lawn/products';
-import { logRowOf, type Applied } from '../../utils/services/calculator/toLog';
-import { useProAccess } from '../../utils/store/pro';
-import { useProfile } from '../../utils/store/profile';
-import { useRecords } from '../../utils/store/records';
-import { Button } from '../Button';
-import { Columns, Stack } from '../Layout';
-import { useStartLog } from '../useStartLog';
+import { useProAccess } from '../../utils/store/billing/proAccess';
+import { useProfile } from '../../utils/store/records/profile';
+import { useRecords } from '../../utils/store/records/selectors';
+import { useStartLog } from '../log/useStartLog';
+import { YearlyNitrogen } from '../log/YearlyNitrogen';
+import { Button } from '../ui/Button';
+import { Columns, Stack } from '../ui/Layout';
 import { SprayWindowLine } from '../weather/SprayWindowLine';
-import { YearlyNitrogen } from '../YearlyNitrogen';
 
 interface Props {
   applied: (Applied & { draft: ProductDraft })[];

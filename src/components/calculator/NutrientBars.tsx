@@ -1,10 +1,10 @@
 import React, { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { N_LIMIT_LB_PER_1K, NUTRIENTS, type Npk, type Nutrient } from '../../utils/lawn/nutrients';
-import { useFormat } from '../../utils/store/profile';
-import { PanelText } from '../PanelText';
+import { useFormat } from '../../utils/store/records/profile';
+import { PanelText } from '../ui/PanelText';
 import { COLUMN_GAP, NutrientTracks, type Segment } from './NutrientTracks';
-import { NUTRIENT_NAMES } from './nutrientWords';
+import { NUTRIENT_NAMES } from '../product/nutrientWords';
 import { nitrogenDigits } from './problemWords';
 
 interface Props {

@@ -1,9 +1,9 @@
 import React, { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { sum } from '../../utils/lawn/limits';
+import { sum } from '../../utils/base/numbers';
 import { N_LIMIT_LB_PER_1K, NUTRIENTS, type Npk } from '../../utils/lawn/nutrients';
 import { useAfterPaint } from '../afterPaint';
-import { PALETTES, space, themedStyles } from '../theme';
+import { PALETTES, space, themedStyles } from '../ui/theme';
 
 export interface Segment {
   /** Which of the theme's series colours it takes. */

@@ -7,12 +7,13 @@ import React, {
   type ReactNode,
 } from 'react';
 import type { LinkParams } from '../../types/routes/calculator';
-import { BadLink } from '../../utils/services/calculator/linkValues';
-import { useAppDispatch, type AppThunk } from '../../utils/store/store';
+import { BadLink } from '../../utils/product/linkValues';
+import { useAppDispatch } from '../../utils/store/hooks';
+import type { AppThunk } from '../../utils/store/store';
 import { useAfterPaint } from '../afterPaint';
-import { Button } from '../Button';
-import { Sheet } from '../Sheet';
-import { Text } from '../Text';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
 
 interface Props {
   params: LinkParams | undefined;

@@ -4,14 +4,14 @@ import type { ProductDraft } from '../../types/calculatorDraft';
 import type { Form, Product } from '../../types/records/product';
 import { OptionPicker } from '../../utils/device/OptionPicker';
 import { genericsFor, type Generic } from '../../utils/lawn/calculator/generics';
-import { fromGeneric, fromLibrary } from '../../utils/services/calculator/editProduct';
-import { analysisText } from '../../utils/services/calculator/readProduct';
-import { byName } from '../../utils/services/search';
-import { useProAccess } from '../../utils/store/pro';
-import { useRecords } from '../../utils/store/records';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
-import { shape, space } from '../theme';
+import { fromGeneric, fromLibrary } from '../../utils/product/editProduct';
+import { analysisText } from '../../utils/product/readProduct';
+import { byName } from '../../utils/base/search';
+import { useProAccess } from '../../utils/store/billing/proAccess';
+import { useRecords } from '../../utils/store/records/selectors';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { shape, space } from '../ui/theme';
 import { useAfterPaint } from '../afterPaint';
 
 interface Props {

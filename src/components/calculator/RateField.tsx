@@ -1,6 +1,6 @@
 import React from 'react';
 import { isPesticide } from '../../utils/lawn/products';
-import { rateUnits } from '../../utils/services/calculator/fieldUnits';
+import { rateUnits } from '../../utils/product/fieldUnits';
 import { QuantityField } from '../fields/QuantityField';
 import { productFields } from './productFields';
 

@@ -1,18 +1,18 @@
 import React, { memo } from 'react';
-import { isCalibrated } from '../../utils/services/calculator/sprayer';
-import { CARRIER_UNITS, TANK_UNITS } from '../../utils/services/calculator/fieldUnits';
-import { keptSprayer, useChange } from '../../utils/store/calculator';
-import { useFormat } from '../../utils/store/profile';
-import { selectSprayer } from '../../utils/store/sprayer';
-import { useAppSelector } from '../../utils/store/store';
+import { isCalibrated } from '../../utils/drafts/sprayer';
+import { CARRIER_UNITS, TANK_UNITS } from '../../utils/product/fieldUnits';
+import { persistedSprayer, useChange } from '../../utils/store/calculator/drafts';
+import { selectSprayer } from '../../utils/store/calculator/sprayer';
+import { useAppSelector } from '../../utils/store/hooks';
+import { useFormat } from '../../utils/store/records/profile';
 import { entryOf } from '../../utils/units/entries';
 import { formatCarrier } from '../../utils/units/measures';
-import { Button } from '../Button';
 import { OneOf } from '../fields/Choices';
 import { optionsOf } from '../fields/options';
 import { QuantityField } from '../fields/QuantityField';
-import { Section } from '../Layout';
-import { useGo } from '../useGo';
+import { Button } from '../ui/Button';
+import { Section } from '../ui/Layout';
+import { useNavigate } from '../useNavigate';
 
 interface Props {
   /** A mix goes in a tank, and a spot spray needs only the tank's size. */
@@ -24,10 +24,10 @@ interface Props {
 const KINDS = optionsOf({ tank: 'Tank or backpack', hoseEnd: 'Hose-end' });
 
 export const SprayerFields = memo(({ job, carrierError, tankError }: Props) => {
-  const go = useGo();
+  const navigation = useNavigate();
   const format = useFormat();
   const sprayer = useAppSelector(selectSprayer);
-  const change = useChange(keptSprayer);
+  const change = useChange(persistedSprayer);
   const { calibratedGalPer1k: measured } = sprayer;
   const hoseEnd = job === 'lawn' && sprayer.hoseEnd;
   const calibrated = isCalibrated(sprayer);
@@ -44,7 +44,11 @@ export const SprayerFields = memo(({ job, carrierError, tankError }: Props) => {
       action={
         job !== 'spot' &&
         !hoseEnd && (
-          <Button kind="plain" label="Calibrate" onPress={() => go.navigate('CalibrateSprayer')} />
+          <Button
+            kind="plain"
+            label="Calibrate"
+            onPress={() => navigation.navigate('CalibrateSprayer')}
+          />
         )
       }
     >

@@ -1,21 +1,21 @@
 import React, { memo, type ReactElement } from 'react';
-import type { Kept } from '../../utils/store/kept';
-import { useAppDispatch } from '../../utils/store/store';
-import { IconButton } from '../Button';
-import { useToast } from '../Toast';
+import { useAppDispatch } from '../../utils/store/hooks';
+import type { Persisted } from '../../utils/store/persisted';
+import { IconButton } from '../ui/Button';
+import { useToast } from '../ui/Toast';
 
 interface Props<Draft> {
-  kept: Kept<Draft>;
+  persisted: Persisted<Draft>;
   blank: Draft;
 }
 
-function StartOverButton<Draft>({ kept, blank }: Props<Draft>): ReactElement {
+function StartOverButton<Draft>({ persisted, blank }: Props<Draft>): ReactElement {
   const dispatch = useAppDispatch();
   const toast = useToast();
   const clear = (): void =>
     dispatch(
-      kept.update(old => {
-        toast('Cleared.', { label: 'Undo', onPress: () => dispatch(kept.update(() => old)) });
+      persisted.update(old => {
+        toast('Cleared.', { label: 'Undo', onPress: () => dispatch(persisted.update(() => old)) });
         return blank;
       }),
     );

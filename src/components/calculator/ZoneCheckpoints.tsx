@@ -2,8 +2,8 @@ import React, { type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Zone } from '../../types/records/zone';
 import { zoneShares } from '../../utils/lawn/calculator/zoneShares';
-import { Figure, Section } from '../Layout';
-import { Text } from '../Text';
+import { Figure, Section } from '../ui/Layout';
+import { Text } from '../ui/Text';
 
 interface Props {
   title?: string;

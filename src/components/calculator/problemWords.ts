@@ -3,7 +3,7 @@ import { LIGHTEST_SPREAD_LB_PER_1K } from '../../utils/lawn/calculator/guards';
 import type { Blocker, Field, Warning } from '../../utils/lawn/calculator/problems';
 import { isOverNitrogenLimit, N_LIMIT_LB_PER_1K } from '../../utils/lawn/nutrients';
 import type { Format } from '../../utils/units/format';
-import { digitsToDiffer, formatNumber } from '../../utils/units/formatNumber';
+import { digitsToDiffer } from '../../utils/units/formatNumber';
 import {
   formatCarrier,
   formatDensity,
@@ -15,7 +15,7 @@ import {
   type Measured,
 } from '../../utils/units/measures';
 import { fromStored } from '../../utils/units/units';
-import { NUTRIENT_NAMES } from './nutrientWords';
+import { NUTRIENT_NAMES } from '../product/nutrientWords';
 
 const FIELD_NAMES: Record<Field, string> = {
   area: 'the area',
@@ -50,7 +50,7 @@ export function blockerReason(blocker: Blocker, format: Format): string | undefi
     case 'pesticideFromTarget':
       return 'A product with weed, insect or disease control takes only its label’s rate.';
     case 'analysisOver100': {
-      const total = formatNumber(blocker.totalPct, {
+      const total = format.number(blocker.totalPct, {
         digits: digitsToDiffer(blocker.totalPct, 100),
       });
       return `N, P and K add up to ${total}%, and can’t pass 100%. Check the label.`;
@@ -120,7 +120,7 @@ export function warningWords(warning: Warning, product: Measured, format: Format
       const unit = rateUnitFor(labelPer1k, product, format);
       const digits = digitsToDiffer(fromStored(per1k, unit), fromStored(labelPer1k, unit));
       return danger(
-        `${formatPer(per1k, unit, digits)} is above the label’s ${formatPer(labelPer1k, unit, digits)}. Never apply more than the label says.`,
+        `${formatPer(per1k, unit, format, digits)} is above the label’s ${formatPer(labelPer1k, unit, format, digits)}. Never apply more than the label says.`,
       );
     }
     case 'labelRateUnknown':

@@ -1,10 +1,10 @@
 import { memo, type ComponentType, type ReactNode } from 'react';
 import type { ProductDraft } from '../../types/calculatorDraft';
-import type { Change } from '../../utils/store/calculator';
+import type { Edit } from '../../utils/store/calculator/drafts';
 
 export interface ProductFieldsProps {
   draft: ProductDraft;
-  change: Change<ProductDraft>;
+  change: Edit<ProductDraft>;
   error?: string;
 }
 

@@ -1,8 +1,8 @@
 import type { LinkParams } from '../../types/routes/calculator';
 import { serverUrl } from '../../utils/device/serverUrl';
 import { shareText } from '../../utils/device/shareText';
-import { queryOf } from '../../utils/services/calculator/linkValues';
-import { useAttempt, useToast } from '../Toast';
+import { queryOf } from '../../utils/product/linkValues';
+import { useAttempt, useToast } from '../ui/Toast';
 
 /** Shares lines of text, followed by the link that opens the same calculation. */
 export function useShare(

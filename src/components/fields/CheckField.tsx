@@ -1,9 +1,9 @@
 import React, { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../Icon';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
-import { space } from '../theme';
+import { Icon } from '../ui/Icon';
+import { Tappable } from '../ui/Tappable';
+import { Text } from '../ui/Text';
+import { space } from '../ui/theme';
 
 export interface CheckFieldProps {
   label: string;

@@ -1,10 +1,10 @@
 import React, { type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Option } from '../../utils/device/OptionPicker';
-import { Icon } from '../Icon';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
-import { shape, space, themedStyles } from '../theme';
+import { Icon } from '../ui/Icon';
+import { Tappable } from '../ui/Tappable';
+import { Text } from '../ui/Text';
+import { shape, space, themedStyles } from '../ui/theme';
 import { FieldFrame, type FieldWords } from './FieldFrame';
 
 interface KeysProps<Value extends string> {

@@ -1,5 +1,5 @@
 import React, { type ReactElement } from 'react';
-import { formatDay } from '../../utils/dates';
+import { formatDay } from '../../utils/base/dates';
 import { DayPicker, type DayPickerProps } from '../../utils/device/DayPicker';
 import { FieldFrame, PickerFace, type FieldWords } from './FieldFrame';
 

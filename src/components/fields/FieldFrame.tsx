@@ -1,8 +1,8 @@
 import React, { type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, type IconName } from '../Icon';
-import { Text } from '../Text';
-import { shape, space, themedStyles } from '../theme';
+import { Icon, type IconName } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { shape, space, themedStyles } from '../ui/theme';
 
 export interface FieldWords {
   /** Shown above the field, and its accessible name. */

@@ -1,16 +1,16 @@
 import React, { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Typed } from '../../types/entry';
-import { readTyped, textOf } from '../../utils/units/entries';
-import { formatNumber } from '../../utils/units/formatNumber';
-import { Text } from '../Text';
-import { space } from '../theme';
+import { useFormat } from '../../utils/store/records/profile';
+import { readTyped, textOf, typedIn } from '../../utils/units/entries';
+import { Text } from '../ui/Text';
+import { space } from '../ui/theme';
 import type { FieldWords } from './FieldFrame';
 import { TextField } from './TextField';
 
 export interface NumberFieldProps extends FieldWords {
   value: Typed;
-  onChange(text: string): void;
+  onChange(typed: Typed): void;
   /** A fixed unit, or a picker of units. */
   suffix?: ReactNode;
   /** Stands beside the box. */
@@ -26,16 +26,18 @@ export interface NumberFieldProps extends FieldWords {
 const UNREADABLE = 'Type a number, such as 12, 0.5 or 1 1/2.';
 
 export const NumberField = memo(
-  ({ value, error, hint, suffix, fractions, shown, ...rest }: NumberFieldProps) => {
+  ({ value, error, hint, suffix, fractions, shown, onChange, ...rest }: NumberFieldProps) => {
+    const format = useFormat();
     const reading = readTyped(value);
     const readAs =
       reading.kind === 'number' && reading.ambiguous && !Number.isInteger(reading.value)
-        ? `Read as a decimal, between ${Math.floor(reading.value)} and ${formatNumber(Math.ceil(reading.value))}.`
+        ? `Read as a decimal, between ${Math.floor(reading.value)} and ${format.number(Math.ceil(reading.value))}.`
         : undefined;
     return (
       <TextField
         {...rest}
-        value={shown ?? textOf(value)}
+        value={shown ?? textOf(value, format.locale)}
+        onChange={text => onChange(typedIn(text, format.locale))}
         keyboardType={fractions ? 'numbers-and-punctuation' : 'decimal-pad'}
         returnKeyType="done"
         autoComplete="off"

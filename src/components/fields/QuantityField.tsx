@@ -1,6 +1,6 @@
 import React, { memo } from 'react';
 import type { Entry } from '../../types/entry';
-import { useFormat } from '../../utils/store/profile';
+import { useFormat } from '../../utils/store/records/profile';
 import { inSystem, unitOf } from '../../utils/units/entries';
 import type { UnitId } from '../../utils/units/units';
 import { useSteady } from '../useSteady';

@@ -1,6 +1,6 @@
 import React, { useState, type ReactElement, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { space, themedStyles, useColors } from '../theme';
+import { space, themedStyles, useColors } from '../ui/theme';
 import { FieldFrame, useBoxStyles, type FieldWords } from './FieldFrame';
 
 export interface TextFieldProps extends FieldWords, Omit<TextInputProps, 'onChange' | 'style'> {

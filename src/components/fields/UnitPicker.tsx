@@ -1,11 +1,11 @@
 import React, { memo } from 'react';
 import { View } from 'react-native';
 import { OptionPicker } from '../../utils/device/OptionPicker';
-import { useFormat } from '../../utils/store/profile';
+import { useFormat } from '../../utils/store/records/profile';
 import { UNITS, type UnitId } from '../../utils/units/units';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
-import { shape, space, themedStyles } from '../theme';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { shape, space, themedStyles } from '../ui/theme';
 
 interface Props {
   label: string;

@@ -1,4 +1,4 @@
-import { WEEKDAYS } from '../../utils/dates';
+import { WEEKDAYS } from '../../utils/base/dates';
 import type { Option } from '../../utils/device/OptionPicker';
 
 /** Options from a table of labels, in the table's order. */

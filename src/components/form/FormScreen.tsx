@@ -1,23 +1,23 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import React, { useContext, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { IconButton } from '../Button';
-import { useConfirm } from '../Confirm';
-import { Notice } from '../Notice';
-import { NotFound } from '../NotFound';
+import { IconButton } from '../ui/Button';
+import { useConfirm } from '../ui/Confirm';
+import { Notice } from '../ui/Notice';
+import { NotFound } from '../ui/NotFound';
 import { LapsedContext } from '../ReadOnly';
-import { Screen } from '../Screen';
+import { Screen } from '../ui/Screen';
 import { SaveButton } from './SaveButton';
 
 /** Resolves to false to stay on the screen, as when the user cancels a question. */
-type Job<Given extends unknown[]> = (...given: Given) => Promise<boolean | void>;
+type Action<Given extends unknown[]> = (...given: Given) => Promise<boolean | void>;
 
 interface Props<Values extends FieldValues, Saved> {
   title: string;
   form: UseFormReturn<Values, unknown, Saved>;
-  onSave: Job<[Saved]>;
+  onSave: Action<[Saved]>;
   /** Adds a Delete button. It asks its own question. */
-  onDelete?: Job<[]>;
+  onDelete?: Action<[]>;
   /** Why the server refused this record: `useRefusal`. */
   refusal?: string;
   saveLabel?: string;
@@ -54,7 +54,7 @@ export function FormScreen<Values extends FieldValues, Saved>(
     }
   });
 
-  const run = async (job: Job<[]>): Promise<void> => {
+  const run = async (job: Action<[]>): Promise<void> => {
     setFailure(undefined);
     try {
       if ((await job()) !== false) {

@@ -2,8 +2,8 @@ import React, { type ReactElement } from 'react';
 import type { UseFormSetError } from 'react-hook-form';
 import type { Place } from '../../types/place';
 import type { UnitSystem } from '../../types/records/profile';
-import type { ApiFailure } from '../../utils/services/api';
-import { findPlace } from '../../utils/services/auth';
+import type { ApiFailure } from '../../utils/api/client';
+import { findPlace } from '../../utils/api/auth';
 import { optionsOf } from '../fields/options';
 import { FormText } from './FormFields';
 

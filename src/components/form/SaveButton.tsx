@@ -1,5 +1,5 @@
 import React, { useRef, useState, type ReactElement } from 'react';
-import { Button } from '../Button';
+import { Button } from '../ui/Button';
 
 /** Most saves are over sooner, and drawing a spinner would only hold them up. */
 const SPINNER_AFTER_MS = 200;

@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import type { Change, RecordOf, RecordType } from '../../types/records';
-import { newId } from '../../utils/services/ids';
+import type { RecordChange, RecordOf, RecordType } from '../../types/records';
+import { newId } from '../../utils/base/ids';
+import { useAppSelector } from '../../utils/store/hooks';
 import {
   selectProductsById,
   selectUsedProductIds,
   selectUsedZoneIds,
   selectZonesById,
-} from '../../utils/store/named';
-import { useRecord, useRefusal } from '../../utils/store/records';
-import { useAppSelector } from '../../utils/store/store';
-import { useWrite } from '../../utils/store/write';
+} from '../../utils/store/records/productsAndZones';
+import { useRecord, useRefusal } from '../../utils/store/records/selectors';
+import { useWrite } from '../../utils/store/records/write';
 import { useOpened } from './useOpened';
 import { useRemove, useRemoveOrArchive } from './useRemove';
 
@@ -30,7 +30,7 @@ function useEditing<T extends RecordType>(
   type: T,
   givenId: string | undefined,
   held: RecordOf<T> | undefined,
-  remove: (record: Change & { type: T }) => Promise<boolean>,
+  remove: (record: RecordChange & { type: T }) => Promise<boolean>,
 ): Edited<T> {
   const write = useWrite();
   const [id] = useState(() => givenId ?? newId());
@@ -41,8 +41,8 @@ function useEditing<T extends RecordType>(
     id,
     record,
     screen: {
-      onSave: data => write({ type, data } as Change),
-      onDelete: record && (() => remove({ type, data: record } as Change & { type: T })),
+      onSave: data => write({ type, data } as RecordChange),
+      onDelete: record && (() => remove({ type, data: record } as RecordChange & { type: T })),
       refusal: useRefusal(type, id),
       missing,
     },

@@ -1,12 +1,12 @@
-import type { Change } from '../../types/records';
-import { useWrite } from '../../utils/store/write';
-import { useConfirm } from '../Confirm';
+import type { RecordChange } from '../../types/records';
+import { useWrite } from '../../utils/store/records/write';
+import { useConfirm } from '../ui/Confirm';
 
 /** Asks, and then deletes the records. Resolves to whether it did. */
 export function useRemove(): (
   what: string,
   text: string,
-  ...records: Change[]
+  ...records: RecordChange[]
 ) => Promise<boolean> {
   const confirm = useConfirm();
   const write = useWrite();
@@ -26,7 +26,7 @@ export function useRemove(): (
 
 /** A product or zone that records refer to is archived instead, so that they keep its name. */
 export function useRemoveOrArchive(): (
-  record: Change & { type: 'product' | 'zone' },
+  record: RecordChange & { type: 'product' | 'zone' },
   used: boolean,
 ) => Promise<boolean> {
   const confirm = useConfirm();
@@ -40,7 +40,7 @@ export function useRemoveOrArchive(): (
     const text = `Your records use ${name}, so it can’t be deleted. Archiving hides it from pickers and ends its reminders.`;
     const yes = await confirm({ title: 'Archive it instead?', text, confirm: 'Archive' });
     if (yes) {
-      await write({ ...record, data: { ...record.data, archived: true } } as Change);
+      await write({ ...record, data: { ...record.data, archived: true } } as RecordChange);
     }
     return yes;
   };

@@ -1,18 +1,22 @@
 import React, { type ReactNode } from 'react';
-import { keptPermission } from '../../utils/store/notifying';
-import { useAppSelector } from '../../utils/store/store';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
-import { useGo } from '../useGo';
+import { useAppSelector } from '../../utils/store/hooks';
+import { persistedPermission } from '../../utils/store/notifications/permission';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { useNavigate } from '../useNavigate';
 
 export function NotificationsOff(): ReactNode {
-  const go = useGo();
-  const { asked, allowed } = useAppSelector(keptPermission.select);
+  const navigation = useNavigate();
+  const { asked, allowed } = useAppSelector(persistedPermission.select);
   return (
     asked &&
     !allowed && (
       <Notice tone="water" text="Notifications are off, so reminders show only in the app.">
-        <Button kind="plain" label="Open Settings" onPress={() => go.navigate('Settings')} />
+        <Button
+          kind="plain"
+          label="Open Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
       </Notice>
     )
   );

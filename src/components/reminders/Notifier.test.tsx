@@ -2,8 +2,8 @@ import notifee, { AuthorizationStatus, TriggerType } from '@notifee/react-native
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { log, product, zone } from '../../../test/records';
 import { renderApp } from '../../../test/renderApp';
-import { syncNow } from '../../utils/store/session';
-import { writeRecords } from '../../utils/store/write';
+import { syncNow } from '../../utils/store/session/selectors';
+import { writeRecords } from '../../utils/store/records/write';
 
 // Far ahead, so that they are still to come whenever this runs.
 const RECORDS = [zone('front'), product('food'), log('first', { date: '2090-04-01' })];

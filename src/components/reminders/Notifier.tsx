@@ -1,15 +1,17 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'react-redux';
+import { useToday } from '../../utils/device/useNow';
+import { useAppSelector } from '../../utils/store/hooks';
+import { selectReminders } from '../../utils/store/log/reminders';
 import {
-  notificationsFor,
-  reconcileNotifications,
-} from '../../utils/services/reminderNotifications';
-import { useToday } from '../../utils/services/useNow';
-import { askToBeNotified, checkPermission, keptPermission } from '../../utils/store/notifying';
-import { selectReminders } from '../../utils/store/reminders';
-import { useAppSelector, type AppStore } from '../../utils/store/store';
-import { useAttempt } from '../Toast';
+  askToBeNotified,
+  checkPermission,
+  persistedPermission,
+} from '../../utils/store/notifications/permission';
+import { notificationsFor, reconcileNotifications } from '../../utils/store/notifications/schedule';
+import type { AppStore } from '../../utils/store/store';
+import { useAttempt } from '../ui/Toast';
 import { dueTitle } from './reminderWords';
 
 /** Long enough to stay out of the way of the start, or the save, that set it off. */
@@ -19,8 +21,8 @@ const SETTLE_MS = 400;
 export function Notifier(): null {
   const store = useStore() as AppStore;
   const attempt = useAttempt();
-  const tables = useAppSelector(state => state.ledger.tables);
-  const wasAllowed = useAppSelector(state => keptPermission.select(state).allowed);
+  const tables = useAppSelector(state => state.records.tables);
+  const wasAllowed = useAppSelector(state => persistedPermission.select(state).allowed);
   const today = useToday();
 
   useEffect(() => {

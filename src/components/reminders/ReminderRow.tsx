@@ -1,14 +1,14 @@
 import React, { memo } from 'react';
 import { View } from 'react-native';
 import type { Day } from '../../types/records/fields';
+import { jobOf } from '../../utils/lawn/jobs';
 import { dismissalOf, stateOf, type Due } from '../../utils/lawn/log/reminders';
-import { jobOf } from '../../utils/lawn/products';
-import { useWrite } from '../../utils/store/write';
-import { IconButton } from '../Button';
-import { ListRow } from '../ListRow';
-import { Text } from '../Text';
-import { useAttempt, useToast } from '../Toast';
-import { useGo } from '../useGo';
+import { useWrite } from '../../utils/store/records/write';
+import { IconButton } from '../ui/Button';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+import { useAttempt, useToast } from '../ui/Toast';
+import { useNavigate } from '../useNavigate';
 import { SprayWindowLine } from '../weather/SprayWindowLine';
 import { dueTitle, dueWhen } from './reminderWords';
 
@@ -20,7 +20,7 @@ const LOOKS = {
 
 /** A tap logs the job. */
 export const ReminderRow = memo(({ due, today }: { due: Due; today: Day }) => {
-  const go = useGo();
+  const navigation = useNavigate();
   const write = useWrite();
   const attempt = useAttempt();
   const toast = useToast();
@@ -35,8 +35,8 @@ export const ReminderRow = memo(({ due, today }: { due: Due; today: Day }) => {
   };
   const log = (): void =>
     due.targetType === 'tree'
-      ? go.navigate('CareEdit', { treeId: due.tree.id, type: due.care })
-      : go.navigate('LogApplication', { productId: due.product.id, zoneId: due.zone.id });
+      ? navigation.navigate('CareEdit', { treeId: due.tree.id, type: due.care })
+      : navigation.navigate('LogApplication', { productId: due.product.id, zoneId: due.zone.id });
   return (
     <View>
       <ListRow

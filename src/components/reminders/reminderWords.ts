@@ -1,8 +1,8 @@
 import type { Day } from '../../types/records/fields';
 import type { CareType, Tree } from '../../types/records/tree';
-import { daysBetween, formatDay } from '../../utils/dates';
+import { daysBetween, formatDay } from '../../utils/base/dates';
 import { stateOf, type Due } from '../../utils/lawn/log/reminders';
-import { plural } from '../../utils/units/words';
+import { plural } from '../../utils/base/text';
 
 const CARE_VERBS: Record<CareType, string> = {
   water: 'Water',

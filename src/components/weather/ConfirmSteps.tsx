@@ -1,9 +1,9 @@
 import React, { type ReactElement } from 'react';
 import type { Day } from '../../types/records/fields';
 import { canConfirm, entryFor, type ZoneStep } from '../../utils/lawn/watering/nextSteps';
-import { useFormat } from '../../utils/store/profile';
-import { listOf } from '../../utils/units/words';
-import { Button } from '../Button';
+import { useFormat } from '../../utils/store/records/profile';
+import { listOf } from '../../utils/base/text';
+import { Button } from '../ui/Button';
 import { dayWord } from './timeWords';
 import { useWateringEntries } from './useWatering';
 import { confirmLabel } from './wateringWords';

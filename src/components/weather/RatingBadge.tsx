@@ -1,9 +1,9 @@
 import React, { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Rating } from '../../utils/lawn/spray/verdict';
-import { Icon, type IconName } from '../Icon';
-import { Text, type Tone } from '../Text';
-import { shape, space, useColors } from '../theme';
+import { Icon, type IconName } from '../ui/Icon';
+import { Text, type Tone } from '../ui/Text';
+import { shape, space, useColors } from '../ui/theme';
 
 interface Look {
   word: string;

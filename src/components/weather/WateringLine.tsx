@@ -1,8 +1,8 @@
 import React, { type ReactElement } from 'react';
 import type { Weather } from '../../types/weather';
-import { useWeather } from '../../utils/services/weather';
-import { useFormat } from '../../utils/store/profile';
-import { ListRow } from '../ListRow';
+import { useWeather } from '../../utils/store/weather/useWeather';
+import { useFormat } from '../../utils/store/records/profile';
+import { ListRow } from '../ui/ListRow';
 import { useOpenWeather } from './useOpenWeather';
 import { useWateringPlan } from './useWatering';
 import { wateringAnswer } from './wateringWords';

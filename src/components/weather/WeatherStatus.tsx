@@ -1,17 +1,17 @@
 import React, { type ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import type { Weather } from '../../types/weather';
-import { formatDuration } from '../../utils/dates';
+import { formatDuration } from '../../utils/base/dates';
 import { ageOf, isStale } from '../../utils/lawn/weather/lawnTime';
-import type { WeatherState } from '../../utils/services/weather';
-import { Button } from '../Button';
-import { Card } from '../Layout';
-import { Notice } from '../Notice';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
-import { space } from '../theme';
-import { useAttempt } from '../Toast';
-import { useGo } from '../useGo';
+import type { WeatherState } from '../../utils/store/weather/useWeather';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+import { Tappable } from '../ui/Tappable';
+import { Text } from '../ui/Text';
+import { space } from '../ui/theme';
+import { useAttempt } from '../ui/Toast';
+import { useNavigate } from '../useNavigate';
 
 export const CREDIT = 'Weather data by Open-Meteo.com';
 
@@ -44,13 +44,13 @@ function Retry({ state }: { state: WeatherState }): ReactElement {
 
 /** Stands in the weather's place while there is none. */
 export function NoWeather({ state }: { state: WeatherState }): ReactElement {
-  const go = useGo();
+  const navigation = useNavigate();
   if (state.unknownZip) {
     return (
       <Card>
         <Text variant="heading">Check your ZIP code</Text>
         <Text>{state.failure}</Text>
-        <Button label="Change ZIP code" onPress={() => go.navigate('ZipEdit')} />
+        <Button label="Change ZIP code" onPress={() => navigation.navigate('ZipEdit')} />
       </Card>
     );
   }

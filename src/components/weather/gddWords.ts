@@ -1,7 +1,6 @@
+import { listOf, plural } from '../../utils/base/text';
 import { GDD_BASE_F, type Gdd, type Pressure } from '../../utils/lawn/weather/gdd';
 import type { Format } from '../../utils/units/format';
-import { formatFixed } from '../../utils/units/formatNumber';
-import { listOf, plural } from '../../utils/units/words';
 
 export const PRESSURES: Record<Pressure, { name: string; meaning: string }> = {
   crabgrass: {
@@ -20,7 +19,7 @@ export const PRESSURES: Record<Pressure, { name: string; meaning: string }> = {
 
 /** A Celsius degree day is 1.8 Fahrenheit ones. */
 export function degreeDays(fahrenheitDays: number, format: Format): string {
-  return formatFixed(Math.floor(fahrenheitDays / (format.system === 'metric' ? 1.8 : 1)), 0);
+  return format.fixed(Math.floor(fahrenheitDays / (format.system === 'metric' ? 1.8 : 1)), 0);
 }
 
 export function gddTotal({ total, missingDays }: Gdd, format: Format): string {

@@ -1,5 +1,5 @@
 import type { Format } from '../../utils/units/format';
-import type { IconName } from '../Icon';
+import type { IconName } from '../ui/Icon';
 
 interface Sky {
   words: string;

@@ -4,7 +4,7 @@ import { SPRAY_LIMITS, type Rule } from '../../utils/lawn/spray/rules';
 import type { SprayWindow } from '../../utils/lawn/spray/sprayDays';
 import type { Limit, Verdict } from '../../utils/lawn/spray/verdict';
 import type { Format } from '../../utils/units/format';
-import { listOf } from '../../utils/units/words';
+import { listOf } from '../../utils/base/text';
 import { dayWord, hoursWord } from './timeWords';
 
 export const JOB_NAMES: Record<Job, string> = {

@@ -1,5 +1,5 @@
 import type { Day } from '../../types/records/fields';
-import { daysBetween, formatDay } from '../../utils/dates';
+import { daysBetween, formatDay } from '../../utils/base/dates';
 
 const NEAR: Partial<Record<number, string>> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
 

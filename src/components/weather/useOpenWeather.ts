@@ -1,7 +1,7 @@
 import type { WeatherTabParams } from '../../types/routes/weather';
-import { useGo } from '../useGo';
+import { useNavigate } from '../useNavigate';
 
 export function useOpenWeather(): (params: WeatherTabParams) => void {
-  const go = useGo();
-  return params => go.navigate('Tabs', { screen: 'Weather', params }, { pop: true });
+  const navigation = useNavigate();
+  return params => navigation.navigate('Tabs', { screen: 'Weather', params }, { pop: true });
 }

@@ -2,11 +2,11 @@ import { useMemo } from 'react';
 import type { Watering } from '../../types/records/watering';
 import type { Weather } from '../../types/weather';
 import { planWatering, type WateringPlan } from '../../utils/lawn/watering/planWatering';
-import { useProfile } from '../../utils/store/profile';
-import { useDeleted, useRecords } from '../../utils/store/records';
-import { useWrite } from '../../utils/store/write';
-import { useActiveZones } from '../../utils/store/zones';
-import { useAttempt, useToast } from '../Toast';
+import { useActiveZones } from '../../utils/store/records/productsAndZones';
+import { useProfile } from '../../utils/store/records/profile';
+import { useDeleted, useRecords } from '../../utils/store/records/selectors';
+import { useWrite } from '../../utils/store/records/write';
+import { useAttempt, useToast } from '../ui/Toast';
 
 export function useWateringPlan(weather: Weather, now: number): WateringPlan {
   const profile = useProfile();

@@ -3,7 +3,7 @@ import { nextSteps, pauseBefore, type ZoneStep } from '../../utils/lawn/watering
 import type { Pause, PlanDay } from '../../utils/lawn/watering/planDay';
 import { RESTING_BELOW_F, type WateringPlan } from '../../utils/lawn/watering/planWatering';
 import type { Format } from '../../utils/units/format';
-import { listOf, saidOnce } from '../../utils/units/words';
+import { listOf, saidOnce } from '../../utils/base/text';
 import { dayWord, onDay } from './timeWords';
 
 export const PAUSE_WORDS: Record<Pause, string> = {

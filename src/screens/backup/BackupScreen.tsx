@@ -1,11 +1,11 @@
 import React, { type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Section } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { useProAccess } from '../../utils/store/pro';
-import { useCanUndoRestore } from '../../utils/store/restore';
+import { Button } from '../../components/ui/Button';
+import { Section } from '../../components/ui/Layout';
+import { Notice } from '../../components/ui/Notice';
+import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { useProAccess } from '../../utils/store/billing/proAccess';
+import { useCanUndoRestore } from '../../utils/store/backup/restore';
 import { useBackupJobs } from './useBackupJobs';
 
 export function BackupScreen(): ReactElement {

@@ -1,7 +1,6 @@
-import type { Change, RecordType } from '../../types/records';
-import { deviceDay, formatDay } from '../../utils/dates';
-import type { Backup } from '../../utils/services/backupFile';
-import { formatNumber } from '../../utils/units/formatNumber';
+import type { RecordChange, RecordType } from '../../types/records';
+import { deviceDay, formatDay } from '../../utils/base/dates';
+import type { Backup } from '../../utils/storage/backup/backupFile';
 
 const NAMES: Partial<Record<RecordType, string>> = {
   zone: 'Zones',
@@ -17,13 +16,13 @@ const NAMES: Partial<Record<RecordType, string>> = {
 };
 
 /** What the file holds against what it would replace. */
-export function comparison({ createdAt, records }: Backup, held: readonly Change[]): string {
+export function comparison({ createdAt, records }: Backup, held: readonly RecordChange[]): string {
   const lines = Object.entries(NAMES).flatMap(([type, name]) => {
     const [inFile, now] = [records, held].map(
       list => list.filter(record => record.type === type).length,
     ) as [number, number];
     return inFile + now > 0
-      ? `${name}: ${formatNumber(inFile)} in the file, ${formatNumber(now)} now`
+      ? `${name}: ${inFile.toLocaleString('en-US')} in the file, ${now.toLocaleString('en-US')} now`
       : [];
   });
   return [

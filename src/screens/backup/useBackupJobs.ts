@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useStore } from 'react-redux';
 import { oncePainted } from '../../components/afterPaint';
-import { useConfirm } from '../../components/Confirm';
-import { deviceDay } from '../../utils/dates';
+import { useConfirm } from '../../components/ui/Confirm';
+import { deviceDay } from '../../utils/base/dates';
 import { pickFile } from '../../utils/device/pickFile';
 import { shareFile } from '../../utils/device/shareFile';
 import {
@@ -11,15 +11,15 @@ import {
   fitsInBackup,
   MAX_BACKUP_MB,
   readBackup,
-} from '../../utils/services/backupFile';
-import { gatherBackup, restoreBackup, selectEveryRecord } from '../../utils/store/backup';
-import { undoRestore } from '../../utils/store/restore';
+} from '../../utils/storage/backup/backupFile';
+import { gatherBackup, restoreBackup, selectEveryRecord } from '../../utils/store/backup/backup';
+import { undoRestore } from '../../utils/store/backup/restore';
 import type { AppStore } from '../../utils/store/store';
 import { comparison } from './comparison';
 
 type Status = { tone: 'water' | 'good' | 'danger'; text: string };
 /** Resolves to what to say, or to nothing if the user backed out. */
-type Job = () => Promise<string | undefined>;
+type Action = () => Promise<string | undefined>;
 
 interface BackupJobs {
   /** What is being done, or how it ended. */
@@ -42,7 +42,7 @@ export function useBackupJobs(): BackupJobs {
     return new Promise(oncePainted);
   };
 
-  const run = (job: Job) => async (): Promise<void> => {
+  const run = (job: Action) => async (): Promise<void> => {
     setBusy(true);
     try {
       const text = await job();
@@ -53,7 +53,7 @@ export function useBackupJobs(): BackupJobs {
     setBusy(false);
   };
 
-  const create: Job = async () => {
+  const create: Action = async () => {
     const backup = await store.dispatch(gatherBackup(progress));
     await announce('Writing the file…');
     let text = backupText(backup);
@@ -78,7 +78,7 @@ export function useBackupJobs(): BackupJobs {
     return `${name} is ready. Keep a copy off this device.`;
   };
 
-  const restore: Job = async () => {
+  const restore: Action = async () => {
     const file = await pickFile();
     if (!file) {
       return undefined;
@@ -101,7 +101,7 @@ export function useBackupJobs(): BackupJobs {
     return 'Restored.';
   };
 
-  const undo: Job = async () => {
+  const undo: Action = async () => {
     const text =
       'Your records go back to how they were before the restore, on all your devices. Changes made since are lost.';
     if (

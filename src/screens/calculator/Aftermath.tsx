@@ -1,24 +1,24 @@
 import React, { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/ui/Button';
 import { NextSteps } from '../../components/calculator/NextSteps';
-import { nutrientsLine } from '../../components/calculator/nutrientWords';
+import { nutrientsLine } from '../../components/product/nutrientWords';
 import { useShare } from '../../components/calculator/useShare';
-import { Fold } from '../../components/Fold';
+import { Fold } from '../../components/ui/Fold';
 import { useAfterPaint, useLateSelector } from '../../components/afterPaint';
-import { useGo } from '../../components/useGo';
+import { useNavigate } from '../../components/useNavigate';
 import { unstatedNutrients } from '../../utils/lawn/calculator/material';
-import { nameOf } from '../../utils/services/calculator/readProduct';
-import { singleParams } from '../../utils/services/calculator/singleLink';
-import { useFormat } from '../../utils/store/profile';
+import { nameOf } from '../../utils/product/readProduct';
+import { singleParams } from '../../utils/drafts/singleLink';
+import { useFormat } from '../../utils/store/records/profile';
 import { answerWords } from './answerWords';
 import { Details } from './Details';
-import { selectCalculation } from './useCalculation';
+import { selectCalculation } from '../../utils/store/calculator/calculation';
 import { Working } from './Working';
 
 const Figures = memo(() => {
   const { draft, zones, question, outcome } = useLateSelector(selectCalculation);
-  const go = useGo();
+  const navigation = useNavigate();
   const format = useFormat();
   const share = useShare('calculator');
   if (outcome.kind === 'blocked') {
@@ -66,7 +66,7 @@ const Figures = memo(() => {
             kind="plain"
             icon="tune"
             label="Calibrate my spreader"
-            onPress={() => go.navigate('CalibrateSpreader')}
+            onPress={() => navigation.navigate('CalibrateSpreader')}
           />
         )}
       </View>

@@ -2,13 +2,13 @@ import React, { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NutrientBars } from '../../components/calculator/NutrientBars';
 import { blockerHeadline, blockerReason } from '../../components/calculator/problemWords';
-import { Notice } from '../../components/Notice';
-import { space } from '../../components/theme';
-import { Verdict } from '../../components/Verdict';
+import { Notice } from '../../components/ui/Notice';
+import { space } from '../../components/ui/theme';
+import { Verdict } from '../../components/ui/Verdict';
 import { unstatedNutrients } from '../../utils/lawn/calculator/material';
-import { useFormat } from '../../utils/store/profile';
+import { useFormat } from '../../utils/store/records/profile';
 import { answerWords } from './answerWords';
-import { useCalculation } from './useCalculation';
+import { useCalculation } from '../../utils/store/calculator/calculation';
 
 export function AnswerPanel(): ReactElement {
   const { outcome, question } = useCalculation();

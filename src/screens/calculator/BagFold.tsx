@@ -1,11 +1,11 @@
 import React, { type ReactElement } from 'react';
 import { BagField, packageOf, PriceField } from '../../components/calculator/BagFields';
 import { NumberField } from '../../components/fields/NumberField';
-import { Fold } from '../../components/Fold';
-import { Columns } from '../../components/Layout';
+import { Fold } from '../../components/ui/Fold';
+import { Columns } from '../../components/ui/Layout';
 import type { SingleDraft } from '../../types/calculatorDraft';
-import { asksForBag } from '../../utils/services/calculator/readSingle';
-import type { Change } from '../../utils/store/calculator';
+import { asksForBag } from '../../utils/drafts/readSingle';
+import type { Edit } from '../../utils/store/calculator/drafts';
 import { CoversField } from './DoseFields';
 
 export function BagFold({
@@ -13,7 +13,7 @@ export function BagFold({
   change,
 }: {
   draft: SingleDraft;
-  change: Change<SingleDraft>;
+  change: Edit<SingleDraft>;
 }): ReactElement {
   const title =
     packageOf(draft) === 'bag' ? 'Bag, price and slow release' : 'Bottle, price and slow release';

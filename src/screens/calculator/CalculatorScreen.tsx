@@ -5,25 +5,25 @@ import { OpenLink } from '../../components/calculator/OpenLink';
 import { errorUnder } from '../../components/calculator/problemWords';
 import { SprayerFields } from '../../components/calculator/SprayerFields';
 import { StartOver } from '../../components/calculator/StartOver';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/ui/Screen';
 import type { Form } from '../../types/records/product';
 import type { ScreenProps } from '../../types/routes';
-import { blankSingle } from '../../utils/services/calculator/blankDrafts';
-import { startOf } from '../../utils/services/calculator/readSingle';
-import { keptSingles, useDraft } from '../../utils/store/calculator';
-import { openSingleLink } from '../../utils/store/openSingleLink';
-import { useFormat } from '../../utils/store/profile';
-import { useAppSelector } from '../../utils/store/store';
+import { blankSingle } from '../../utils/drafts/blankDrafts';
+import { startOf } from '../../utils/drafts/readSingle';
+import { selectForm, useBlocker } from '../../utils/store/calculator/calculation';
+import { persistedSingles, useDraft } from '../../utils/store/calculator/drafts';
+import { openSingleLink } from '../../utils/store/calculator/openSingleLink';
+import { useAppSelector } from '../../utils/store/hooks';
+import { useFormat } from '../../utils/store/records/profile';
 import { Aftermath } from './Aftermath';
 import { AnswerPanel } from './AnswerPanel';
 import { BagFold } from './BagFold';
 import { DoseFields } from './DoseFields';
 import { ProductSection } from './ProductSection';
-import { selectForm, useBlocker } from './useCalculation';
 
 function Fields({ form }: { form: Form }): ReactElement {
   const format = useFormat();
-  const [draft, change] = useDraft(keptSingles[form]);
+  const [draft, change] = useDraft(persistedSingles[form]);
   const blocker = useBlocker();
   const spot = startOf(draft) === 'spot';
   return (
@@ -54,7 +54,7 @@ const Calculator = memo(() => {
   return (
     <Screen
       title="Calculator"
-      actions={<StartOver kept={keptSingles[form]} blank={blank} />}
+      actions={<StartOver persisted={persistedSingles[form]} blank={blank} />}
       pinned={<AnswerPanel />}
       panel={<ModeSwitch mode={form} />}
     >

@@ -1,14 +1,14 @@
 import React, { type ReactElement } from 'react';
 import { packageOf } from '../../components/calculator/BagFields';
 import { ZoneCheckpoints } from '../../components/calculator/ZoneCheckpoints';
-import { Figure, Section } from '../../components/Layout';
+import { Figure, Section } from '../../components/ui/Layout';
 import type { Zone } from '../../types/records/zone';
+import { plural } from '../../utils/base/text';
 import type { Buying } from '../../utils/lawn/calculator/buying';
 import type { Answer, Question, Spray } from '../../utils/lawn/calculator/calculate';
 import { fillCount, inFill } from '../../utils/lawn/calculator/fills';
 import type { Material } from '../../utils/lawn/calculator/material';
-import { useFormat } from '../../utils/store/profile';
-import { formatMoney, formatNumber } from '../../utils/units/formatNumber';
+import { useFormat } from '../../utils/store/records/profile';
 import {
   formatBagShare,
   formatMeasure,
@@ -16,7 +16,6 @@ import {
   formatStrength,
   formatUnitCosts,
 } from '../../utils/units/measures';
-import { plural } from '../../utils/units/words';
 import { dialWords } from './answerWords';
 
 function AtTheSprayer({
@@ -63,14 +62,14 @@ function Shopping({ buying, material }: { buying: Buying; material: Material }):
     <Section title="To buy">
       <Figure
         label="Buy"
-        value={`${plural(buying.bagsToBuy, bag)}${cost ? ` for ${formatMoney(cost.purchase)}` : ''}`}
+        value={`${plural(buying.bagsToBuy, bag)}${cost ? ` for ${format.money(cost.purchase)}` : ''}`}
       />
       <Figure
         label="You use"
         value={
           buying.bagsUsed < 1
-            ? formatBagShare(buying.bagsUsed, bag)
-            : `${formatNumber(buying.bagsUsed)} of them`
+            ? formatBagShare(buying.bagsUsed, bag, format)
+            : `${format.number(buying.bagsUsed)} of them`
         }
       />
       <Figure
@@ -78,7 +77,7 @@ function Shopping({ buying, material }: { buying: Buying; material: Material }):
         value={buying.leftOver > 0 ? formatMeasure(buying.leftOver, material.dry, format) : 'none'}
       />
       <Figure label={`One ${bag} covers`} value={format.area(buying.bagCoversSqFt)} />
-      {cost && <Figure label="This application costs" value={formatMoney(cost.application)} />}
+      {cost && <Figure label="This application costs" value={format.money(cost.application)} />}
       {cost &&
         formatUnitCosts(cost, format).map(figure => <Figure key={figure.label} {...figure} />)}
     </Section>

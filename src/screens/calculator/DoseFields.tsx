@@ -1,29 +1,25 @@
 import React, { memo, type ReactElement, type ReactNode } from 'react';
 import { BagField, packageOf } from '../../components/calculator/BagFields';
-import { NUTRIENT_NAMES } from '../../components/calculator/nutrientWords';
 import { errorUnder } from '../../components/calculator/problemWords';
 import { RateField } from '../../components/calculator/RateField';
 import { QuantityField } from '../../components/fields/QuantityField';
 import { SelectField } from '../../components/fields/SelectField';
-import { Columns, Stack } from '../../components/Layout';
-import { Button } from '../../components/Button';
+import { NUTRIENT_NAMES } from '../../components/product/nutrientWords';
+import { Button } from '../../components/ui/Button';
+import { Columns, Stack } from '../../components/ui/Layout';
 import type { SingleDraft, Start } from '../../types/calculatorDraft';
+import { asksForBag, startOf, startsFor } from '../../utils/drafts/readSingle';
 import type { Blocker } from '../../utils/lawn/calculator/problems';
 import { isPesticide } from '../../utils/lawn/products';
-import {
-  amountUnits,
-  strengthUnits,
-  TARGET_UNITS,
-} from '../../utils/services/calculator/fieldUnits';
-import { asksForBag, startOf, startsFor } from '../../utils/services/calculator/readSingle';
-import type { Change } from '../../utils/store/calculator';
-import { useFormat } from '../../utils/store/profile';
+import { amountUnits, strengthUnits, TARGET_UNITS } from '../../utils/product/fieldUnits';
+import type { Edit } from '../../utils/store/calculator/drafts';
+import { useFormat } from '../../utils/store/records/profile';
 import { numberOf } from '../../utils/units/entries';
 import { AREA_UNITS } from '../../utils/units/units';
 
 interface Props {
   draft: SingleDraft;
-  change: Change<SingleDraft>;
+  change: Edit<SingleDraft>;
   blocker: Blocker | null;
 }
 
@@ -33,7 +29,7 @@ interface StartProps {
   offered: string;
   bag: string;
   hint?: string;
-  change: Change<SingleDraft>;
+  change: Edit<SingleDraft>;
 }
 
 const StartField = memo(({ start, offered, bag, hint, change }: StartProps) => {

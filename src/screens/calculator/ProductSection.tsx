@@ -5,21 +5,21 @@ import { DensityFields } from '../../components/calculator/DensityFields';
 import { ProductPicker } from '../../components/calculator/ProductPicker';
 import { OneOf } from '../../components/fields/Choices';
 import { optionsOf } from '../../components/fields/options';
-import { Section } from '../../components/Layout';
+import { Section } from '../../components/ui/Layout';
 import type { ProductDraft, SingleDraft } from '../../types/calculatorDraft';
-import { singleWithDry, singleWithProduct } from '../../utils/services/calculator/editSingle';
-import type { Change } from '../../utils/store/calculator';
+import { singleWithDry, singleWithProduct } from '../../utils/drafts/editSingle';
+import type { Edit } from '../../utils/store/calculator/drafts';
 
 interface Props {
   draft: SingleDraft;
-  change: Change<SingleDraft>;
+  change: Edit<SingleDraft>;
   error?: string;
   densityError?: string;
 }
 
 const SOURCES = optionsOf({ concentrate: 'Concentrate', dry: 'Dry, to dissolve' });
 
-const SourceField = memo(({ dry, change }: { dry: boolean; change: Change<SingleDraft> }) => (
+const SourceField = memo(({ dry, change }: { dry: boolean; change: Edit<SingleDraft> }) => (
   <OneOf
     label="It comes as"
     options={SOURCES}

@@ -1,9 +1,9 @@
 import React, { type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from '../../components/Text';
+import { Text } from '../../components/ui/Text';
 import type { SingleDraft } from '../../types/calculatorDraft';
 import type { Answer, Question, SpotAnswer } from '../../utils/lawn/calculator/calculate';
-import { useFormat } from '../../utils/store/profile';
+import { useFormat } from '../../utils/store/records/profile';
 import { workingSteps } from './workingSteps';
 
 interface Props {

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
+import { FORMATS } from '../../../test/formats';
 import { blockerReason } from '../../components/calculator/problemWords';
+import { blankSingle } from '../../utils/drafts/blankDrafts';
+import { questionOf } from '../../utils/drafts/readSingle';
 import { calculate } from '../../utils/lawn/calculator/calculate';
-import { blankSingle } from '../../utils/services/calculator/blankDrafts';
-import { amountUnits, rateUnits } from '../../utils/services/calculator/fieldUnits';
-import { questionOf } from '../../utils/services/calculator/readSingle';
+import { amountUnits, rateUnits } from '../../utils/product/fieldUnits';
 import { storedOf } from '../../utils/units/entries';
-import { FORMATS } from '../../utils/units/format';
 import { answerWords } from './answerWords';
 import { workingSteps } from './workingSteps';
 

@@ -1,10 +1,10 @@
 import { packageOf } from '../../components/calculator/BagFields';
 import { warningWords, type Worded } from '../../components/calculator/problemWords';
+import { capital, dotted, plural } from '../../utils/base/text';
 import type { Answer, Question, SpotAnswer, Spray } from '../../utils/lawn/calculator/calculate';
 import { fillCount, inFill } from '../../utils/lawn/calculator/fills';
 import type { Dial } from '../../utils/lawn/calculator/hoseEnd';
-import { formatIn, type Format } from '../../utils/units/format';
-import { formatMoney } from '../../utils/units/formatNumber';
+import type { Format } from '../../utils/units/format';
 import {
   formatBagShare,
   formatCarrier,
@@ -13,7 +13,6 @@ import {
   formatStrength,
 } from '../../utils/units/measures';
 import { toStored } from '../../utils/units/units';
-import { capital, dotted, plural } from '../../utils/units/words';
 
 export interface AnswerWords {
   /** The instruction. */
@@ -34,7 +33,7 @@ function inAll({ amount }: Answer, dry: boolean, format: Format): string {
   if (dry || format.system === 'metric' || amount < 1 / 16) {
     return measure;
   }
-  return `${formatIn(amount, 'gal')} (${formatIn(amount, 'floz')})`;
+  return `${format.inUnit(amount, 'gal')} (${format.inUnit(amount, 'floz')})`;
 }
 
 function sprayWords(
@@ -87,9 +86,9 @@ function overAreaWords(
   const bagLine =
     buying &&
     dotted([
-      formatBagShare(buying.bagsUsed, bag),
+      formatBagShare(buying.bagsUsed, bag, format),
       buying.bagsToBuy > 1 && `buy ${plural(buying.bagsToBuy, bag)}`,
-      buying.cost && `${formatMoney(buying.cost.application)} used`,
+      buying.cost && `${format.money(buying.cost.application)} used`,
     ]);
   const bagLines = bagLine ? [capital(bagLine)] : [];
   const measure = formatMeasure(amount, dry, format);

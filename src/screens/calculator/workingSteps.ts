@@ -1,11 +1,10 @@
-import { NUTRIENT_NAMES } from '../../components/calculator/nutrientWords';
+import { NUTRIENT_NAMES } from '../../components/product/nutrientWords';
 import type { SingleDraft } from '../../types/calculatorDraft';
 import type { Entry } from '../../types/entry';
 import type { Answer, Question, SpotAnswer } from '../../utils/lawn/calculator/calculate';
 import { NUTRIENTS } from '../../utils/lawn/nutrients';
 import { inSystem, storedOf, unitOf } from '../../utils/units/entries';
-import { type Format } from '../../utils/units/format';
-import { formatNumber } from '../../utils/units/formatNumber';
+import type { Format } from '../../utils/units/format';
 import {
   formatCarrier,
   formatDensity,
@@ -21,7 +20,6 @@ export interface Step {
 }
 
 const step = (formula: string, numbers: string): Step => ({ formula, numbers });
-const percent = (pct: number | null): string => `${formatNumber(pct ?? 0, { digits: 4 })}%`;
 
 export function workingSteps(
   answer: Answer | SpotAnswer,
@@ -31,8 +29,9 @@ export function workingSteps(
 ): Step[] {
   const { material, dose } = question;
   const { dry, analysis } = material;
+  const percent = (pct: number | null): string => `${format.number(pct ?? 0, { digits: 4 })}%`;
   const asTyped = (entry: Entry): string =>
-    formatPer(storedOf(entry)!, unitOf(inSystem(entry, format.system))!, 4);
+    formatPer(storedOf(entry)!, unitOf(inSystem(entry, format.system))!, format, 4);
   const amount = dry ? format.weight(answer.amount) : format.volume(answer.amount);
   if (answer.kind === 'spot') {
     return [

@@ -1,12 +1,12 @@
 import React, { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLUMN_GAP } from '../../components/calculator/NutrientTracks';
-import { PanelText } from '../../components/PanelText';
-import { space } from '../../components/theme';
-import { useFormat } from '../../utils/store/profile';
+import { PanelText } from '../../components/ui/PanelText';
+import { space } from '../../components/ui/theme';
+import { useFormat } from '../../utils/store/records/profile';
 import { formatMeasure } from '../../utils/units/measures';
 import { RowBadge } from './RowBadge';
-import type { LiveMix } from './useMix';
+import type { LiveMix } from '../../utils/store/calculator/mix';
 
 /** More lines than this would push the rows off a small screen. */
 const MOST_NAMED = 3;

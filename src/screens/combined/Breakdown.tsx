@@ -1,22 +1,21 @@
 import React, { memo } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { nutrientWords } from '../../components/calculator/nutrientWords';
-import { Figure, Section } from '../../components/Layout';
-import { Text } from '../../components/Text';
 import { useLateSelector } from '../../components/afterPaint';
-import { useGo } from '../../components/useGo';
+import { nutrientWords } from '../../components/product/nutrientWords';
+import { Button } from '../../components/ui/Button';
+import { Figure, Section } from '../../components/ui/Layout';
+import { Text } from '../../components/ui/Text';
+import { useNavigate } from '../../components/useNavigate';
 import { NUTRIENTS } from '../../utils/lawn/nutrients';
-import { useFormat } from '../../utils/store/profile';
-import { formatMoney } from '../../utils/units/formatNumber';
+import { selectMix } from '../../utils/store/calculator/mix';
+import { useFormat } from '../../utils/store/records/profile';
 import { formatMeasure, formatRate } from '../../utils/units/measures';
 import { MixNextSteps } from './MixNextSteps';
-import { selectMix } from './useMix';
 
 /** The way on to the mix sheet and the log, and what each product brings. */
 export const Breakdown = memo(() => {
   const mix = useLateSelector(selectMix);
-  const go = useGo();
+  const navigation = useNavigate();
   const format = useFormat();
   const { batch } = mix.totals;
   if (batch.kind === 'blocked' || batch.portions.length === 0) {
@@ -28,7 +27,7 @@ export const Breakdown = memo(() => {
         <Button
           label="Mix sheet"
           icon="format-list-checks"
-          onPress={() => go.navigate('MixSheet')}
+          onPress={() => navigation.navigate('MixSheet')}
         />
       </MixNextSteps>
       <Section title="What each brings">
@@ -41,7 +40,7 @@ export const Breakdown = memo(() => {
                 ...NUTRIENTS.filter(nutrient => nutrients[nutrient] > 0).map(nutrient =>
                   nutrientWords(nutrients, nutrient, format),
                 ),
-                ...(cost === null ? [] : [formatMoney(cost)]),
+                ...(cost === null ? [] : [format.money(cost)]),
               ].join(' · ')}
             </Text>
           </View>

@@ -1,9 +1,9 @@
 import React, { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/ui/Button';
 import { CheckField } from '../../components/fields/CheckField';
-import { Section } from '../../components/Layout';
-import { Text } from '../../components/Text';
+import { Section } from '../../components/ui/Layout';
+import { Text } from '../../components/ui/Text';
 import type { Checklist } from './sheetWords';
 
 export function ChecklistSection({ title, rounds, tasks }: Checklist): ReactElement {

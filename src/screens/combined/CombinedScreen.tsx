@@ -5,21 +5,21 @@ import { OpenLink } from '../../components/calculator/OpenLink';
 import { errorUnder } from '../../components/calculator/problemWords';
 import { SprayerFields } from '../../components/calculator/SprayerFields';
 import { StartOver } from '../../components/calculator/StartOver';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/ui/Screen';
 import type { ScreenProps } from '../../types/routes';
+import { BLANK_MIX } from '../../utils/drafts/blankDrafts';
 import type { Field } from '../../utils/lawn/calculator/problems';
 import { isInTank } from '../../utils/lawn/mix/totals';
-import { BLANK_MIX } from '../../utils/services/calculator/blankDrafts';
-import { keptMix, keptMode } from '../../utils/store/calculator';
-import { useSetKept } from '../../utils/store/kept';
-import { openMixLink } from '../../utils/store/openMixLink';
-import { useFormat } from '../../utils/store/profile';
-import { useAppSelector } from '../../utils/store/store';
+import { persistedMix, persistedMode } from '../../utils/store/calculator/drafts';
+import { selectMix } from '../../utils/store/calculator/mix';
+import { openMixLink } from '../../utils/store/calculator/openMixLink';
+import { useAppSelector } from '../../utils/store/hooks';
+import { useSetPersisted } from '../../utils/store/persisted';
+import { useFormat } from '../../utils/store/records/profile';
 import { Breakdown } from './Breakdown';
 import { GoalFields } from './GoalFields';
 import { Rows } from './Rows';
 import { TotalsPanel } from './TotalsPanel';
-import { selectMix } from './useMix';
 
 function useErrorUnder(field: Field): string | undefined {
   const format = useFormat();
@@ -31,15 +31,15 @@ function useErrorUnder(field: Field): string | undefined {
 
 const Combined = memo(() => {
   const hasTank = useAppSelector(state => selectMix(state).rows.some(isInTank));
-  const solving = useAppSelector(state => keptMix.select(state).solving);
+  const solving = useAppSelector(state => persistedMix.select(state).solving);
   const [areaError, carrierError] = [useErrorUnder('area'), useErrorUnder('carrier')];
   // A link opens this mode too, and the next start should return to it.
-  const setMode = useSetKept(keptMode);
+  const setMode = useSetPersisted(persistedMode);
   useEffect(() => setMode('combined'), [setMode]);
   return (
     <Screen
       title="Calculator"
-      actions={<StartOver kept={keptMix} blank={BLANK_MIX} />}
+      actions={<StartOver persisted={persistedMix} blank={BLANK_MIX} />}
       pinned={<TotalsPanel />}
       panel={<ModeSwitch mode="combined" />}
     >

@@ -1,30 +1,31 @@
 import React, { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLateSelector } from '../../components/afterPaint';
-import { Button } from '../../components/Button';
-import { NUTRIENT_NAMES } from '../../components/calculator/nutrientWords';
 import { CheckField } from '../../components/fields/CheckField';
 import { NumberField } from '../../components/fields/NumberField';
-import { Stack } from '../../components/Layout';
-import { Text } from '../../components/Text';
-import { space } from '../../components/theme';
+import { NUTRIENT_NAMES } from '../../components/product/nutrientWords';
+import { Button } from '../../components/ui/Button';
+import { Stack } from '../../components/ui/Layout';
+import { Text } from '../../components/ui/Text';
+import { space } from '../../components/ui/theme';
+import { nextId } from '../../utils/base/ids';
+import { rowOf } from '../../utils/drafts/blankDrafts';
+import { withRates } from '../../utils/drafts/editMix';
 import { STRAIGHTS } from '../../utils/lawn/calculator/generics';
 import { MAX_ROWS } from '../../utils/lawn/mix/rows';
 import { N_LIMIT_LB_PER_1K, NUTRIENTS, type Nutrient } from '../../utils/lawn/nutrients';
-import { nextId, rowOf } from '../../utils/services/calculator/blankDrafts';
-import { fromGeneric } from '../../utils/services/calculator/editProduct';
-import { withRates } from '../../utils/services/calculator/editMix';
-import { keptMix, useChange } from '../../utils/store/calculator';
-import { useFormat } from '../../utils/store/profile';
-import { useAppSelector } from '../../utils/store/store';
+import { fromGeneric } from '../../utils/product/editProduct';
+import { persistedMix, useChange } from '../../utils/store/calculator/drafts';
+import { selectMix, type LiveMix } from '../../utils/store/calculator/mix';
+import { useAppSelector } from '../../utils/store/hooks';
+import { useFormat } from '../../utils/store/records/profile';
 import { inSystem } from '../../utils/units/entries';
 import type { Format } from '../../utils/units/format';
-import { selectMix, type LiveMix } from './useMix';
 
 const GoalField = memo(({ nutrient }: { nutrient: Nutrient }) => {
   const { system } = useFormat();
-  const change = useChange(keptMix);
-  const entry = useAppSelector(state => keptMix.select(state).goal[nutrient]);
+  const change = useChange(persistedMix);
+  const entry = useAppSelector(state => persistedMix.select(state).goal[nutrient]);
   const shown = inSystem(entry, system);
   return (
     <View style={styles.field}>
@@ -58,7 +59,7 @@ function explanation({ solution, goalProblem }: LiveMix, format: Format): string
 
 const Outcome = memo(() => {
   const mix = useLateSelector(selectMix);
-  const change = useChange(keptMix);
+  const change = useChange(persistedMix);
   const format = useFormat();
   const { draft, solution } = mix;
   const addStraight = (nutrient: Nutrient): void =>
@@ -95,8 +96,8 @@ const Outcome = memo(() => {
 });
 
 export function GoalFields(): ReactElement {
-  const change = useChange(keptMix);
-  const solving = useAppSelector(state => keptMix.select(state).solving);
+  const change = useChange(persistedMix);
+  const solving = useAppSelector(state => persistedMix.select(state).solving);
   return (
     <Stack gap="s">
       <CheckField

@@ -1,7 +1,7 @@
 import React, { type ReactElement, type ReactNode } from 'react';
 import { NextSteps } from '../../components/calculator/NextSteps';
 import type { Batch } from '../../utils/lawn/mix/totals';
-import type { LiveMix } from './useMix';
+import type { LiveMix } from '../../utils/store/calculator/mix';
 
 interface Props {
   mix: LiveMix;

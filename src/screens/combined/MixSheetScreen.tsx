@@ -1,36 +1,36 @@
 import React, { type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { nutrientsLine } from '../../components/calculator/nutrientWords';
 import { blockerHeadline } from '../../components/calculator/problemWords';
 import { useOpenMode } from '../../components/calculator/useOpenMode';
 import { useShare } from '../../components/calculator/useShare';
 import { ZoneCheckpoints } from '../../components/calculator/ZoneCheckpoints';
-import { EmptyState } from '../../components/EmptyState';
-import { Fold } from '../../components/Fold';
-import { Notice } from '../../components/Notice';
-import { PanelText } from '../../components/PanelText';
-import { Screen } from '../../components/Screen';
-import { Steps } from '../../components/Steps';
-import { Text } from '../../components/Text';
-import { useGo } from '../../components/useGo';
+import { nutrientsLine } from '../../components/product/nutrientWords';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Fold } from '../../components/ui/Fold';
+import { Notice } from '../../components/ui/Notice';
+import { PanelText } from '../../components/ui/PanelText';
+import { Screen } from '../../components/ui/Screen';
+import { Steps } from '../../components/ui/Steps';
+import { Text } from '../../components/ui/Text';
+import { useNavigate } from '../../components/useNavigate';
+import { mixParams } from '../../utils/drafts/mixLink';
+import { isCalibrated } from '../../utils/drafts/sprayer';
 import { ifGiven } from '../../utils/lawn/calculator/problems';
 import { sheetFor } from '../../utils/lawn/mix/sheet';
 import type { Batch } from '../../utils/lawn/mix/totals';
-import { mixParams } from '../../utils/services/calculator/mixLink';
-import { isCalibrated } from '../../utils/services/calculator/sprayer';
-import { useFormat } from '../../utils/store/profile';
-import { selectSprayer } from '../../utils/store/sprayer';
-import { useAppSelector } from '../../utils/store/store';
+import { useMix, type LiveMix } from '../../utils/store/calculator/mix';
+import { selectSprayer } from '../../utils/store/calculator/sprayer';
+import { useAppSelector } from '../../utils/store/hooks';
+import { useFormat } from '../../utils/store/records/profile';
 import { storedOf } from '../../utils/units/entries';
 import { formatMeasure } from '../../utils/units/measures';
 import { ChecklistSection } from './ChecklistSection';
 import { MixNextSteps } from './MixNextSteps';
 import { batchLine, mixNotices, overLimitNotice } from './mixWords';
 import { checklistsOf, clashNotices, jarTestSteps, LABEL_FIRST } from './sheetWords';
-import { useMix, type LiveMix } from './useMix';
 
 function FilledSheet({ mix, batch }: { mix: LiveMix; batch: Batch }): ReactElement {
-  const go = useGo();
+  const navigation = useNavigate();
   const format = useFormat();
   const share = useShare('combined');
   const sprayer = useAppSelector(selectSprayer);
@@ -75,7 +75,7 @@ function FilledSheet({ mix, batch }: { mix: LiveMix; batch: Batch }): ReactEleme
           <Button
             kind="plain"
             label="Calibrate the sprayer"
-            onPress={() => go.navigate('CalibrateSprayer')}
+            onPress={() => navigation.navigate('CalibrateSprayer')}
           />
         </Notice>
       )}

@@ -1,7 +1,7 @@
 import React, { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components/Text';
-import { PALETTES } from '../../components/theme';
+import { Text } from '../../components/ui/Text';
+import { PALETTES } from '../../components/ui/theme';
 
 /** A row's number, in the colour of its part of the bars. */
 export const RowBadge = memo(({ index }: { index: number }) => (

@@ -1,7 +1,6 @@
 import React, { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useStore } from 'react-redux';
-import { Button } from '../../components/Button';
 import { AnalysisFields } from '../../components/calculator/AnalysisFields';
 import { BagField, PriceField } from '../../components/calculator/BagFields';
 import { ControlFields } from '../../components/calculator/ControlFields';
@@ -15,27 +14,29 @@ import { AnyOf } from '../../components/fields/Choices';
 import { optionsOf } from '../../components/fields/options';
 import { SelectField } from '../../components/fields/SelectField';
 import { TextField } from '../../components/fields/TextField';
-import { Fold } from '../../components/Fold';
-import { Columns } from '../../components/Layout';
 import {
   formOf,
   FORMULATION_LABELS,
   INGREDIENT_LABELS,
   WAY_LABELS,
   wayOf,
-} from '../../components/productWords';
-import { space } from '../../components/theme';
-import { useToast } from '../../components/Toast';
+} from '../../components/product/productWords';
+import { Button } from '../../components/ui/Button';
+import { Fold } from '../../components/ui/Fold';
+import { Columns } from '../../components/ui/Layout';
+import { space } from '../../components/ui/theme';
+import { useToast } from '../../components/ui/Toast';
 import { useSteady } from '../../components/useSteady';
 import type { ProductDraft, RowDraft } from '../../types/calculatorDraft';
+import { withRates, withRowBack } from '../../utils/drafts/editMix';
 import type { Field } from '../../utils/lawn/calculator/problems';
 import { isPesticide } from '../../utils/lawn/products';
-import { withRates, withRowBack } from '../../utils/services/calculator/editMix';
-import { asForm } from '../../utils/services/calculator/editProduct';
-import { keptMix, patched, useChange, type Change } from '../../utils/store/calculator';
-import { useFormat } from '../../utils/store/profile';
-import { useAppSelector, type AppState } from '../../utils/store/store';
-import { selectMix } from './useMix';
+import { asForm } from '../../utils/product/editProduct';
+import { patched, persistedMix, useChange, type Edit } from '../../utils/store/calculator/drafts';
+import { selectMix } from '../../utils/store/calculator/mix';
+import { useAppSelector } from '../../utils/store/hooks';
+import { useFormat } from '../../utils/store/records/profile';
+import type { AppState } from '../../utils/store/store';
 
 const WAYS = optionsOf(WAY_LABELS);
 
@@ -77,14 +78,14 @@ export const RowEditor = memo(({ draft }: { draft: RowDraft }) => {
   const store = useStore<AppState>();
   const format = useFormat();
   const toast = useToast();
-  const changeMix = useChange(keptMix);
-  const solving = useAppSelector(state => keptMix.select(state).solving);
+  const changeMix = useChange(persistedMix);
+  const solving = useAppSelector(state => persistedMix.select(state).solving);
   const solved = useAppSelector(state => selectMix(state).solution?.solvedIds.includes(id));
   const blocker = useAppSelector(
     state => selectMix(state).totals.incomplete.find(row => row.id === id)?.blocker,
     shallowEqual,
   );
-  const change = useCallback<Change<RowDraft>>(
+  const change = useCallback<Edit<RowDraft>>(
     patch =>
       changeMix(({ rows }) => ({
         rows: rows.map(row => (row.id === id ? patched(row, patch) : row)),
@@ -92,7 +93,7 @@ export const RowEditor = memo(({ draft }: { draft: RowDraft }) => {
     [changeMix, id],
   );
   const remove = (): void => {
-    const { rows } = keptMix.select(store.getState());
+    const { rows } = persistedMix.select(store.getState());
     const index = rows.findIndex(row => row.id === id);
     changeMix({ rows: rows.filter(row => row.id !== id) });
     toast('Removed.', {

@@ -1,14 +1,14 @@
 import React, { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLateSelector } from '../../components/afterPaint';
-import { Icon } from '../../components/Icon';
-import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
-import { space } from '../../components/theme';
-import { useFormat } from '../../utils/store/profile';
+import { Icon } from '../../components/ui/Icon';
+import { Tappable } from '../../components/ui/Tappable';
+import { Text } from '../../components/ui/Text';
+import { space } from '../../components/ui/theme';
+import { useFormat } from '../../utils/store/records/profile';
 import { rowWords, type RowWords } from './mixWords';
 import { RowBadge } from './RowBadge';
-import { selectMix } from './useMix';
+import { selectMix } from '../../utils/store/calculator/mix';
 
 interface Props {
   id: string;

@@ -1,19 +1,21 @@
 import React, { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Text } from '../../components/Text';
-import { space, themedStyles } from '../../components/theme';
+import { Button } from '../../components/ui/Button';
+import { Text } from '../../components/ui/Text';
+import { space, themedStyles } from '../../components/ui/theme';
+import { nextId } from '../../utils/base/ids';
+import { rowOf } from '../../utils/drafts/blankDrafts';
 import { MAX_ROWS } from '../../utils/lawn/mix/rows';
-import { blankProduct, nextId, rowOf } from '../../utils/services/calculator/blankDrafts';
-import { keptMix, useChange } from '../../utils/store/calculator';
-import { useAppSelector } from '../../utils/store/store';
+import { blankProduct } from '../../utils/product/blankProduct';
+import { persistedMix, useChange } from '../../utils/store/calculator/drafts';
+import { useAppSelector } from '../../utils/store/hooks';
 import { RowEditor } from './RowEditor';
 import { RowLine } from './RowLine';
 
 export function Rows(): ReactElement {
   const styles = useStyles();
-  const rows = useAppSelector(state => keptMix.select(state).rows);
-  const change = useChange(keptMix);
+  const rows = useAppSelector(state => persistedMix.select(state).rows);
+  const change = useChange(persistedMix);
   // Until the user chooses, a lone row is open and several are folded.
   const [chosenId, setOpenId] = useState<string | null>();
   const openId = chosenId === undefined && rows.length === 1 ? rows[0]!.id : chosenId;

@@ -1,24 +1,24 @@
 import React, { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/ui/Button';
 import { NutrientBars } from '../../components/calculator/NutrientBars';
 import { blockerHeadline } from '../../components/calculator/problemWords';
-import { Notice } from '../../components/Notice';
-import { PanelText } from '../../components/PanelText';
-import { space } from '../../components/theme';
+import { Notice } from '../../components/ui/Notice';
+import { PanelText } from '../../components/ui/PanelText';
+import { space } from '../../components/ui/theme';
 import { scaledToLimit, type OverLimit } from '../../utils/lawn/mix/totals';
-import { withRates } from '../../utils/services/calculator/editMix';
-import { keptMix, useChange } from '../../utils/store/calculator';
-import { useFormat } from '../../utils/store/profile';
+import { withRates } from '../../utils/drafts/editMix';
+import { persistedMix, useChange } from '../../utils/store/calculator/drafts';
+import { useFormat } from '../../utils/store/records/profile';
 import { Amounts } from './Amounts';
 import { batchLine, mixNotices, overLimitNotice, solutionNotices } from './mixWords';
-import { useMix } from './useMix';
+import { useMix } from '../../utils/store/calculator/mix';
 
 export function TotalsPanel(): ReactElement {
   const format = useFormat();
   const mix = useMix();
   const { rows, totals, solution } = mix;
-  const change = useChange(keptMix);
+  const change = useChange(persistedMix);
   const { batch, dosed, overLimit } = totals;
   const started = dosed.length > 0;
   const segments = dosed.map(({ id, nutrients }) => ({

@@ -1,4 +1,3 @@
-import { NUTRIENT_NAMES } from '../../components/calculator/nutrientWords';
 import {
   blockerHeadline,
   blockerReason,
@@ -6,16 +5,16 @@ import {
   warningWords,
   type Worded,
 } from '../../components/calculator/problemWords';
+import { NUTRIENT_NAMES } from '../../components/product/nutrientWords';
+import { dotted, listOf, saidOnce } from '../../utils/base/text';
 import { STRAIGHTS } from '../../utils/lawn/calculator/generics';
 import { isFixed, type BlockedRow, type DosedRow, type Row } from '../../utils/lawn/mix/rows';
 import type { Solution } from '../../utils/lawn/mix/solve';
 import type { Batch, OverLimit, Totals } from '../../utils/lawn/mix/totals';
-import { analysisText } from '../../utils/services/calculator/readProduct';
+import { analysisText } from '../../utils/product/readProduct';
+import type { LiveMix } from '../../utils/store/calculator/mix';
 import type { Format } from '../../utils/units/format';
-import { formatMoney } from '../../utils/units/formatNumber';
 import { formatMeasure, formatRate } from '../../utils/units/measures';
-import { dotted, listOf, saidOnce } from '../../utils/units/words';
-import type { LiveMix } from './useMix';
 
 export const namesOf = (rows: readonly Row[]): string => listOf(rows.map(row => row.name));
 
@@ -68,7 +67,8 @@ export function batchLine(batch: Batch, format: Format): string {
   return dotted([
     `On ${format.area(batch.areaSqFt)}`,
     batch.sprayGal !== null && `${format.water(batch.sprayGal)} of spray`,
-    batch.cost !== null && `${formatMoney(batch.cost)}${unpriced ? ' for those with a price' : ''}`,
+    batch.cost !== null &&
+      `${format.money(batch.cost)}${unpriced ? ' for those with a price' : ''}`,
   ]);
 }
 

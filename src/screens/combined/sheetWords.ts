@@ -1,5 +1,5 @@
 import type { Worded } from '../../components/calculator/problemWords';
-import { INGREDIENT_LABELS } from '../../components/productWords';
+import { INGREDIENT_LABELS } from '../../components/product/productWords';
 import type { Formulation } from '../../types/records/product';
 import { JAR_TEST_GAL, type Measure, type Sheet, type TankLoad } from '../../utils/lawn/mix/sheet';
 import type { Portion } from '../../utils/lawn/mix/totals';

@@ -1,30 +1,29 @@
 import React, { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Section } from '../../components/Layout';
-import { ListRow } from '../../components/ListRow';
-import { loggedAmount } from '../../components/productWords';
+import { loggedAmount } from '../../components/product/productWords';
 import { NotificationsOff } from '../../components/reminders/NotificationsOff';
 import { ReminderRow } from '../../components/reminders/ReminderRow';
-import { Text } from '../../components/Text';
-import { useGo } from '../../components/useGo';
+import { Button } from '../../components/ui/Button';
+import { Section } from '../../components/ui/Layout';
+import { ListRow } from '../../components/ui/ListRow';
+import { Text } from '../../components/ui/Text';
+import { useNavigate } from '../../components/useNavigate';
 import type { Application } from '../../types/records/application';
 import type { Day } from '../../types/records/fields';
-import { formatDay } from '../../utils/dates';
+import { formatDay } from '../../utils/base/dates';
+import { dotted, listOf } from '../../utils/base/text';
 import { lastApplications } from '../../utils/lawn/log/history';
-import { selectProductsById } from '../../utils/store/named';
-import { useFormat } from '../../utils/store/profile';
-import { useRecords } from '../../utils/store/records';
-import { selectReminders } from '../../utils/store/reminders';
-import { useAppSelector } from '../../utils/store/store';
-import { useActiveZones } from '../../utils/store/zones';
-import { formatNumber } from '../../utils/units/formatNumber';
-import { dotted, listOf } from '../../utils/units/words';
+import { useAppSelector } from '../../utils/store/hooks';
+import { selectReminders } from '../../utils/store/log/reminders';
+import { selectProductsById, useActiveZones } from '../../utils/store/records/productsAndZones';
+import { useFormat } from '../../utils/store/records/profile';
+import { useRecords } from '../../utils/store/records/selectors';
 
 const SHOWN = 4;
 
 export function ComingUp({ today }: { today: Day }): ReactElement {
-  const go = useGo();
+  const format = useFormat();
+  const navigation = useNavigate();
   const reminders = useAppSelector(selectReminders);
   return (
     <Section
@@ -33,8 +32,8 @@ export function ComingUp({ today }: { today: Day }): ReactElement {
         reminders.length > SHOWN && (
           <Button
             kind="plain"
-            label={`See all ${formatNumber(reminders.length)}`}
-            onPress={() => go.navigate('Reminders')}
+            label={`See all ${format.number(reminders.length)}`}
+            onPress={() => navigation.navigate('Reminders')}
           />
         )
       }
@@ -56,7 +55,7 @@ export function ComingUp({ today }: { today: Day }): ReactElement {
 }
 
 export function LastApplications(): ReactElement {
-  const go = useGo();
+  const navigation = useNavigate();
   const format = useFormat();
   const zones = useActiveZones();
   const logs = useRecords('application');
@@ -68,7 +67,7 @@ export function LastApplications(): ReactElement {
     <Section title="Last application">
       <View>
         {zones.length === 0 && (
-          <ListRow title="Add a zone" icon="plus" onPress={() => go.navigate('ZoneEdit')} />
+          <ListRow title="Add a zone" icon="plus" onPress={() => navigation.navigate('ZoneEdit')} />
         )}
         {zones.map(({ id, name }) => {
           const mixed = latest.get(id) ?? [];
@@ -82,14 +81,14 @@ export function LastApplications(): ReactElement {
                 mixed.length === 1 && loggedAmount(log, format),
                 formatDay(log.date),
               ])}
-              onPress={() => go.navigate('LogEdit', { id: log.id })}
+              onPress={() => navigation.navigate('LogEdit', { id: log.id })}
             />
           ) : (
             <ListRow
               key={id}
               title={name}
               detail="Nothing logged yet"
-              onPress={() => go.navigate('LogApplication', { zoneId: id })}
+              onPress={() => navigation.navigate('LogApplication', { zoneId: id })}
             />
           );
         })}

@@ -1,23 +1,23 @@
 import React, { type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card, Section } from '../../components/Layout';
 import { LapsedContext } from '../../components/ReadOnly';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { useGo } from '../../components/useGo';
+import { Button } from '../../components/ui/Button';
+import { Card, Section } from '../../components/ui/Layout';
+import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { useNavigate } from '../../components/useNavigate';
 import { GddSummary } from '../../components/weather/GddSummary';
 import { WateringLine } from '../../components/weather/WateringLine';
 import { WeatherSummary } from '../../components/weather/WeatherSummary';
-import { formatDay } from '../../utils/dates';
-import { useToday } from '../../utils/services/useNow';
-import { useProAccess } from '../../utils/store/pro';
-import { selectReminders } from '../../utils/store/reminders';
-import { useAppSelector } from '../../utils/store/store';
+import { formatDay } from '../../utils/base/dates';
+import { useToday } from '../../utils/device/useNow';
+import { useProAccess } from '../../utils/store/billing/proAccess';
+import { useAppSelector } from '../../utils/store/hooks';
+import { selectReminders } from '../../utils/store/log/reminders';
 import { ComingUp, LastApplications } from './Dashboard';
 
 function LockCard(): ReactElement {
-  const go = useGo();
+  const navigation = useNavigate();
   return (
     <Card>
       <Text variant="heading">Never miss or double a feed</Text>
@@ -25,13 +25,13 @@ function LockCard(): ReactElement {
         Pro adds reminders and each zone’s last application here, with the log and your own products
         behind them.
       </Text>
-      <Button icon="lock" label="See Pro" onPress={() => go.navigate('Paywall')} />
+      <Button icon="lock" label="See Pro" onPress={() => navigation.navigate('Paywall')} />
     </Card>
   );
 }
 
 export function HomeScreen(): ReactElement {
-  const go = useGo();
+  const navigation = useNavigate();
   const today = useToday();
   const access = useProAccess();
   // What is due goes above the weather.
@@ -47,7 +47,7 @@ export function HomeScreen(): ReactElement {
             kind="main"
             icon="calculator-variant"
             label="How much do I put down?"
-            onPress={() => go.navigate('Tabs', { screen: 'Calculator' })}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Calculator' })}
           />
         }
       >

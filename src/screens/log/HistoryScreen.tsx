@@ -1,29 +1,33 @@
 import React, { memo, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton } from '../../components/Button';
-import { CategoryChip } from '../../components/CategoryChip';
-import { EmptyState } from '../../components/EmptyState';
+import { useAfterPaint } from '../../components/afterPaint';
 import { namedOptions } from '../../components/fields/options';
 import { SelectField } from '../../components/fields/SelectField';
-import { Columns, Section } from '../../components/Layout';
-import { ListRow } from '../../components/ListRow';
-import { ListScreen } from '../../components/ListScreen';
-import { loggedAmount } from '../../components/productWords';
-import { Text } from '../../components/Text';
-import { space } from '../../components/theme';
-import { useAfterPaint } from '../../components/afterPaint';
-import { useGo } from '../../components/useGo';
+import { CategoryChip } from '../../components/product/CategoryChip';
+import { loggedAmount } from '../../components/product/productWords';
+import { Button, IconButton } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Columns, Section } from '../../components/ui/Layout';
+import { ListRow } from '../../components/ui/ListRow';
+import { ListScreen } from '../../components/ui/ListScreen';
+import { Text } from '../../components/ui/Text';
+import { space } from '../../components/ui/theme';
+import { useNavigate } from '../../components/useNavigate';
 import type { Application } from '../../types/records/application';
 import type { ScreenProps } from '../../types/routes';
-import { formatDay } from '../../utils/dates';
+import { formatDay } from '../../utils/base/dates';
+import { dotted } from '../../utils/base/text';
 import { groupedByProduct } from '../../utils/lawn/log/history';
 import { seasonIdOf } from '../../utils/lawn/seasons';
-import { selectProductsById, selectZones, selectZonesById } from '../../utils/store/named';
-import { useFormat } from '../../utils/store/profile';
-import { useRecords, useRefusal } from '../../utils/store/records';
-import { selectActiveSeasonYear, selectClosedSeasons } from '../../utils/store/seasons';
-import { useAppSelector } from '../../utils/store/store';
-import { dotted } from '../../utils/units/words';
+import { useAppSelector } from '../../utils/store/hooks';
+import { selectActiveSeasonYear, selectClosedSeasons } from '../../utils/store/log/seasons';
+import {
+  selectProductsById,
+  selectZones,
+  selectZonesById,
+} from '../../utils/store/records/productsAndZones';
+import { useFormat } from '../../utils/store/records/profile';
+import { useRecords, useRefusal } from '../../utils/store/records/selectors';
 
 const ALL = 'all';
 
@@ -40,7 +44,7 @@ const ProductHeading = memo(({ id, count }: { id: string; count: number }) => {
 });
 
 const EntryRow = memo(({ log }: { log: Application }) => {
-  const go = useGo();
+  const go = useNavigate();
   const format = useFormat();
   const zone = useAppSelector(state => selectZonesById(state).get(log.zoneId));
   const refusal = useRefusal('application', log.id);
@@ -66,7 +70,7 @@ const EntryRow = memo(({ log }: { log: Application }) => {
 });
 
 export function HistoryScreen({ route, navigation }: ScreenProps<'Log'>): ReactElement {
-  const go = useGo();
+  const go = useNavigate();
   // Regrouping years of logs waits until a save has been answered.
   const logs = useAfterPaint(useRecords('application'));
   const zones = useAppSelector(selectZones);

@@ -1,14 +1,13 @@
 import React, { type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
-import { useGo } from '../../components/useGo';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Screen } from '../../components/ui/Screen';
+import { useNavigate } from '../../components/useNavigate';
 import type { ScreenProps } from '../../types/routes';
-import { useToday } from '../../utils/services/useNow';
-import { keptLogDraft } from '../../utils/store/logDraft';
-import { selectProducts } from '../../utils/store/named';
-import { useAppSelector } from '../../utils/store/store';
-import { useActiveZones } from '../../utils/store/zones';
+import { useToday } from '../../utils/device/useNow';
+import { useAppSelector } from '../../utils/store/hooks';
+import { persistedLogDraft } from '../../utils/store/log/logDraft';
+import { selectProducts, useActiveZones } from '../../utils/store/records/productsAndZones';
 import { blankRow, rowsOfDraft, treatedEntry } from './logForm';
 import { LogFormScreen } from './LogFormScreen';
 
@@ -17,12 +16,12 @@ const TITLE = 'Log Application';
 export function LogApplicationScreen({
   route: { params },
 }: ScreenProps<'LogApplication'>): ReactElement {
-  const go = useGo();
+  const navigation = useNavigate();
   const today = useToday();
   const products = useAppSelector(selectProducts);
   const allZones = useActiveZones();
   const draft = useAppSelector(state =>
-    params?.from === 'calculator' ? keptLogDraft.select(state) : null,
+    params?.from === 'calculator' ? persistedLogDraft.select(state) : null,
   );
   if (!draft && products.every(product => product.archived)) {
     return (
@@ -32,7 +31,11 @@ export function LogApplicationScreen({
           title="No products yet"
           text="Add the product first, or tap “Log this” in the calculator."
         >
-          <Button kind="main" label="Add a product" onPress={() => go.navigate('ProductEdit')} />
+          <Button
+            kind="main"
+            label="Add a product"
+            onPress={() => navigation.navigate('ProductEdit')}
+          />
         </EmptyState>
       </Screen>
     );

@@ -1,13 +1,13 @@
 import React, { type ReactElement } from 'react';
-import { Button } from '../../components/Button';
+import { useReopen } from '../../components/calculator/useReopen';
 import { useOpened } from '../../components/form/useOpened';
 import { useRemove } from '../../components/form/useRemove';
-import { NotFound } from '../../components/NotFound';
-import { useReopen } from '../../components/useReopen';
+import { Button } from '../../components/ui/Button';
+import { NotFound } from '../../components/ui/NotFound';
 import type { ScreenProps } from '../../types/routes';
-import { selectZonesById } from '../../utils/store/named';
-import { useRecord, useRecords } from '../../utils/store/records';
-import { useAppSelector } from '../../utils/store/store';
+import { useAppSelector } from '../../utils/store/hooks';
+import { selectZonesById } from '../../utils/store/records/productsAndZones';
+import { useRecord, useRecords } from '../../utils/store/records/selectors';
 import { valuesOfLog } from './logForm';
 import { LogFormScreen } from './LogFormScreen';
 

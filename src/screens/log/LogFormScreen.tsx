@@ -1,25 +1,25 @@
 import React, { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { overLimitWords } from '../../components/calculator/problemWords';
-import { useConfirm } from '../../components/Confirm';
 import { namedOptions } from '../../components/fields/options';
 import { FormAnyOf, FormDay, FormQuantity, FormText } from '../../components/form/FormFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useRecordForm } from '../../components/form/useRecordForm';
-import { Notice } from '../../components/Notice';
-import { useToast } from '../../components/Toast';
-import type { Change } from '../../types/records';
+import { useConfirm } from '../../components/ui/Confirm';
+import { Notice } from '../../components/ui/Notice';
+import { useToast } from '../../components/ui/Toast';
+import type { RecordChange } from '../../types/records';
 import type { Application } from '../../types/records/application';
-import { formatDay } from '../../utils/dates';
+import { formatDay } from '../../utils/base/dates';
 import { tooCloseTo } from '../../utils/lawn/log/applications';
 import { isOverNitrogenLimit } from '../../utils/lawn/nutrients';
 import { seasonIdOf } from '../../utils/lawn/seasons';
-import { selectProductsById, selectZonesById } from '../../utils/store/named';
-import { useFormat } from '../../utils/store/profile';
-import { useRecords, useRefusal } from '../../utils/store/records';
-import { selectActiveSeasonYear, selectClosedSeason } from '../../utils/store/seasons';
-import { useAppSelector } from '../../utils/store/store';
-import { useWrite } from '../../utils/store/write';
+import { useAppSelector } from '../../utils/store/hooks';
+import { selectActiveSeasonYear, selectClosedSeason } from '../../utils/store/log/seasons';
+import { selectProductsById, selectZonesById } from '../../utils/store/records/productsAndZones';
+import { useFormat } from '../../utils/store/records/profile';
+import { useRecords, useRefusal } from '../../utils/store/records/selectors';
+import { useWrite } from '../../utils/store/records/write';
 import { AREA_UNITS } from '../../utils/units/units';
 import { changesOf, previewOf, type Context } from './logEntries';
 import { loggedOf, logSchema, type Logged, type LogValues } from './logForm';
@@ -35,7 +35,7 @@ interface Props {
 
 /** A sentence for each entry that the double-apply guard stops. */
 function guardLines(
-  changes: Change[],
+  changes: RecordChange[],
   logs: readonly Application[],
   { products, zones, editing }: Context,
 ): string[] {

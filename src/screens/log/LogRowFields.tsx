@@ -3,15 +3,15 @@ import { useFormContext } from 'react-hook-form';
 import { warningWords } from '../../components/calculator/problemWords';
 import { namedOptions } from '../../components/fields/options';
 import { FormNumber, FormQuantity, FormSelect, FormText } from '../../components/form/FormFields';
-import { Card, Stack } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
+import { Card, Stack } from '../../components/ui/Layout';
+import { Notice } from '../../components/ui/Notice';
 import type { Product } from '../../types/records/product';
 import { materialOfProduct } from '../../utils/lawn/log/amounts';
-import { amountUnits, hasUnitIn } from '../../utils/services/calculator/fieldUnits';
-import { useFormat } from '../../utils/store/profile';
+import { amountUnits, hasUnitIn } from '../../utils/product/fieldUnits';
+import { useFormat } from '../../utils/store/records/profile';
 import { entryOf } from '../../utils/units/entries';
 import { WEIGHT_UNITS } from '../../utils/units/units';
-import type { Dose } from './logEntries';
+import type { CheckedRow } from './logEntries';
 import { labelOf, NEW_PRODUCT, type LogValues, type RowValues } from './logForm';
 
 interface Props {
@@ -20,7 +20,7 @@ interface Props {
   /** Numbers the labels in a mix. */
   numbered: boolean;
   products: ReadonlyMap<string, Product>;
-  dose: Dose | null;
+  dose: CheckedRow | null;
 }
 
 export function LogRowFields({ index, row, numbered, products, dose }: Props): ReactElement {

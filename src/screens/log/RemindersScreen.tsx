@@ -1,11 +1,11 @@
 import React, { type ReactElement } from 'react';
-import { EmptyState } from '../../components/EmptyState';
-import { ListScreen } from '../../components/ListScreen';
 import { NotificationsOff } from '../../components/reminders/NotificationsOff';
 import { ReminderRow } from '../../components/reminders/ReminderRow';
-import { useToday } from '../../utils/services/useNow';
-import { selectReminders } from '../../utils/store/reminders';
-import { useAppSelector } from '../../utils/store/store';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { ListScreen } from '../../components/ui/ListScreen';
+import { useToday } from '../../utils/device/useNow';
+import { useAppSelector } from '../../utils/store/hooks';
+import { selectReminders } from '../../utils/store/log/reminders';
 
 export function RemindersScreen(): ReactElement {
   const today = useToday();

@@ -1,15 +1,15 @@
-import type { Change } from '../../types/records';
+import type { RecordChange } from '../../types/records';
 import type { Application } from '../../types/records/application';
 import type { Product } from '../../types/records/product';
 import type { Zone } from '../../types/records/zone';
 import type { Blocked, Warning } from '../../utils/lawn/calculator/problems';
 import { zonesAreaSqFt } from '../../utils/lawn/calculator/zoneShares';
-import { exceeds, sum } from '../../utils/lawn/limits';
+import { exceeds, sum } from '../../utils/base/numbers';
 import { storedRatePer1k } from '../../utils/lawn/log/amounts';
 import { deliveredBy, rescaled, splitOverZones } from '../../utils/lawn/log/applications';
 import { perThousand, type Npk } from '../../utils/lawn/nutrients';
 import { isPesticide } from '../../utils/lawn/products';
-import { newId } from '../../utils/services/ids';
+import { newId } from '../../utils/base/ids';
 import { storedOf } from '../../utils/units/entries';
 import { amountOf, labelOf, NEW_PRODUCT, type Logged, type LogValues } from './logForm';
 
@@ -20,7 +20,7 @@ export interface Context {
   editing?: Application;
 }
 
-export interface Dose {
+export interface CheckedRow {
   label: Omit<Product, 'id'>;
   amount: number;
   nutrients: Npk | Blocked;
@@ -31,7 +31,7 @@ export interface Preview {
   zones: Zone[];
   areaSqFt: number;
   /** Null for a row that isn't filled in yet. */
-  doses: (Dose | null)[];
+  doses: (CheckedRow | null)[];
   nLbPer1k: number;
 }
 
@@ -80,9 +80,9 @@ export function changesOf(
   logged: Logged,
   { zones, areaSqFt, doses }: Preview,
   { seasonId, editing }: Context,
-): Change[] {
+): RecordChange[] {
   const mixId = editing?.mixId ?? (logged.rows.length > 1 ? newId() : null);
-  return logged.rows.flatMap((row, index): Change[] => {
+  return logged.rows.flatMap((row, index): RecordChange[] => {
     const dose = doses[index];
     if (!dose || zones.length === 0) {
       throw new Error('The product or the zone is no longer there. Pick another.');
@@ -96,7 +96,7 @@ export function changesOf(
     const isNew = row.productId === NEW_PRODUCT;
     const productId = isNew ? newId() : row.productId;
     const entries = splitOverZones(label, amount, zones, areaSqFt, nutrients).map(
-      (dosage, at): Change => ({
+      (dosage, at): RecordChange => ({
         type: 'application',
         data: {
           ...dosage,

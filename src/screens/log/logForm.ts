@@ -2,14 +2,13 @@ import * as z from 'zod';
 import type { Entry, Typed } from '../../types/entry';
 import type { LogDraft } from '../../types/logDraft';
 import { applicationSchema, type Application } from '../../types/records/application';
-import { id, intervalDays, name } from '../../types/records/fields';
-import type { Day } from '../../types/records/fields';
+import { id, intervalDays, name, type Day } from '../../types/records/fields';
 import type { Product } from '../../types/records/product';
 import { zoneSchema, type Zone } from '../../types/records/zone';
 import { zonesAreaSqFt } from '../../utils/lawn/calculator/zoneShares';
 import { isWeight, storedAmount } from '../../utils/lawn/log/amounts';
 import { libraryMatch } from '../../utils/lawn/log/applications';
-import { amountUnits, readableAmountUnit } from '../../utils/services/calculator/fieldUnits';
+import { amountUnits, readableAmountUnit } from '../../utils/product/fieldUnits';
 import { entryOf, numberOf, requiredIn, storedOf } from '../../utils/units/entries';
 
 /** In a row's product picker: save what was typed in the calculator as a new product. */

@@ -1,11 +1,11 @@
 import React, { type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { IconName } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { Screen } from '../../components/Screen';
-import { useGo } from '../../components/useGo';
-import { useProAccess } from '../../utils/store/pro';
-import { dotted } from '../../utils/units/words';
+import type { IconName } from '../../components/ui/Icon';
+import { ListRow } from '../../components/ui/ListRow';
+import { Screen } from '../../components/ui/Screen';
+import { useNavigate } from '../../components/useNavigate';
+import { useProAccess } from '../../utils/store/billing/proAccess';
+import { dotted } from '../../utils/base/text';
 
 const PLACES = [
   ['Zones', 'Zones', 'The parts of your lawn and their sizes', 'vector-square'],
@@ -21,7 +21,7 @@ const PLACES = [
 const FREE = ['Zones', 'Tools', 'Settings'];
 
 export function MoreScreen(): ReactElement {
-  const go = useGo();
+  const navigation = useNavigate();
   const locked = useProAccess() === 'locked';
   return (
     <Screen title="More">
@@ -32,7 +32,7 @@ export function MoreScreen(): ReactElement {
             title={title}
             detail={dotted([locked && !FREE.includes(name) && 'Pro', detail])}
             icon={icon}
-            onPress={() => go.navigate(name)}
+            onPress={() => navigation.navigate(name)}
           />
         ))}
       </View>

@@ -2,7 +2,7 @@ import React, { type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { usualDensity } from '../../components/calculator/problemWords';
 import { optionsOf } from '../../components/fields/options';
-import { Fold } from '../../components/Fold';
+import { Fold } from '../../components/ui/Fold';
 import {
   FormAnyOf,
   FormCheck,
@@ -14,7 +14,7 @@ import {
 import { FormScreen } from '../../components/form/FormScreen';
 import { useEditedNamed } from '../../components/form/useEdited';
 import { useRecordForm } from '../../components/form/useRecordForm';
-import { Columns } from '../../components/Layout';
+import { Columns } from '../../components/ui/Layout';
 import {
   AFTERCARE_LABELS,
   CATEGORY_LABELS,
@@ -22,13 +22,13 @@ import {
   FORMULATION_LABELS,
   INGREDIENT_LABELS,
   WAY_LABELS,
-} from '../../components/productWords';
+} from '../../components/product/productWords';
 import { productSchema } from '../../types/records/product';
 import type { ScreenProps } from '../../types/routes';
 import { isPossibleDensity } from '../../utils/lawn/calculator/material';
 import { isDry, isPesticide } from '../../utils/lawn/products';
-import { amountUnits, perAreaUnits } from '../../utils/services/calculator/fieldUnits';
-import { useFormat } from '../../utils/store/profile';
+import { amountUnits, perAreaUnits } from '../../utils/product/fieldUnits';
+import { useFormat } from '../../utils/store/records/profile';
 import { DENSITY_UNITS } from '../../utils/units/units';
 import { recordOf, valuesOf } from './productForm';
 

@@ -1,22 +1,22 @@
 import React, { memo, useMemo, useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { CategoryChip } from '../../components/CategoryChip';
-import { EmptyState } from '../../components/EmptyState';
-import { TextField } from '../../components/fields/TextField';
-import { ListRow } from '../../components/ListRow';
-import { ListScreen } from '../../components/ListScreen';
-import { CATEGORY_LABELS, WAY_LABELS, wayOf } from '../../components/productWords';
 import { useAfterPaint } from '../../components/afterPaint';
-import { useGo } from '../../components/useGo';
+import { TextField } from '../../components/fields/TextField';
+import { CategoryChip } from '../../components/product/CategoryChip';
+import { CATEGORY_LABELS, WAY_LABELS, wayOf } from '../../components/product/productWords';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { ListRow } from '../../components/ui/ListRow';
+import { ListScreen } from '../../components/ui/ListScreen';
+import { useNavigate } from '../../components/useNavigate';
 import type { Product } from '../../types/records/product';
-import { analysisText } from '../../utils/services/calculator/readProduct';
-import { searchIn } from '../../utils/services/search';
-import { selectProducts } from '../../utils/store/named';
-import { useAppSelector } from '../../utils/store/store';
-import { dotted } from '../../utils/units/words';
+import { searchIn } from '../../utils/base/search';
+import { dotted } from '../../utils/base/text';
+import { analysisText } from '../../utils/product/readProduct';
+import { useAppSelector } from '../../utils/store/hooks';
+import { selectProducts } from '../../utils/store/records/productsAndZones';
 
 const ProductRow = memo(({ product }: { product: Product }) => {
-  const go = useGo();
+  const navigation = useNavigate();
   const detail = [
     product.archived && 'Archived',
     analysisText(product),
@@ -27,7 +27,7 @@ const ProductRow = memo(({ product }: { product: Product }) => {
     <ListRow
       title={product.name}
       detail={dotted(detail)}
-      onPress={() => go.navigate('ProductEdit', { id: product.id })}
+      onPress={() => navigation.navigate('ProductEdit', { id: product.id })}
     >
       <CategoryChip category={product.category} />
     </ListRow>
@@ -38,7 +38,7 @@ const wordsOf = (product: Product): string =>
   `${product.name} ${analysisText(product)} ${CATEGORY_LABELS[product.category]} ${product.notes}`;
 
 export function ProductsScreen(): ReactElement {
-  const go = useGo();
+  const navigation = useNavigate();
   const products = useAppSelector(selectProducts);
   const [query, setQuery] = useState('');
   const search = useMemo(
@@ -87,7 +87,7 @@ export function ProductsScreen(): ReactElement {
           kind="main"
           icon="plus"
           label="Add a product"
-          onPress={() => go.navigate('ProductEdit')}
+          onPress={() => navigation.navigate('ProductEdit')}
         />
       }
     />

@@ -1,4 +1,4 @@
-import { formOf, wayOf, type Way } from '../../components/productWords';
+import { formOf, wayOf, type Way } from '../../components/product/productWords';
 import type { Entry, Typed } from '../../types/entry';
 import type {
   Aftercare,
@@ -14,7 +14,7 @@ import {
   perAreaUnits,
   readableAmountUnit,
   readableRateUnit,
-} from '../../utils/services/calculator/fieldUnits';
+} from '../../utils/product/fieldUnits';
 import { entryOf, numberOf, requiredIn, storedOf } from '../../utils/units/entries';
 
 export interface ProductValues {

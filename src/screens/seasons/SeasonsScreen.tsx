@@ -1,24 +1,24 @@
 import React, { useMemo, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { useConfirm } from '../../components/Confirm';
-import { Columns, Figure, Section } from '../../components/Layout';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { useAttempt } from '../../components/Toast';
-import { useGo } from '../../components/useGo';
+import { Button } from '../../components/ui/Button';
+import { useConfirm } from '../../components/ui/Confirm';
+import { Columns, Figure, Section } from '../../components/ui/Layout';
+import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { useAttempt } from '../../components/ui/Toast';
+import { useNavigate } from '../../components/useNavigate';
 import type { Application } from '../../types/records/application';
 import { snapshotSchema, type Snapshot } from '../../types/records/season';
+import { plural } from '../../utils/base/text';
 import { shareFile } from '../../utils/device/shareFile';
+import { useToday } from '../../utils/device/useNow';
 import { closing, hasBegun, partedAtClose, snapshotOf } from '../../utils/lawn/log/closeSeason';
-import { useToday } from '../../utils/services/useNow';
-import { selectProductsById, selectZonesById } from '../../utils/store/named';
-import { useProAccess } from '../../utils/store/pro';
-import { useFormat } from '../../utils/store/profile';
-import { useRecords } from '../../utils/store/records';
-import { selectActiveSeasonYear, selectClosedSeasons } from '../../utils/store/seasons';
-import { useAppDispatch, useAppSelector } from '../../utils/store/store';
-import { writeRecords } from '../../utils/store/write';
-import { plural } from '../../utils/units/words';
+import { useProAccess } from '../../utils/store/billing/proAccess';
+import { useAppDispatch, useAppSelector } from '../../utils/store/hooks';
+import { selectActiveSeasonYear, selectClosedSeasons } from '../../utils/store/log/seasons';
+import { selectProductsById, selectZonesById } from '../../utils/store/records/productsAndZones';
+import { useFormat } from '../../utils/store/records/profile';
+import { useRecords } from '../../utils/store/records/selectors';
+import { writeRecords } from '../../utils/store/records/write';
 import { seasonCsv } from './seasonCsv';
 
 function Totals({ snapshot: { logs, zones, products } }: { snapshot: Snapshot }): ReactElement {
@@ -42,7 +42,7 @@ function Totals({ snapshot: { logs, zones, products } }: { snapshot: Snapshot })
 }
 
 export function SeasonsScreen(): ReactElement {
-  const go = useGo();
+  const navigation = useNavigate();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const attempt = useAttempt();
@@ -106,7 +106,7 @@ export function SeasonsScreen(): ReactElement {
                 label="View logs"
                 accessibilityLabel={`View logs of ${season.year}`}
                 onPress={() =>
-                  go.navigate(
+                  navigation.navigate(
                     'Tabs',
                     { screen: 'Log', params: { season: season.id } },
                     { pop: true },

@@ -1,10 +1,10 @@
 import { unparse } from 'papaparse';
-import { CATEGORY_LABELS } from '../../components/productWords';
+import { CATEGORY_LABELS } from '../../components/product/productWords';
 import type { Application } from '../../types/records/application';
 import type { Product } from '../../types/records/product';
 import type { UnitSystem } from '../../types/records/profile';
 import type { Zone } from '../../types/records/zone';
-import { newestFirst } from '../../utils/lawn/lists';
+import { newestFirst } from '../../utils/base/lists';
 import { isWeight, storedAmount } from '../../utils/lawn/log/amounts';
 import { fromStored, UNITS, type UnitId } from '../../utils/units/units';
 

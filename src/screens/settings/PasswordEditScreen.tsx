@@ -2,9 +2,9 @@ import React, { type ReactElement } from 'react';
 import { FormText } from '../../components/form/FormFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useRecordForm } from '../../components/form/useRecordForm';
-import { useToast } from '../../components/Toast';
+import { useToast } from '../../components/ui/Toast';
 import { newPasswordSchema } from '../../types/auth';
-import { setPassword } from '../../utils/services/auth';
+import { setPassword } from '../../utils/api/auth';
 
 export function PasswordEditScreen(): ReactElement {
   const toast = useToast();

@@ -1,26 +1,27 @@
 import React, { type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { useConfirm } from '../../components/Confirm';
 import { OneOf } from '../../components/fields/Choices';
 import { UNIT_OPTIONS } from '../../components/form/PlaceFields';
-import { Section } from '../../components/Layout';
-import { ListRow } from '../../components/ListRow';
-import { Screen } from '../../components/Screen';
-import { useAttempt } from '../../components/Toast';
-import { useGo } from '../../components/useGo';
+import { Button } from '../../components/ui/Button';
+import { useConfirm } from '../../components/ui/Confirm';
+import { Section } from '../../components/ui/Layout';
+import { ListRow } from '../../components/ui/ListRow';
+import { Screen } from '../../components/ui/Screen';
+import { useAttempt } from '../../components/ui/Toast';
+import { useNavigate } from '../../components/useNavigate';
+import { plural } from '../../utils/base/text';
 import { forgetLink } from '../../utils/device/links';
-import { deleteAccount, signOut } from '../../utils/store/account';
-import { useProfile } from '../../utils/store/profile';
-import { selectUnsentCount, useSession } from '../../utils/store/session';
-import { useAppDispatch, useAppSelector, type AppThunk } from '../../utils/store/store';
-import { useWrite } from '../../utils/store/write';
-import { plural } from '../../utils/units/words';
+import { useAppDispatch, useAppSelector } from '../../utils/store/hooks';
+import { useProfile } from '../../utils/store/records/profile';
+import { useWrite } from '../../utils/store/records/write';
+import { deleteAccount, signOut } from '../../utils/store/session/account';
+import { selectUnsentCount, useSession } from '../../utils/store/session/selectors';
+import type { AppThunk } from '../../utils/store/store';
 import { NotificationsRow } from './NotificationsRow';
 import { SyncRow } from './SyncRow';
 
 export function SettingsScreen(): ReactElement {
-  const go = useGo();
+  const navigation = useNavigate();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const attempt = useAttempt();
@@ -69,7 +70,7 @@ export function SettingsScreen(): ReactElement {
             title="ZIP code"
             detail={profile.zip}
             icon="map-marker"
-            onPress={() => go.navigate('ZipEdit')}
+            onPress={() => navigation.navigate('ZipEdit')}
           />
           <OneOf
             label="Units"
@@ -92,13 +93,13 @@ export function SettingsScreen(): ReactElement {
             title="Pro"
             detail="Plans, trial and restore"
             icon="star"
-            onPress={() => go.navigate('Paywall')}
+            onPress={() => navigation.navigate('Paywall')}
           />
           <ListRow
             title="Set a password"
             detail="Add one, or replace the one you have"
             icon="key"
-            onPress={() => go.navigate('PasswordEdit')}
+            onPress={() => navigation.navigate('PasswordEdit')}
           />
         </View>
         <Button label="Sign out" onPress={askToSignOut} />

@@ -1,10 +1,10 @@
 import React, { type ReactElement } from 'react';
-import { IconButton } from '../../components/Button';
-import { ListRow } from '../../components/ListRow';
-import { useAttempt } from '../../components/Toast';
-import { selectRefusal, selectUnsentCount, syncNow } from '../../utils/store/session';
-import { useAppDispatch, useAppSelector } from '../../utils/store/store';
-import { plural } from '../../utils/units/words';
+import { IconButton } from '../../components/ui/Button';
+import { ListRow } from '../../components/ui/ListRow';
+import { useAttempt } from '../../components/ui/Toast';
+import { plural } from '../../utils/base/text';
+import { useAppDispatch, useAppSelector } from '../../utils/store/hooks';
+import { selectRefusal, selectUnsentCount, syncNow } from '../../utils/store/session/selectors';
 
 export function SyncRow(): ReactElement {
   const dispatch = useAppDispatch();

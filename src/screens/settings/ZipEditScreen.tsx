@@ -3,8 +3,8 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { placeOrAskAgain, tidyZip, ZipField } from '../../components/form/PlaceFields';
 import { useRecordForm } from '../../components/form/useRecordForm';
 import { profileSchema, type Profile } from '../../types/records/profile';
-import { useProfile } from '../../utils/store/profile';
-import { useWrite } from '../../utils/store/write';
+import { useProfile } from '../../utils/store/records/profile';
+import { useWrite } from '../../utils/store/records/write';
 
 export function ZipEditScreen(): ReactElement {
   const write = useWrite();

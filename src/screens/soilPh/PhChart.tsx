@@ -1,12 +1,12 @@
 import React, { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Polyline, Rect, Text as SvgText } from 'react-native-svg';
-import { Text } from '../../components/Text';
-import { CHART_FONT, useColors } from '../../components/theme';
+import { Text } from '../../components/ui/Text';
+import { CHART_FONT, useColors } from '../../components/ui/theme';
 import type { PhReading } from '../../types/records/phReading';
-import { formatDay } from '../../utils/dates';
+import { formatDay } from '../../utils/base/dates';
 import { OPTIMAL_PH, plotOf } from '../../utils/lawn/soilPh';
-import { formatNumber } from '../../utils/units/formatNumber';
+import { useFormat } from '../../utils/store/records/profile';
 
 const HEIGHT = 200;
 const AXIS = 22;
@@ -14,6 +14,7 @@ const MARGIN = 12;
 
 /** `readings` are the oldest first. */
 export function PhChart({ readings }: { readings: readonly PhReading[] }): ReactElement {
+  const format = useFormat();
   const colors = useColors();
   const [width, setWidth] = useState(280);
   const { ticks, points, heightOf } = plotOf(readings);
@@ -25,7 +26,7 @@ export function PhChart({ readings }: { readings: readonly PhReading[] }): React
   return (
     <View
       role="img"
-      aria-label={`Soil pH over time, from ${formatNumber(first.ph)} to ${formatNumber(last.ph)}. The optimal band is 6.0 to 7.0.`}
+      aria-label={`Soil pH over time, from ${format.number(first.ph)} to ${format.number(last.ph)}. The optimal band is 6.0 to 7.0.`}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
     >
       <Svg width={width} height={HEIGHT}>

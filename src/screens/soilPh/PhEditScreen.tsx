@@ -6,9 +6,9 @@ import { useEdited } from '../../components/form/useEdited';
 import { useRecordForm } from '../../components/form/useRecordForm';
 import { phReadingSchema } from '../../types/records/phReading';
 import type { ScreenProps } from '../../types/routes';
-import { useToday } from '../../utils/services/useNow';
-import { selectZones } from '../../utils/store/named';
-import { useAppSelector } from '../../utils/store/store';
+import { useToday } from '../../utils/device/useNow';
+import { useAppSelector } from '../../utils/store/hooks';
+import { selectZones } from '../../utils/store/records/productsAndZones';
 import { numberOf } from '../../utils/units/entries';
 
 export function PhEditScreen({ route: { params } }: ScreenProps<'PhEdit'>): ReactElement {

@@ -1,25 +1,26 @@
 import React, { useMemo, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { namedOptions } from '../../components/fields/options';
 import { SelectField } from '../../components/fields/SelectField';
-import { ListRow } from '../../components/ListRow';
-import { ListScreen } from '../../components/ListScreen';
-import { Text } from '../../components/Text';
-import { useGo } from '../../components/useGo';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { ListRow } from '../../components/ui/ListRow';
+import { ListScreen } from '../../components/ui/ListScreen';
+import { Text } from '../../components/ui/Text';
+import { useNavigate } from '../../components/useNavigate';
 import type { ScreenProps } from '../../types/routes';
-import { formatDay } from '../../utils/dates';
-import { newestFirst } from '../../utils/lawn/lists';
+import { formatDay } from '../../utils/base/dates';
+import { newestFirst } from '../../utils/base/lists';
+import { dotted } from '../../utils/base/text';
 import { standingOf } from '../../utils/lawn/soilPh';
-import { selectZones } from '../../utils/store/named';
-import { useRecords } from '../../utils/store/records';
-import { useAppSelector } from '../../utils/store/store';
-import { formatNumber } from '../../utils/units/formatNumber';
-import { dotted } from '../../utils/units/words';
+import { useAppSelector } from '../../utils/store/hooks';
+import { selectZones } from '../../utils/store/records/productsAndZones';
+import { useFormat } from '../../utils/store/records/profile';
+import { useRecords } from '../../utils/store/records/selectors';
 import { PhChart } from './PhChart';
 
 export function SoilPhScreen({ route, navigation }: ScreenProps<'SoilPh'>): ReactElement {
-  const go = useGo();
+  const format = useFormat();
+  const go = useNavigate();
   const zones = useAppSelector(selectZones);
   const all = useRecords('phReading');
   const zone =
@@ -54,7 +55,7 @@ export function SoilPhScreen({ route, navigation }: ScreenProps<'SoilPh'>): Reac
       keyOf={reading => reading.id}
       renderRow={({ id, ph, date, notes }) => (
         <ListRow
-          title={`pH ${formatNumber(ph)}, ${standingOf(ph)} the band`}
+          title={`pH ${format.number(ph)}, ${standingOf(ph)} the band`}
           detail={dotted([formatDay(date), notes])}
           onPress={() => go.navigate('PhEdit', { id })}
         />

@@ -1,23 +1,22 @@
 import React, { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Button } from '../../components/Button';
 import { namedOptions } from '../../components/fields/options';
 import { FormNumber, FormQuantity, FormSelect } from '../../components/form/FormFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useRecordForm } from '../../components/form/useRecordForm';
-import { Columns } from '../../components/Layout';
-import { Steps } from '../../components/Steps';
-import { Verdict } from '../../components/Verdict';
+import { Button } from '../../components/ui/Button';
+import { Columns } from '../../components/ui/Layout';
+import { Steps } from '../../components/ui/Steps';
+import { Verdict } from '../../components/ui/Verdict';
 import { calibrationSchema } from '../../types/records/calibration';
 import type { ScreenProps } from '../../types/routes';
+import { newId } from '../../utils/base/ids';
+import { useToday } from '../../utils/device/useNow';
 import { catchCan, LEAST_CANS } from '../../utils/lawn/watering/catchCan';
-import { newId } from '../../utils/services/ids';
-import { useToday } from '../../utils/services/useNow';
-import { useFormat } from '../../utils/store/profile';
-import { useWrite } from '../../utils/store/write';
-import { useActiveZones } from '../../utils/store/zones';
+import { useActiveZones } from '../../utils/store/records/productsAndZones';
+import { useFormat } from '../../utils/store/records/profile';
+import { useWrite } from '../../utils/store/records/write';
 import { entryOf, numberOf, storedOf } from '../../utils/units/entries';
-import { formatFixed } from '../../utils/units/formatNumber';
 import { DEPTH_UNITS } from '../../utils/units/units';
 
 const EMPTY_CAN = entryOf(null, 'in');
@@ -64,8 +63,8 @@ export function CatchCanScreen({ route }: ScreenProps<'CatchCan'>): ReactElement
         result ? (
           <Verdict
             answered
-            headline={`${formatFixed(result.minutesPerInch, 0)} min a week`}
-            detail={`puts down ${format.depth(1)}, at ${format.depth(result.rateInPerHr)} an hour.\nUniformity ${formatFixed(result.uniformityPct, 0)}%: the driest can against the average.`}
+            headline={`${format.fixed(result.minutesPerInch, 0)} min a week`}
+            detail={`puts down ${format.depth(1)}, at ${format.depth(result.rateInPerHr)} an hour.\nUniformity ${format.fixed(result.uniformityPct, 0)}%: the driest can against the average.`}
           />
         ) : (
           <Verdict

@@ -1,22 +1,22 @@
 import React, { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
 import { QuantityField } from '../../components/fields/QuantityField';
-import { Figure, Section } from '../../components/Layout';
-import { ListRow } from '../../components/ListRow';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { useGo } from '../../components/useGo';
-import { formatDay } from '../../utils/dates';
-import { latestBy } from '../../utils/lawn/lists';
-import { useFormat } from '../../utils/store/profile';
-import { useRecords } from '../../utils/store/records';
-import { useActiveZones } from '../../utils/store/zones';
+import { Button } from '../../components/ui/Button';
+import { Figure, Section } from '../../components/ui/Layout';
+import { ListRow } from '../../components/ui/ListRow';
+import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { useNavigate } from '../../components/useNavigate';
+import { formatDay } from '../../utils/base/dates';
+import { latestBy } from '../../utils/base/lists';
+import { useActiveZones } from '../../utils/store/records/productsAndZones';
+import { useFormat } from '../../utils/store/records/profile';
+import { useRecords } from '../../utils/store/records/selectors';
 import { entryOf, storedOf } from '../../utils/units/entries';
-import { formatFixed, formatNumber } from '../../utils/units/formatNumber';
 import { AREA_UNITS, fromStored, UNITS } from '../../utils/units/units';
 
 function Converter(): ReactElement {
+  const format = useFormat();
   const [area, setArea] = useState(entryOf(null, 'sqft'));
   const sqFt = storedOf(area);
   return (
@@ -29,7 +29,7 @@ function Converter(): ReactElement {
           value={
             sqFt === null || Number.isNaN(sqFt)
               ? '–'
-              : formatNumber(fromStored(sqFt, unit), { digits: 4 })
+              : format.number(fromStored(sqFt, unit), { digits: 4 })
           }
         />
       ))}
@@ -38,7 +38,7 @@ function Converter(): ReactElement {
 }
 
 export function ToolsScreen(): ReactElement {
-  const go = useGo();
+  const navigation = useNavigate();
   const format = useFormat();
   const zones = useActiveZones();
   const latest = latestBy(useRecords('calibration'), test => test.zoneId);
@@ -51,14 +51,14 @@ export function ToolsScreen(): ReactElement {
           {zones.map(({ id, name }) => {
             const test = latest.get(id);
             const detail = test
-              ? `${format.depth(test.rateInPerHr)} an hour · ${formatFixed(test.uniformityPct, 0)}% uniform · ${formatDay(test.date)}`
+              ? `${format.depth(test.rateInPerHr)} an hour · ${format.fixed(test.uniformityPct, 0)}% uniform · ${formatDay(test.date)}`
               : 'Not tested yet';
             return (
               <ListRow
                 key={id}
                 title={name}
                 detail={detail}
-                onPress={() => go.navigate('CatchCan', { zoneId: id })}
+                onPress={() => navigation.navigate('CatchCan', { zoneId: id })}
               />
             );
           })}
@@ -66,7 +66,7 @@ export function ToolsScreen(): ReactElement {
         <Button
           icon="cup-water"
           label="Run a catch-can test"
-          onPress={() => go.navigate('CatchCan')}
+          onPress={() => navigation.navigate('CatchCan')}
         />
       </Section>
     </Screen>

@@ -1,24 +1,25 @@
 import React, { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Section } from '../../components/Layout';
-import { ListRow } from '../../components/ListRow';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { useGo } from '../../components/useGo';
+import { Button } from '../../components/ui/Button';
+import { Section } from '../../components/ui/Layout';
+import { ListRow } from '../../components/ui/ListRow';
+import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { useNavigate } from '../../components/useNavigate';
 import type { Suggestion } from '../../types/identify';
-import { identify } from '../../utils/services/identify';
-import { formatFixed } from '../../utils/units/formatNumber';
+import { identify } from '../../utils/api/identify';
+import { useFormat } from '../../utils/store/records/profile';
 import { PhotoButtons } from './PhotoButtons';
 
 export function AddTreeScreen(): ReactElement {
-  const go = useGo();
+  const format = useFormat();
+  const navigation = useNavigate();
   const [suggestions, setSuggestions] = useState<Suggestion[]>([]);
   const send = async (jpeg: string): Promise<void> => {
     const found = await identify(jpeg).catch(() => null);
     setSuggestions(found ?? []);
     if (!found?.length) {
-      go.navigate('Species', { because: found ? 'unsure' : 'failed' });
+      navigation.navigate('Species', { because: found ? 'unsure' : 'failed' });
     }
   };
   return (
@@ -27,7 +28,7 @@ export function AddTreeScreen(): ReactElement {
         kind="main"
         icon="format-list-bulleted"
         label="Pick from the species list"
-        onPress={() => go.navigate('Species')}
+        onPress={() => navigation.navigate('Species')}
       />
       <Section title="Or identify it from a photo">
         <Text>
@@ -36,16 +37,20 @@ export function AddTreeScreen(): ReactElement {
         </Text>
         <PhotoButtons
           onPhoto={send}
-          onDenied={() => go.navigate('Species', { because: 'denied' })}
+          onDenied={() => navigation.navigate('Species', { because: 'denied' })}
         />
         <View>
           {suggestions.map(({ species, commonName, confidence }) => (
             <ListRow
               key={species}
               title={commonName}
-              detail={`${species} · ${formatFixed(confidence * 100, 0)}% sure`}
+              detail={`${species} · ${format.fixed(confidence * 100, 0)}% sure`}
               onPress={() =>
-                go.navigate('TreeEdit', { species, commonName, confidence: String(confidence) })
+                navigation.navigate('TreeEdit', {
+                  species,
+                  commonName,
+                  confidence: String(confidence),
+                })
               }
             />
           ))}

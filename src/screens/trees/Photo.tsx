@@ -1,12 +1,12 @@
 import React, { useEffect, useState, type ReactElement } from 'react';
 import { Image, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { shape, space, themedStyles } from '../../components/theme';
+import { Icon } from '../../components/ui/Icon';
+import { Text } from '../../components/ui/Text';
+import { shape, space, themedStyles } from '../../components/ui/theme';
 import type { TreePhoto } from '../../types/records/tree';
-import { formatDay } from '../../utils/dates';
+import { formatDay } from '../../utils/base/dates';
 import { readPhoto } from '../../utils/device/files';
-import { useAccountId } from '../../utils/store/session';
+import { useAccountId } from '../../utils/store/session/selectors';
 
 export function Photo({
   photo: { storagePath, caption, takenOn },

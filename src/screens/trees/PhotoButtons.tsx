@@ -1,11 +1,11 @@
 import React, { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Columns } from '../../components/Layout';
-import { useAttempt } from '../../components/Toast';
+import { Button } from '../../components/ui/Button';
+import { Columns } from '../../components/ui/Layout';
+import { useAttempt } from '../../components/ui/Toast';
 import type { Taken } from '../../types/photo';
 import { choosePhoto } from '../../utils/device/choosePhoto';
 import { useCamera } from '../../utils/device/useCamera';
-import { useProAccess } from '../../utils/store/pro';
+import { useProAccess } from '../../utils/store/billing/proAccess';
 
 interface Props {
   onPhoto(jpeg: string): Promise<void>;

@@ -6,7 +6,7 @@ import { useRecordForm } from '../../components/form/useRecordForm';
 import { treePhotoSchema } from '../../types/records/tree';
 import type { ScreenProps } from '../../types/routes';
 import { removePhoto } from '../../utils/device/files';
-import { useAccountId } from '../../utils/store/session';
+import { useAccountId } from '../../utils/store/session/selectors';
 import { Photo } from './Photo';
 
 export function PhotoEditScreen({ route }: ScreenProps<'PhotoEdit'>): ReactElement {

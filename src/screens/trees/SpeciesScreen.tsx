@@ -1,15 +1,15 @@
 import React, { useMemo, useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
 import { TextField } from '../../components/fields/TextField';
-import { ListRow } from '../../components/ListRow';
-import { ListScreen } from '../../components/ListScreen';
-import { Notice } from '../../components/Notice';
+import { ListRow } from '../../components/ui/ListRow';
+import { ListScreen } from '../../components/ui/ListScreen';
+import { Notice } from '../../components/ui/Notice';
 import { useAfterPaint } from '../../components/afterPaint';
-import { useGo } from '../../components/useGo';
+import { useNavigate } from '../../components/useNavigate';
 import type { ScreenProps } from '../../types/routes';
 import { SPECIES } from '../../utils/lawn/trees/species';
-import { searchIn } from '../../utils/services/search';
+import { searchIn } from '../../utils/base/search';
 
 const REASONS = {
   unsure: 'The photo wasn’t clear enough to be sure. Pick the species here.',
@@ -20,7 +20,7 @@ const REASONS = {
 const search = searchIn(SPECIES, ({ commonName, species }) => `${commonName} ${species}`);
 
 export function SpeciesScreen({ route }: ScreenProps<'Species'>): ReactElement {
-  const go = useGo();
+  const navigation = useNavigate();
   const [query, setQuery] = useState('');
   const sought = useAfterPaint(query);
   const reason = Object.entries(REASONS).find(
@@ -41,7 +41,7 @@ export function SpeciesScreen({ route }: ScreenProps<'Species'>): ReactElement {
         <ListRow
           title={commonName}
           detail={species}
-          onPress={() => go.navigate('TreeEdit', { species, commonName })}
+          onPress={() => navigation.navigate('TreeEdit', { species, commonName })}
         />
       )}
       empty={
@@ -53,7 +53,7 @@ export function SpeciesScreen({ route }: ScreenProps<'Species'>): ReactElement {
           <Button
             label={`Add “${sought.trim()}”`}
             onPress={() =>
-              go.navigate('TreeEdit', { species: sought.trim(), commonName: sought.trim() })
+              navigation.navigate('TreeEdit', { species: sought.trim(), commonName: sought.trim() })
             }
           />
         </EmptyState>

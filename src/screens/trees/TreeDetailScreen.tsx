@@ -1,30 +1,30 @@
 import React, { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton } from '../../components/Button';
-import { Section } from '../../components/Layout';
-import { ListRow } from '../../components/ListRow';
-import { ListScreen } from '../../components/ListScreen';
-import { NotFound } from '../../components/NotFound';
 import { ReminderRow } from '../../components/reminders/ReminderRow';
 import { treeName } from '../../components/reminders/reminderWords';
-import { Text } from '../../components/Text';
-import { space } from '../../components/theme';
-import { useToast } from '../../components/Toast';
-import { useGo } from '../../components/useGo';
+import { Button, IconButton } from '../../components/ui/Button';
+import { Section } from '../../components/ui/Layout';
+import { ListRow } from '../../components/ui/ListRow';
+import { ListScreen } from '../../components/ui/ListScreen';
+import { NotFound } from '../../components/ui/NotFound';
+import { Text } from '../../components/ui/Text';
+import { space } from '../../components/ui/theme';
+import { useToast } from '../../components/ui/Toast';
+import { useNavigate } from '../../components/useNavigate';
 import type { Tree, TreeCareLog, TreePhoto } from '../../types/records/tree';
 import type { ScreenProps } from '../../types/routes';
-import { formatDay } from '../../utils/dates';
+import { formatDay } from '../../utils/base/dates';
+import { newId } from '../../utils/base/ids';
+import { newestFirst } from '../../utils/base/lists';
+import { dotted } from '../../utils/base/text';
 import { savePhoto } from '../../utils/device/files';
-import { newestFirst } from '../../utils/lawn/lists';
-import { newId } from '../../utils/services/ids';
-import { useToday } from '../../utils/services/useNow';
-import { useFormat } from '../../utils/store/profile';
-import { useRecord, useRecords } from '../../utils/store/records';
-import { selectReminders } from '../../utils/store/reminders';
-import { useAccountId } from '../../utils/store/session';
-import { useAppSelector } from '../../utils/store/store';
-import { useWrite } from '../../utils/store/write';
-import { dotted } from '../../utils/units/words';
+import { useToday } from '../../utils/device/useNow';
+import { useAppSelector } from '../../utils/store/hooks';
+import { selectReminders } from '../../utils/store/log/reminders';
+import { useFormat } from '../../utils/store/records/profile';
+import { useRecord, useRecords } from '../../utils/store/records/selectors';
+import { useWrite } from '../../utils/store/records/write';
+import { useAccountId } from '../../utils/store/session/selectors';
 import { careTitle } from './careWords';
 import { Photo } from './Photo';
 import { PhotoButtons } from './PhotoButtons';
@@ -76,7 +76,7 @@ function Summary({ tree }: { tree: Tree }): ReactElement {
 }
 
 function EntryRow({ entry }: { entry: Entry }): ReactElement {
-  const go = useGo();
+  const navigation = useNavigate();
   const format = useFormat();
   const { id, treeId, date } = entry;
   return 'storagePath' in entry ? (
@@ -85,20 +85,20 @@ function EntryRow({ entry }: { entry: Entry }): ReactElement {
       <ListRow
         title={entry.caption ?? 'Photo'}
         detail={formatDay(date)}
-        onPress={() => go.navigate('PhotoEdit', { id })}
+        onPress={() => navigation.navigate('PhotoEdit', { id })}
       />
     </View>
   ) : (
     <ListRow
       title={careTitle(entry, format)}
       detail={dotted([formatDay(date), entry.notes])}
-      onPress={() => go.navigate('CareEdit', { treeId, id })}
+      onPress={() => navigation.navigate('CareEdit', { treeId, id })}
     />
   );
 }
 
 export function TreeDetailScreen({ route }: ScreenProps<'TreeDetail'>): ReactElement {
-  const go = useGo();
+  const navigation = useNavigate();
   const { id } = route.params;
   const tree = useRecord('tree', id);
   const logs = useRecords('treeCareLog');
@@ -120,7 +120,7 @@ export function TreeDetailScreen({ route }: ScreenProps<'TreeDetail'>): ReactEle
           icon="pencil"
           label="Edit tree"
           tone="onEnamel"
-          onPress={() => go.navigate('TreeEdit', { id })}
+          onPress={() => navigation.navigate('TreeEdit', { id })}
         />
       }
       header={<Summary tree={tree} />}
@@ -137,7 +137,7 @@ export function TreeDetailScreen({ route }: ScreenProps<'TreeDetail'>): ReactEle
           kind="main"
           icon="plus"
           label="Log care"
-          onPress={() => go.navigate('CareEdit', { treeId: id })}
+          onPress={() => navigation.navigate('CareEdit', { treeId: id })}
         />
       }
     />

@@ -5,22 +5,22 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { useEdited } from '../../components/form/useEdited';
 import { useRecordForm } from '../../components/form/useRecordForm';
 import { useRemove } from '../../components/form/useRemove';
-import { Columns, Section } from '../../components/Layout';
-import { Text } from '../../components/Text';
-import { useGo } from '../../components/useGo';
+import { Columns, Section } from '../../components/ui/Layout';
+import { Text } from '../../components/ui/Text';
+import { useNavigate } from '../../components/useNavigate';
 import { careTypeSchema, treeSchema, type Tree } from '../../types/records/tree';
 import type { ScreenProps } from '../../types/routes';
 import { removePhoto } from '../../utils/device/files';
 import { startingCareDays } from '../../utils/lawn/trees/species';
-import { useRecords } from '../../utils/store/records';
-import { useAccountId } from '../../utils/store/session';
+import { useRecords } from '../../utils/store/records/selectors';
+import { useAccountId } from '../../utils/store/session/selectors';
 import { numberOf } from '../../utils/units/entries';
 import { CARE_LABELS } from './careWords';
 
 const CARE_TYPES = careTypeSchema.options;
 
 export function TreeEditScreen({ route: { params = {} } }: ScreenProps<'TreeEdit'>): ReactElement {
-  const go = useGo();
+  const navigation = useNavigate();
   const remove = useRemove();
   const accountId = useAccountId()!;
   const { id, record, screen } = useEdited('tree', params.id, 'this tree');
@@ -54,7 +54,7 @@ export function TreeEditScreen({ route: { params = {} } }: ScreenProps<'TreeEdit
     }),
   );
 
-  const toTrees = (): void => go.dispatch(StackActions.popTo('Trees'));
+  const toTrees = (): void => navigation.dispatch(StackActions.popTo('Trees'));
   const removeAll = async (tree: Tree): Promise<boolean> => {
     const photos = journal.filter(photo => photo.treeId === id);
     const removed = await remove(
@@ -78,7 +78,7 @@ export function TreeEditScreen({ route: { params = {} } }: ScreenProps<'TreeEdit
       form={form}
       {...screen}
       onDelete={record && (() => removeAll(record))}
-      onDone={deleted => (record && !deleted ? go.goBack() : toTrees())}
+      onDone={deleted => (record && !deleted ? navigation.goBack() : toTrees())}
     >
       <FormText name="commonName" label="Common name" />
       <FormText name="species" label="Species" />

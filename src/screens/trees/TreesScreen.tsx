@@ -1,15 +1,15 @@
 import React, { useMemo, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { ListRow } from '../../components/ListRow';
-import { ListScreen } from '../../components/ListScreen';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { ListRow } from '../../components/ui/ListRow';
+import { ListScreen } from '../../components/ui/ListScreen';
 import { treeName } from '../../components/reminders/reminderWords';
-import { useGo } from '../../components/useGo';
-import { byName } from '../../utils/services/search';
-import { useRecords } from '../../utils/store/records';
+import { useNavigate } from '../../components/useNavigate';
+import { byName } from '../../utils/base/search';
+import { useRecords } from '../../utils/store/records/selectors';
 
 export function TreesScreen(): ReactElement {
-  const go = useGo();
+  const navigation = useNavigate();
   const trees = useRecords('tree');
   return (
     <ListScreen
@@ -24,7 +24,7 @@ export function TreesScreen(): ReactElement {
           icon="tree"
           title={tree.name}
           detail={tree.nickname ? tree.commonName : tree.species}
-          onPress={() => go.navigate('TreeDetail', { id: tree.id })}
+          onPress={() => navigation.navigate('TreeDetail', { id: tree.id })}
         />
       )}
       empty={
@@ -35,7 +35,12 @@ export function TreesScreen(): ReactElement {
         />
       }
       footer={
-        <Button kind="main" icon="plus" label="Add a tree" onPress={() => go.navigate('AddTree')} />
+        <Button
+          kind="main"
+          icon="plus"
+          label="Add a tree"
+          onPress={() => navigation.navigate('AddTree')}
+        />
       }
     />
   );

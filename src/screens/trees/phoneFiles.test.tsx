@@ -8,7 +8,7 @@ import Share from 'react-native-share';
 import { useCameraPermission, usePhotoOutput } from 'react-native-vision-camera';
 import { ONE_OF_EACH, tree } from '../../../test/records';
 import { renderApp } from '../../../test/renderApp';
-import { selectRecords } from '../../utils/store/records';
+import { selectRecords } from '../../utils/store/records/selectors';
 
 const SLOW = { timeout: 20_000 };
 const find = text => screen.findByText(text, {}, SLOW);

@@ -1,9 +1,9 @@
 import React, { type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, type IconName } from '../../components/Icon';
-import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
-import { shape, space, themedStyles } from '../../components/theme';
+import { Icon, type IconName } from '../../components/ui/Icon';
+import { Tappable } from '../../components/ui/Tappable';
+import { Text } from '../../components/ui/Text';
+import { shape, space, themedStyles } from '../../components/ui/theme';
 import { ConfirmSteps } from '../../components/weather/ConfirmSteps';
 import { orUnknown, skyOf } from '../../components/weather/skyWords';
 import { JOB_NAMES, sprayAnswer } from '../../components/weather/sprayWords';
@@ -16,7 +16,7 @@ import type { Weather } from '../../types/weather';
 import { bestWindow, type SprayDay } from '../../utils/lawn/spray/sprayDays';
 import type { WateringPlan } from '../../utils/lawn/watering/planWatering';
 import { soilOf } from '../../utils/lawn/weather/soil';
-import { useFormat } from '../../utils/store/profile';
+import { useFormat } from '../../utils/store/records/profile';
 
 interface Answer {
   view: WeatherView;

@@ -1,17 +1,17 @@
 import React, { type ReactElement } from 'react';
-import { IconButton } from '../../components/Button';
-import type { IconName } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
+import { IconButton } from '../../components/ui/Button';
+import type { IconName } from '../../components/ui/Icon';
+import { ListRow } from '../../components/ui/ListRow';
+import { Notice } from '../../components/ui/Notice';
 import { JOB_NAMES } from '../../components/weather/sprayWords';
 import { dayWord, hourWord } from '../../components/weather/timeWords';
 import { useWateringEntries } from '../../components/weather/useWatering';
 import type { Watering } from '../../types/records/watering';
 import { WHOLE_LAWN, type WateringPlan } from '../../utils/lawn/watering/planWatering';
-import { useFormat } from '../../utils/store/profile';
-import { useRecord, useRefusal } from '../../utils/store/records';
+import { useFormat } from '../../utils/store/records/profile';
+import { useRecord, useRefusal } from '../../utils/store/records/selectors';
 import type { Format } from '../../utils/units/format';
-import { capital, listOf } from '../../utils/units/words';
+import { capital, listOf } from '../../utils/base/text';
 
 function describe(entry: Watering, zone: string, { depth }: Format): [IconName, string] {
   switch (entry.kind) {

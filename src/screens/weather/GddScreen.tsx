@@ -1,11 +1,11 @@
 import React, { type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { IconName } from '../../components/Icon';
-import { Section } from '../../components/Layout';
-import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import type { IconName } from '../../components/ui/Icon';
+import { Section } from '../../components/ui/Layout';
+import { ListRow } from '../../components/ui/ListRow';
+import { Notice } from '../../components/ui/Notice';
+import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
 import {
   degreeDays,
   gddBasis,
@@ -20,11 +20,11 @@ import {
   StaleNotice,
 } from '../../components/weather/WeatherStatus';
 import type { Day } from '../../types/records/fields';
-import { formatDay } from '../../utils/dates';
+import { formatDay } from '../../utils/base/dates';
 import { gddOf, type Stage } from '../../utils/lawn/weather/gdd';
 import { lawnTime } from '../../utils/lawn/weather/lawnTime';
-import { useWeather } from '../../utils/services/weather';
-import { useFormat } from '../../utils/store/profile';
+import { useWeather } from '../../utils/store/weather/useWeather';
+import { useFormat } from '../../utils/store/records/profile';
 
 const TITLE = 'Growing degree days';
 

@@ -1,5 +1,5 @@
 import React, { type ReactElement } from 'react';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/ui/Button';
 import { optionsOf, WEEKDAY_OPTIONS } from '../../components/fields/options';
 import {
   FormAnyOf,
@@ -12,8 +12,8 @@ import {
 import { FormScreen } from '../../components/form/FormScreen';
 import { useEditedNamed } from '../../components/form/useEdited';
 import { useRecordForm } from '../../components/form/useRecordForm';
-import { Section } from '../../components/Layout';
-import { useGo } from '../../components/useGo';
+import { Section } from '../../components/ui/Layout';
+import { useNavigate } from '../../components/useNavigate';
 import type { Typed } from '../../types/entry';
 import { zoneSchema } from '../../types/records/zone';
 import type { ScreenProps } from '../../types/routes';
@@ -35,7 +35,7 @@ const SOIL_OPTIONS = optionsOf({
 });
 
 export function ZoneEditScreen({ route }: ScreenProps<'ZoneEdit'>): ReactElement {
-  const go = useGo();
+  const navigation = useNavigate();
   const { id, record: zone, screen } = useEditedNamed('zone', route.params?.id);
   const form = useRecordForm(
     zoneSchema,
@@ -91,7 +91,7 @@ export function ZoneEditScreen({ route }: ScreenProps<'ZoneEdit'>): ReactElement
             kind="plain"
             icon="cup-water"
             label="Measure what it puts down"
-            onPress={() => go.navigate('CatchCan', { zoneId: id })}
+            onPress={() => navigation.navigate('CatchCan', { zoneId: id })}
           />
         )}
       </Section>

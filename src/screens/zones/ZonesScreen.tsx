@@ -1,16 +1,16 @@
 import React, { type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { ListRow } from '../../components/ListRow';
-import { ListScreen } from '../../components/ListScreen';
-import { useGo } from '../../components/useGo';
-import { selectZones } from '../../utils/store/named';
-import { useFormat } from '../../utils/store/profile';
-import { useAppSelector } from '../../utils/store/store';
-import { dotted } from '../../utils/units/words';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { ListRow } from '../../components/ui/ListRow';
+import { ListScreen } from '../../components/ui/ListScreen';
+import { useNavigate } from '../../components/useNavigate';
+import { dotted } from '../../utils/base/text';
+import { useAppSelector } from '../../utils/store/hooks';
+import { selectZones } from '../../utils/store/records/productsAndZones';
+import { useFormat } from '../../utils/store/records/profile';
 
 export function ZonesScreen(): ReactElement {
-  const go = useGo();
+  const navigation = useNavigate();
   const format = useFormat();
   return (
     <ListScreen
@@ -21,7 +21,7 @@ export function ZonesScreen(): ReactElement {
         <ListRow
           title={name}
           detail={dotted([archived && 'Archived', format.area(areaSqFt), grassType])}
-          onPress={() => go.navigate('ZoneEdit', { id })}
+          onPress={() => navigation.navigate('ZoneEdit', { id })}
         />
       )}
       empty={
@@ -36,7 +36,7 @@ export function ZonesScreen(): ReactElement {
           kind="main"
           icon="plus"
           label="Add a zone"
-          onPress={() => go.navigate('ZoneEdit')}
+          onPress={() => navigation.navigate('ZoneEdit')}
         />
       }
     />

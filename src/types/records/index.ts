@@ -33,6 +33,6 @@ export type RecordOf<T extends RecordType> = z.infer<(typeof recordSchemas)[T]>;
 export const RECORD_TYPES = Object.keys(recordSchemas) as RecordType[];
 
 /** A record to save, or with `deleted`, to delete. A deletion keeps the record's data. */
-export type Change = {
+export type RecordChange = {
   [T in RecordType]: { type: T; data: RecordOf<T>; deleted?: boolean };
 }[RecordType];

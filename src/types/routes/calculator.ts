@@ -7,8 +7,5 @@ export type CalculatorModeRoutes = {
 };
 
 export type CalculatorRoutes = {
-  MeasureArea: undefined;
   MixSheet: undefined;
-  CalibrateSprayer: undefined;
-  CalibrateSpreader: undefined;
 };

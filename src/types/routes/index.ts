@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { AccountRoutes } from './account';
 import type { CalculatorModeRoutes, CalculatorRoutes } from './calculator';
+import type { ToolRoutes } from './tools';
 import type { TrackerRoutes } from './tracker';
 import type { WeatherRoutes, WeatherTabParams } from './weather';
 import type { YardRoutes } from './yard';
@@ -15,6 +16,7 @@ export type TabRoutes = {
 
 export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AccountRoutes &
   CalculatorRoutes &
+  ToolRoutes &
   WeatherRoutes &
   TrackerRoutes &
   YardRoutes;

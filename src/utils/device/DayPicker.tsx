@@ -2,7 +2,7 @@ import React, { useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import DatePicker from 'react-native-date-picker';
 import type { Day } from '../../types/records/fields';
-import { deviceDay, deviceTime } from '../dates';
+import { deviceDay, deviceTime } from '../base/dates';
 
 export interface DayPickerProps {
   label: string;

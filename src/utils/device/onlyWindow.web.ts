@@ -1,4 +1,4 @@
-import { newId } from '../services/ids';
+import { newId } from '../base/ids';
 import type * as Native from './onlyWindow';
 
 // The newest tab wins, since links open in new tabs. Web Locks would need https.

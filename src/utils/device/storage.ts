@@ -1,6 +1,14 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import type { Storage } from '../services/ledger/Pages';
 import { assertOnlyWindow } from './onlyWindow';
+
+/** The part of AsyncStorage that is used. `setMany` is one transaction on every platform. */
+export interface Storage {
+  getItem(key: string): Promise<string | null>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+}
 
 // SQLite on a phone and IndexedDB in a browser.
 const store = createAsyncStorage('lawn');

@@ -1,4 +1,4 @@
-import { exceeds } from './limits';
+import { exceeds } from '../base/numbers';
 
 export const NUTRIENTS = ['n', 'p', 'k'] as const;
 export type Nutrient = (typeof NUTRIENTS)[number];

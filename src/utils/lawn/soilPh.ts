@@ -1,5 +1,5 @@
 import type { PhReading } from '../../types/records/phReading';
-import { daysBetween } from '../dates';
+import { daysBetween } from '../base/dates';
 
 export const OPTIMAL_PH = { low: 6, high: 7 };
 

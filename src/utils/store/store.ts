@@ -6,22 +6,21 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { useDispatch, useSelector } from 'react-redux';
-import type { Ledger } from '../services/ledger/Ledger';
-import type { Syncer } from '../services/sync/Syncer';
-import { keptReducer } from './keptReducer';
-import { ledgerReducer } from './ledgerReducer';
-import { sessionSlice } from './sessionSlice';
+import type { Syncer } from '../api/sync/Syncer';
+import type { DeviceRecords } from '../storage/DeviceRecords';
+import { persistedReducer } from './persisted';
+import { recordsReducer } from './records/reducer';
+import { sessionSlice } from './session/slice';
 
 const reducer = combineReducers({
   session: sessionSlice.reducer,
-  ledger: ledgerReducer,
-  kept: keptReducer,
+  records: recordsReducer,
+  persisted: persistedReducer,
 });
 
 /** What is running for the open account, which only thunks reach. */
 export interface Running {
-  account: { ledger: Ledger; syncer: Syncer; token: string } | null;
+  account: { deviceRecords: DeviceRecords; syncer: Syncer; token: string } | null;
   stops: (() => unknown)[];
   subscribe: Store['subscribe'];
 }
@@ -50,6 +49,3 @@ export function createStore(): AppStore {
   });
   return store;
 }
-
-export const useAppSelector = useSelector.withTypes<AppState>();
-export const useAppDispatch = useDispatch.withTypes<AppDispatch>();

@@ -1,14 +1,21 @@
 import type { Entry, Typed } from '../../types/entry';
+import type { Locale } from '../../types/locale';
 import type { UnitSystem } from '../../types/records/profile';
-import { locale } from '../device/locale';
 import { formatNumber } from './formatNumber';
 import { readNumber, type Reading } from './readNumber';
 import { fromStored, toStored, UNITS, type UnitId } from './units';
 
+/** What a field holds once this is typed in it. */
+export function typedIn(text: string, { decimalMark }: Locale): Typed {
+  const reading = readNumber(text, decimalMark);
+  return reading.kind === 'number' && reading.ambiguous ? { text, value: reading.value } : text;
+}
+
 export function readTyped(typed: Typed): Reading {
-  return typeof typed === 'number'
-    ? { kind: 'number', value: typed }
-    : readNumber(typed, locale.decimalMark);
+  if (typeof typed === 'object') {
+    return { kind: 'number', value: typed.value, ambiguous: true };
+  }
+  return typeof typed === 'number' ? { kind: 'number', value: typed } : readNumber(typed, '.');
 }
 
 /** Null when blank, NaN when unreadable. */
@@ -18,8 +25,13 @@ export function numberOf(typed: Typed): number | null {
 }
 
 /** The text for a field. An exact number is rounded here only; calculations keep all of it. */
-export function textOf(typed: Typed): string {
-  return typeof typed === 'number' ? formatNumber(typed, { digits: 4, grouped: false }) : typed;
+export function textOf(typed: Typed, locale: Locale): string {
+  if (typeof typed === 'object') {
+    return typed.text;
+  }
+  return typeof typed === 'number'
+    ? formatNumber(typed, locale, { digits: 4, grouped: false })
+    : typed;
 }
 
 export function unitOf(entry: Entry): UnitId | null {

@@ -1,9 +1,18 @@
+import type { Locale } from '../../types/locale';
 import type { UnitSystem } from '../../types/records/profile';
-import { formatFixed, formatNumber } from './formatNumber';
+import { formatFixed, formatNumber, type NumberOptions } from './formatNumber';
 import { fromStored, KM_PER_MILE, UNITS, type UnitId } from './units';
 
-/** Prints stored values in one unit system. */
-export interface Format {
+interface NumberFormat {
+  locale: Locale;
+  number(value: number, options?: NumberOptions): string;
+  fixed(value: number, decimals: number): string;
+  money(dollars: number): string;
+  inUnit(stored: number, unit: UnitId, digits?: number): string;
+}
+
+/** Prints stored values in one unit system and one locale. */
+export interface Format extends NumberFormat {
   system: UnitSystem;
   area(sqFt: number): string;
   /** "1,000 sq ft" or "m²": what nutrients are counted per. */
@@ -21,40 +30,50 @@ export interface Format {
   wind(mph: number): string;
 }
 
-export function formatIn(stored: number, unit: UnitId, digits?: number): string {
-  return `${formatNumber(fromStored(stored, unit), { digits })} ${UNITS[unit].label}`;
+function numberFormat(locale: Locale): NumberFormat {
+  return {
+    locale,
+    number: (value, options) => formatNumber(value, locale, options),
+    fixed: (value, decimals) => formatFixed(value, locale, decimals),
+    money: dollars => `$${formatFixed(dollars, locale, 2)}`,
+    inUnit: (stored, unit, digits) =>
+      `${formatNumber(fromStored(stored, unit), locale, { digits })} ${UNITS[unit].label}`,
+  };
 }
 
 // A hair under 1, so that what would round to "16 oz" prints as "1 lb".
 const isSmall = (stored: number, unit: UnitId): boolean => fromStored(stored, unit) < 0.9995;
 
-const imperial: Format = {
+const imperial = ({ number, fixed, inUnit }: NumberFormat): Omit<Format, keyof NumberFormat> => ({
   system: 'imperial',
-  area: sqFt => formatIn(sqFt, 'sqft'),
+  area: sqFt => inUnit(sqFt, 'sqft'),
   nutrientBasis: '1,000 sq ft',
-  nutrient: (lbPer1k, digits) => formatIn(lbPer1k, 'lb', digits),
+  nutrient: (lbPer1k, digits) => inUnit(lbPer1k, 'lb', digits),
   weight(lb) {
-    const grams = lb > 0 && fromStored(lb, 'oz') < 2 ? ` (${formatIn(lb, 'g')})` : '';
-    return `${formatIn(lb, isSmall(lb, 'lb') ? 'oz' : 'lb')}${grams}`;
+    const grams = lb > 0 && fromStored(lb, 'oz') < 2 ? ` (${inUnit(lb, 'g')})` : '';
+    return `${inUnit(lb, isSmall(lb, 'lb') ? 'oz' : 'lb')}${grams}`;
   },
-  volume: gal => formatIn(gal, isSmall(gal, 'gal') ? 'floz' : 'gal'),
-  water: (gal, digits) => formatIn(gal, 'gal', digits),
-  depth: inches => `${formatNumber(Number(inches.toFixed(2)))} in`,
-  temperature: fahrenheit => `${formatFixed(fahrenheit, 0)} °F`,
-  wind: mph => `${formatFixed(mph, 0)} mph`,
-};
+  volume: gal => inUnit(gal, isSmall(gal, 'gal') ? 'floz' : 'gal'),
+  water: (gal, digits) => inUnit(gal, 'gal', digits),
+  depth: inches => `${number(Number(inches.toFixed(2)))} in`,
+  temperature: fahrenheit => `${fixed(fahrenheit, 0)} °F`,
+  wind: mph => `${fixed(mph, 0)} mph`,
+});
 
-const metric: Format = {
+const metric = ({ number, fixed, inUnit }: NumberFormat): Omit<Format, keyof NumberFormat> => ({
   system: 'metric',
-  area: sqFt => formatIn(sqFt, 'm2'),
+  area: sqFt => inUnit(sqFt, 'm2'),
   nutrientBasis: 'm²',
-  nutrient: (lbPer1k, digits) => `${formatNumber(fromStored(lbPer1k, 'g_m2'), { digits })} g`,
-  weight: lb => formatIn(lb, isSmall(lb, 'kg') ? 'g' : 'kg'),
-  volume: gal => formatIn(gal, isSmall(gal, 'L') ? 'mL' : 'L'),
-  water: (gal, digits) => formatIn(gal, 'L', digits),
-  depth: inches => `${formatNumber(Number(fromStored(inches, 'mm').toFixed(1)), { digits: 2 })} mm`,
-  temperature: fahrenheit => `${formatFixed(((fahrenheit - 32) * 5) / 9, 0)} °C`,
-  wind: mph => `${formatFixed(mph * KM_PER_MILE, 0)} km/h`,
-};
+  nutrient: (lbPer1k, digits) => `${number(fromStored(lbPer1k, 'g_m2'), { digits })} g`,
+  weight: lb => inUnit(lb, isSmall(lb, 'kg') ? 'g' : 'kg'),
+  volume: gal => inUnit(gal, isSmall(gal, 'L') ? 'mL' : 'L'),
+  water: (gal, digits) => inUnit(gal, 'L', digits),
+  depth: inches => `${number(Number(fromStored(inches, 'mm').toFixed(1)), { digits: 2 })} mm`,
+  temperature: fahrenheit => `${fixed(((fahrenheit - 32) * 5) / 9, 0)} °C`,
+  wind: mph => `${fixed(mph * KM_PER_MILE, 0)} km/h`,
+});
 
-export const FORMATS: Record<UnitSystem, Format> = { imperial, metric };
+export function formatFor(system: UnitSystem, locale: Locale): Format {
+  const numbers = numberFormat(locale);
+  return { ...numbers, ...{ imperial, metric }[system](numbers) };
+}

@@ -1,12 +1,12 @@
-import { locale } from '../device/locale';
+import type { Locale } from '../../types/locale';
 
-interface Options {
+export interface NumberOptions {
   /** Significant figures. Whole digits are never rounded away. */
   digits?: number;
   grouped?: boolean;
 }
 
-function withMarks(fixed: string, grouped: boolean): string {
+function withMarks(fixed: string, grouped: boolean, locale: Locale): string {
   const [whole = '', fraction] = fixed.split('.');
   const groups = grouped ? whole.replace(/\B(?=(\d{3})+$)/g, locale.groupMark) : whole;
   return fraction ? `${groups}${locale.decimalMark}${fraction}` : groups;
@@ -19,16 +19,20 @@ function toFixed(value: number, decimals: number): string {
     : value.toFixed(decimals);
 }
 
-export function formatNumber(value: number, { digits = 3, grouped = true }: Options = {}): string {
+export function formatNumber(
+  value: number,
+  locale: Locale,
+  { digits = 3, grouped = true }: NumberOptions = {},
+): string {
   const magnitude = value === 0 ? 0 : Math.floor(Math.log10(Math.abs(value)));
   const decimals = Math.min(12, Math.max(0, digits - 1 - magnitude));
   const fixed = toFixed(value, decimals);
-  return withMarks(decimals > 0 ? fixed.replace(/\.?0+$/, '') : fixed, grouped);
+  return withMarks(decimals > 0 ? fixed.replace(/\.?0+$/, '') : fixed, grouped, locale);
 }
 
-export function formatFixed(value: number, decimals: number): string {
+export function formatFixed(value: number, locale: Locale, decimals: number): string {
   // Through Number, so that −0.2 prints as 0 and not as −0.
-  return withMarks(toFixed(Number(value.toFixed(decimals)), decimals), true);
+  return withMarks(toFixed(Number(value.toFixed(decimals)), decimals), true, locale);
 }
 
 /** The significant figures at which `value` reads differently from `limit`. */
@@ -38,8 +42,4 @@ export function digitsToDiffer(value: number, limit: number): number {
     digits += 1;
   }
   return digits;
-}
-
-export function formatMoney(amount: number): string {
-  return `$${formatFixed(amount, 2)}`;
 }

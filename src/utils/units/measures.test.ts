@@ -1,7 +1,6 @@
 import fc from 'fast-check';
+import { FORMATS } from '../../../test/formats';
 import { entryOf, inSystem, storedOf } from './entries';
-import { FORMATS } from './format';
-import { formatNumber } from './formatNumber';
 import { formatBagShare, formatMeasure } from './measures';
 import { UNITS } from './units';
 
@@ -15,7 +14,7 @@ test.each([
   [99.96, '100'],
   [12345.6, '12,346'],
   [0, '0'],
-])('%d prints as %s', (value, text) => expect(formatNumber(value)).toBe(text));
+])('%d prints as %s', (value, text) => expect(FORMATS.imperial.number(value)).toBe(text));
 
 test.each([
   [0.25, '1½ tsp (7.39 mL)'],
@@ -45,7 +44,9 @@ test.each([
   [0.05, '5% of the bag'],
   [1.52, 'about 1½ bags'],
   [1.04, 'about 1.04 bags'],
-])('%d bags is %s', (bags, text) => expect(formatBagShare(bags, 'bag')).toBe(text));
+])('%d bags is %s', (bags, text) =>
+  expect(formatBagShare(bags, 'bag', FORMATS.imperial)).toBe(text),
+);
 
 test('switching units never changes a stored value', () =>
   fc.assert(

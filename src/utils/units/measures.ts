@@ -1,6 +1,5 @@
 import type { Form } from '../../types/records/product';
-import { formatIn, type Format } from './format';
-import { formatMoney, formatNumber } from './formatNumber';
+import type { Format } from './format';
 import { fromStored, toStored, type UnitId } from './units';
 
 const TSP_PER_FL_OZ = 6;
@@ -27,7 +26,7 @@ function asFraction(value: number, fractions: Fractions, tolerance: number): str
   const nearest = fractions.reduce((best, next) => (missBy(next) < missBy(best) ? next : best));
   const wholes = Math.floor(whole + nearest[0]);
   return value > 0 && missBy(nearest) <= value * tolerance
-    ? `${wholes ? formatNumber(wholes) : ''}${nearest[1]}`
+    ? `${wholes ? wholes.toLocaleString('en-US') : ''}${nearest[1]}`
     : null;
 }
 
@@ -45,11 +44,11 @@ export function formatMeasure(amount: number, dry: boolean, format: Format): str
   if (dry || format.system === 'metric' || amount === 0 || flOz >= 2) {
     return dry ? format.weight(amount) : format.volume(amount);
   }
-  return `${inSpoons(flOz) ?? formatIn(amount, 'floz')} (${formatIn(amount, 'mL')})`;
+  return `${inSpoons(flOz) ?? format.inUnit(amount, 'floz')} (${format.inUnit(amount, 'mL')})`;
 }
 
 /** For those with no scale: "about ⅔ of the bag". */
-export function formatBagShare(bags: number, bag: 'bag' | 'bottle'): string {
+export function formatBagShare(bags: number, bag: 'bag' | 'bottle', format: Format): string {
   const fraction = asFraction(bags, FRACTIONS.bag, BAG_TOLERANCE);
   if (Math.abs(bags - 1) < 0.005) {
     return `the whole ${bag}`;
@@ -57,9 +56,9 @@ export function formatBagShare(bags: number, bag: 'bag' | 'bottle'): string {
   if (bags < 1) {
     return fraction && fraction !== '1'
       ? `about ${fraction} of the ${bag}`
-      : `${formatNumber(bags * 100, { digits: 2 })}% of the ${bag}`;
+      : `${format.number(bags * 100, { digits: 2 })}% of the ${bag}`;
   }
-  return `about ${fraction && fraction !== '1' ? fraction : formatNumber(bags)} ${bag}s`;
+  return `about ${fraction && fraction !== '1' ? fraction : format.number(bags)} ${bag}s`;
 }
 
 export interface Measured {
@@ -76,8 +75,9 @@ export function rateUnitFor(per1k: number, { dry, form }: Measured, format: Form
 }
 
 /** "4.17 lb per 1,000 sq ft". */
-export function formatPer(stored: number, unit: UnitId, digits?: number): string {
-  return formatIn(stored, unit, digits)
+export function formatPer(stored: number, unit: UnitId, format: Format, digits?: number): string {
+  return format
+    .inUnit(stored, unit, digits)
     .replace(/\/gal$/, '/gallon')
     .replace(/\/L$/, '/litre')
     .replace('/', ' per ');
@@ -89,7 +89,7 @@ export function formatRate(
   format: Format,
   digits?: number,
 ): string {
-  return formatPer(per1k, rateUnitFor(per1k, product, format), digits);
+  return formatPer(per1k, rateUnitFor(per1k, product, format), format, digits);
 }
 
 /** "16 fl oz per gallon". */
@@ -101,11 +101,11 @@ export function formatStrength(
 ): string {
   const units: [UnitId, UnitId] =
     format.system === 'metric' ? ['g_L', 'mL_L'] : ['oz_gal', 'floz_gal'];
-  return formatPer(perGal, units[dry ? 0 : 1], digits);
+  return formatPer(perGal, units[dry ? 0 : 1], format, digits);
 }
 
 export function formatCarrier(galPer1k: number, format: Format): string {
-  return formatPer(galPer1k, format.system === 'metric' ? 'L_100m2' : 'gal_1k');
+  return formatPer(galPer1k, format.system === 'metric' ? 'L_100m2' : 'gal_1k', format);
 }
 
 /** What an application costs for each area and each weight of nitrogen. */
@@ -117,13 +117,13 @@ export function formatUnitCosts(
   const [area, thousands] = metric ? ['100 m²', toStored(100, 'm2') / 1000] : ['1,000 sq ft', 1];
   const weight = metric ? 'kg' : 'lb';
   return [
-    { label: `Per ${area}`, value: formatMoney(cost.per1k * thousands) },
+    { label: `Per ${area}`, value: format.money(cost.per1k * thousands) },
     ...(cost.perLbN === null
       ? []
-      : [{ label: `Per ${weight} of N`, value: formatMoney(cost.perLbN * toStored(1, weight)) }]),
+      : [{ label: `Per ${weight} of N`, value: format.money(cost.perLbN * toStored(1, weight)) }]),
   ];
 }
 
 export function formatDensity(lbPerGal: number, format: Format): string {
-  return formatIn(lbPerGal, format.system === 'metric' ? 'kg_L' : 'lb_gal', 4);
+  return format.inUnit(lbPerGal, format.system === 'metric' ? 'kg_L' : 'lb_gal', 4);
 }

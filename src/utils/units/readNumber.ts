@@ -1,4 +1,4 @@
-export type DecimalMark = '.' | ',';
+import type { DecimalMark } from '../../types/locale';
 
 export type Reading =
   | { kind: 'blank' }

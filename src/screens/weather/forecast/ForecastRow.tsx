@@ -1,15 +1,15 @@
 import React, { type ReactElement } from 'react';
 import { View, type DimensionValue } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
-import { space, themedStyles } from '../../../components/theme';
+import { Icon } from '../../../components/ui/Icon';
+import { Text } from '../../../components/ui/Text';
+import { space, themedStyles } from '../../../components/ui/theme';
 import { degrees, orUnknown, skyOf } from '../../../components/weather/skyWords';
 import { percent } from '../../../components/weather/sprayWords';
 import { dayWord } from '../../../components/weather/timeWords';
 import type { Day } from '../../../types/records/fields';
 import type { ForecastDay } from '../../../types/weather';
-import { useFormat } from '../../../utils/store/profile';
-import { capital } from '../../../utils/units/words';
+import { useFormat } from '../../../utils/store/records/profile';
+import { capital } from '../../../utils/base/text';
 
 interface Props {
   day: ForecastDay;

@@ -1,7 +1,7 @@
 import React, { type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Figure, Section } from '../../../components/Layout';
-import { Notice } from '../../../components/Notice';
+import { Figure, Section } from '../../../components/ui/Layout';
+import { Notice } from '../../../components/ui/Notice';
 import { GddSummary } from '../../../components/weather/GddSummary';
 import { orUnknown } from '../../../components/weather/skyWords';
 import { rangeWord } from '../../../components/weather/sprayWords';
@@ -9,7 +9,7 @@ import type { Weather } from '../../../types/weather';
 import { comingDays, lawnTime } from '../../../utils/lawn/weather/lawnTime';
 import { known } from '../../../utils/lawn/weather/readings';
 import { SOIL_RANGES_F, soilOf, type SoilTask } from '../../../utils/lawn/weather/soil';
-import { useFormat } from '../../../utils/store/profile';
+import { useFormat } from '../../../utils/store/records/profile';
 import { ForecastRow } from './ForecastRow';
 
 const TASKS: Record<SoilTask, string> = {

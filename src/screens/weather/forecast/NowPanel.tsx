@@ -1,13 +1,13 @@
 import React, { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
-import { space } from '../../../components/theme';
+import { Icon } from '../../../components/ui/Icon';
+import { Text } from '../../../components/ui/Text';
+import { space } from '../../../components/ui/theme';
 import { orUnknown, skyOf } from '../../../components/weather/skyWords';
 import { percent } from '../../../components/weather/sprayWords';
 import { placeAndAge } from '../../../components/weather/WeatherStatus';
 import type { Weather } from '../../../types/weather';
-import { useFormat } from '../../../utils/store/profile';
+import { useFormat } from '../../../utils/store/records/profile';
 
 export function NowPanel({ weather, now }: { weather: Weather; now: number }): ReactElement {
   const format = useFormat();

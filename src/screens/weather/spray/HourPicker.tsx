@@ -1,15 +1,15 @@
 import React, { useRef, type ComponentRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { Tappable } from '../../../components/Tappable';
-import { Text } from '../../../components/Text';
-import { shape, space, themedStyles, useColors } from '../../../components/theme';
+import { Icon } from '../../../components/ui/Icon';
+import { Tappable } from '../../../components/ui/Tappable';
+import { Text } from '../../../components/ui/Text';
+import { shape, space, themedStyles, useColors } from '../../../components/ui/theme';
 import { RATING_LOOKS } from '../../../components/weather/RatingBadge';
 import { degrees } from '../../../components/weather/skyWords';
 import { percent } from '../../../components/weather/sprayWords';
 import { hourWord } from '../../../components/weather/timeWords';
 import type { SprayHour } from '../../../utils/lawn/spray/sprayDays';
-import { useFormat } from '../../../utils/store/profile';
+import { useFormat } from '../../../utils/store/records/profile';
 
 interface Props {
   hours: readonly SprayHour[];

@@ -1,8 +1,8 @@
 import React, { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
-import { useColors } from '../../../components/theme';
+import { Icon } from '../../../components/ui/Icon';
+import { Text } from '../../../components/ui/Text';
+import { useColors } from '../../../components/ui/theme';
 import { RATING_LOOKS } from '../../../components/weather/RatingBadge';
 import { hourWord } from '../../../components/weather/timeWords';
 import type { SprayHour } from '../../../utils/lawn/spray/sprayDays';

@@ -1,9 +1,9 @@
 import React, { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Notice } from '../../../components/Notice';
-import { Text } from '../../../components/Text';
-import { space } from '../../../components/theme';
+import { Button } from '../../../components/ui/Button';
+import { Notice } from '../../../components/ui/Notice';
+import { Text } from '../../../components/ui/Text';
+import { space } from '../../../components/ui/theme';
 import { RATING_LOOKS } from '../../../components/weather/RatingBadge';
 import { verdictSentences } from '../../../components/weather/sprayWords';
 import { dayWord, hourWord, onDay } from '../../../components/weather/timeWords';
@@ -15,7 +15,7 @@ import type { SprayDay } from '../../../utils/lawn/spray/sprayDays';
 import { entryId } from '../../../utils/lawn/watering/nextSteps';
 import type { WateringPlan } from '../../../utils/lawn/watering/planWatering';
 import { aftercarePlan, type AftercarePlan } from '../../../utils/lawn/watering/treatments';
-import { useFormat } from '../../../utils/store/profile';
+import { useFormat } from '../../../utils/store/records/profile';
 import { HourPicker } from './HourPicker';
 
 /** For a day that has no hourly forecast. */

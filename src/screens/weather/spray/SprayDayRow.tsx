@@ -1,17 +1,17 @@
 import React, { type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { Tappable } from '../../../components/Tappable';
-import { Text } from '../../../components/Text';
-import { space, themedStyles } from '../../../components/theme';
+import { Icon } from '../../../components/ui/Icon';
+import { Tappable } from '../../../components/ui/Tappable';
+import { Text } from '../../../components/ui/Text';
+import { space, themedStyles } from '../../../components/ui/theme';
 import { RatingBadge } from '../../../components/weather/RatingBadge';
 import { degrees, skyOf } from '../../../components/weather/skyWords';
 import { verdictSentences, windowFigures } from '../../../components/weather/sprayWords';
 import { dayWord, hoursWord, unbroken } from '../../../components/weather/timeWords';
 import type { Day } from '../../../types/records/fields';
 import type { SprayDay } from '../../../utils/lawn/spray/sprayDays';
-import { useFormat } from '../../../utils/store/profile';
-import { capital } from '../../../utils/units/words';
+import { useFormat } from '../../../utils/store/records/profile';
+import { capital } from '../../../utils/base/text';
 import { HourStrip } from './HourStrip';
 
 interface Props {

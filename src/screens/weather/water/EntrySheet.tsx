@@ -1,15 +1,15 @@
 import React, { useState, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { Button } from '../../../components/Button';
-import { Notice } from '../../../components/Notice';
-import { Sheet } from '../../../components/Sheet';
+import { Button } from '../../../components/ui/Button';
+import { Notice } from '../../../components/ui/Notice';
+import { Sheet } from '../../../components/ui/Sheet';
 import { dayWord } from '../../../components/weather/timeWords';
 import { useWateringEntries } from '../../../components/weather/useWatering';
 import type { Day } from '../../../types/records/fields';
 import type { Watering } from '../../../types/records/watering';
-import { addDays, daysFrom } from '../../../utils/dates';
+import { addDays, daysFrom } from '../../../utils/base/dates';
 import type { Option } from '../../../utils/device/OptionPicker';
-import { capital } from '../../../utils/units/words';
+import { capital } from '../../../utils/base/text';
 
 /** The days that the weekly sum covers, latest first. */
 export function recentDayOptions(today: Day): Option<Day>[] {

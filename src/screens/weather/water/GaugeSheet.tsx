@@ -1,11 +1,11 @@
 import React, { type ReactElement } from 'react';
 import { FormQuantity, FormSelect } from '../../../components/form/FormFields';
 import { useRecordForm } from '../../../components/form/useRecordForm';
-import { Text } from '../../../components/Text';
+import { Text } from '../../../components/ui/Text';
 import type { Day } from '../../../types/records/fields';
 import { gaugeSchema } from '../../../types/records/watering';
-import { addDays } from '../../../utils/dates';
-import { newId } from '../../../utils/services/ids';
+import { addDays } from '../../../utils/base/dates';
+import { newId } from '../../../utils/base/ids';
 import { entryOf, storedOf } from '../../../utils/units/entries';
 import { DEPTH_UNITS } from '../../../utils/units/units';
 import { EntrySheet, recentDayOptions } from './EntrySheet';

@@ -1,14 +1,14 @@
 import React, { type ReactElement } from 'react';
-import { Button } from '../../../components/Button';
-import { Notice } from '../../../components/Notice';
-import { useGo } from '../../../components/useGo';
+import { Button } from '../../../components/ui/Button';
+import { Notice } from '../../../components/ui/Notice';
+import { useNavigate } from '../../../components/useNavigate';
 import { dayWord } from '../../../components/weather/timeWords';
 import { WEEKLY_TARGET_IN, type MethodName } from '../../../utils/lawn/watering/methods';
 import { WHOLE_LAWN, type WateringPlan } from '../../../utils/lawn/watering/planWatering';
 import type { ZonePlan } from '../../../utils/lawn/watering/planZone';
 import { WATER_IN_LEAST_IN } from '../../../utils/lawn/watering/treatments';
-import { useFormat } from '../../../utils/store/profile';
-import { listOf, plural } from '../../../utils/units/words';
+import { useFormat } from '../../../utils/store/records/profile';
+import { listOf, plural } from '../../../utils/base/text';
 
 /** What the plan doesn't know or can't do, in any zone. */
 export function PlanNotices({ plan }: { plan: WateringPlan }): ReactElement[] {
@@ -40,7 +40,7 @@ export function ZoneNotices({
   method: MethodName;
 }): ReactElement {
   const { depth } = useFormat();
-  const go = useGo();
+  const navigation = useNavigate();
   const untested = zone.timer
     ? 'The timer’s water isn’t counted until a catch-can test says how fast it falls.'
     : 'A catch-can test turns these depths into sprinkler minutes.';
@@ -60,7 +60,7 @@ export function ZoneNotices({
       )}
       {zone === WHOLE_LAWN ? (
         <Notice tone="water" text="Add a zone and test its sprinkler to get minutes as well.">
-          <Button kind="plain" label="Add a zone" onPress={() => go.navigate('ZoneEdit')} />
+          <Button kind="plain" label="Add a zone" onPress={() => navigation.navigate('ZoneEdit')} />
         </Notice>
       ) : (
         rateInPerHr === null && (
@@ -68,7 +68,7 @@ export function ZoneNotices({
             <Button
               kind="plain"
               label="Calibrate the sprinkler"
-              onPress={() => go.navigate('CatchCan', { zoneId: zone.id })}
+              onPress={() => navigation.navigate('CatchCan', { zoneId: zone.id })}
             />
           </Notice>
         )

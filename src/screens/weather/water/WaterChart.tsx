@@ -1,12 +1,12 @@
 import React, { type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from '../../../components/Text';
-import { shape, space, themedStyles } from '../../../components/theme';
+import { Text } from '../../../components/ui/Text';
+import { shape, space, themedStyles } from '../../../components/ui/theme';
 import type { Day } from '../../../types/records/fields';
-import { formatDay } from '../../../utils/dates';
-import { sum } from '../../../utils/lawn/limits';
+import { formatDay } from '../../../utils/base/dates';
+import { sum } from '../../../utils/base/numbers';
 import type { ChartDay } from '../../../utils/lawn/watering/planZone';
-import { useFormat } from '../../../utils/store/profile';
+import { useFormat } from '../../../utils/store/records/profile';
 
 const TALLEST = 72;
 /** The scale never shrinks below this, so that a drizzle doesn't look like a storm. */

@@ -1,17 +1,17 @@
 import React, { type ReactElement } from 'react';
 import { AnyOf, OneOf } from '../../../components/fields/Choices';
 import { optionsOf, WEEKDAY_OPTIONS } from '../../../components/fields/options';
-import { Fold } from '../../../components/Fold';
-import { ListRow } from '../../../components/ListRow';
-import { useAttempt } from '../../../components/Toast';
-import { useGo } from '../../../components/useGo';
+import { Fold } from '../../../components/ui/Fold';
+import { ListRow } from '../../../components/ui/ListRow';
+import { useAttempt } from '../../../components/ui/Toast';
+import { useNavigate } from '../../../components/useNavigate';
 import type { Profile } from '../../../types/records/profile';
-import { WEEKDAYS } from '../../../utils/dates';
+import { WEEKDAYS } from '../../../utils/base/dates';
 import { WEEKLY_TARGET_IN, type MethodName } from '../../../utils/lawn/watering/methods';
 import { WHOLE_LAWN } from '../../../utils/lawn/watering/planWatering';
 import type { PlanZone } from '../../../utils/lawn/watering/zoneLedger';
-import { useFormat, useProfile } from '../../../utils/store/profile';
-import { useWrite } from '../../../utils/store/write';
+import { useFormat, useProfile } from '../../../utils/store/records/profile';
+import { useWrite } from '../../../utils/store/records/write';
 
 const METHOD_HINTS: Record<MethodName, string> = {
   weeklyInch: 'The rule of thumb, less rain and watering.',
@@ -28,7 +28,7 @@ export function WaterSettings({ zone }: { zone: PlanZone }): ReactElement | null
   const format = useFormat();
   const write = useWrite();
   const attempt = useAttempt();
-  const go = useGo();
+  const navigation = useNavigate();
   if (!profile) {
     return null;
   }
@@ -66,7 +66,7 @@ export function WaterSettings({ zone }: { zone: PlanZone }): ReactElement | null
               ? `Runs ${zone.timer.minutes} min on ${daysWord(zone.timer.weekdays)}`
               : 'A timer’s schedule counts by itself. The soil decides on cycles.'
           }
-          onPress={() => go.navigate('ZoneEdit', { id: zone.id })}
+          onPress={() => navigation.navigate('ZoneEdit', { id: zone.id })}
         />
       )}
     </Fold>

@@ -1,8 +1,8 @@
 import React, { type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Figure } from '../../../components/Layout';
-import { Text } from '../../../components/Text';
-import { shape, space, themedStyles } from '../../../components/theme';
+import { Figure } from '../../../components/ui/Layout';
+import { Text } from '../../../components/ui/Text';
+import { shape, space, themedStyles } from '../../../components/ui/theme';
 import {
   ROOT_ZONE_IN,
   SESSION_IN,
@@ -10,7 +10,7 @@ import {
   type Balance,
   type MethodName,
 } from '../../../utils/lawn/watering/methods';
-import { useFormat } from '../../../utils/store/profile';
+import { useFormat } from '../../../utils/store/records/profile';
 
 export function WaterSum({
   balance,

@@ -1,11 +1,11 @@
 import React, { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/ui/Button';
 import { OneOf } from '../../../components/fields/Choices';
 import { namedOptions } from '../../../components/fields/options';
 import { SelectField } from '../../../components/fields/SelectField';
-import { Card, Columns, Section } from '../../../components/Layout';
-import { Text } from '../../../components/Text';
+import { Card, Columns, Section } from '../../../components/ui/Layout';
+import { Text } from '../../../components/ui/Text';
 import { useWateringEntries } from '../../../components/weather/useWatering';
 import { entryId, nextSteps } from '../../../utils/lawn/watering/nextSteps';
 import { WHOLE_LAWN, type WateringPlan } from '../../../utils/lawn/watering/planWatering';

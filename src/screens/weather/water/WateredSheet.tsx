@@ -16,7 +16,7 @@ import { wateredSchema, type Watering } from '../../../types/records/watering';
 import { SESSION_IN } from '../../../utils/lawn/watering/methods';
 import type { WateringPlan } from '../../../utils/lawn/watering/planWatering';
 import { depthOfRun } from '../../../utils/lawn/watering/runTime';
-import { newId } from '../../../utils/services/ids';
+import { newId } from '../../../utils/base/ids';
 import { entryOf, numberOf, storedOf } from '../../../utils/units/entries';
 import { DEPTH_UNITS } from '../../../utils/units/units';
 import { EntrySheet, recentDayOptions } from './EntrySheet';

@@ -1,15 +1,15 @@
 import React, { type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, type IconName } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
-import { space, themedStyles } from '../../../components/theme';
+import { Icon, type IconName } from '../../../components/ui/Icon';
+import { Text } from '../../../components/ui/Text';
+import { space, themedStyles } from '../../../components/ui/theme';
 import { ConfirmSteps } from '../../../components/weather/ConfirmSteps';
 import { amountWord, cyclesSentence, PAUSE_WORDS } from '../../../components/weather/wateringWords';
 import type { Day } from '../../../types/records/fields';
-import { formatDay } from '../../../utils/dates';
+import { formatDay } from '../../../utils/base/dates';
 import type { PlanDay } from '../../../utils/lawn/watering/planDay';
 import type { ZonePlan } from '../../../utils/lawn/watering/planZone';
-import { useFormat } from '../../../utils/store/profile';
+import { useFormat } from '../../../utils/store/records/profile';
 import type { Format } from '../../../utils/units/format';
 
 function describe(day: PlanDay, format: Format): { icon?: IconName; title: string; note?: string } {

@@ -1,4 +1,4 @@
-import { wholeNeeded } from '../limits';
+import { wholeNeeded } from '../../base/numbers';
 import { perThousand } from '../nutrients';
 import type { Material } from './material';
 import { ifGiven } from './problems';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { ask, dry, liquid, powder, rate, target } from '../../../../test/questions';
-import { sum } from '../limits';
+import { sum } from '../../base/numbers';
 import { fillsFor, inFill } from './fills';
 import { zoneShares } from './zoneShares';
 

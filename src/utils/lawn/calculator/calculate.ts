@@ -1,4 +1,4 @@
-import { exceeds } from '../limits';
+import { exceeds } from '../../base/numbers';
 import { forArea, isOverNitrogenLimit, N_LIMIT_LB_PER_1K, type Npk } from '../nutrients';
 import { buyingFor, type Buying } from './buying';
 import { productPer1k, type Dose, type Ground, type Rate } from './dose';

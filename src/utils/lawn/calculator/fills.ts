@@ -1,4 +1,4 @@
-import { sum } from '../limits';
+import { sum } from '../../base/numbers';
 
 export interface Fill {
   /** How many fills are like this one. */

@@ -1,6 +1,6 @@
 import { MAX_AREA_SQ_FT } from '../../../types/records/zone';
 import { SQ_FT_PER_ACRE } from '../../units/units';
-import { exceeds } from '../limits';
+import { exceeds } from '../../base/numbers';
 import type { Material } from './material';
 import { block, need, type Given, type Warning } from './problems';
 

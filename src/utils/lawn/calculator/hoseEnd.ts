@@ -1,5 +1,5 @@
 import { FL_OZ_PER_GAL } from '../../units/units';
-import { exceeds } from '../limits';
+import { exceeds } from '../../base/numbers';
 import { fillsFor, type Fill } from './fills';
 import { solubilityOf } from './guards';
 import type { Material } from './material';

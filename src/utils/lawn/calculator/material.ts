@@ -1,6 +1,6 @@
 import type { Form } from '../../../types/records/product';
 import { toStored } from '../../units/units';
-import { exceeds } from '../limits';
+import { exceeds } from '../../base/numbers';
 import {
   hasNutrients,
   mapNpk,

@@ -1,5 +1,5 @@
-import type { ShapeKind } from '../../../types/calculatorDraft';
-import { sum } from '../limits';
+import type { ShapeKind } from '../../../types/shape';
+import { sum } from '../../base/numbers';
 import { ifGiven, type Given } from './problems';
 
 export interface Shape {

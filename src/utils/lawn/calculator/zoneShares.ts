@@ -1,5 +1,5 @@
 import type { Zone } from '../../../types/records/zone';
-import { sum, wholeNeeded } from '../limits';
+import { sum, wholeNeeded } from '../../base/numbers';
 
 export interface ZoneShare {
   zone: Zone;

@@ -1,10 +1,10 @@
-import type { Change } from '../../../types/records';
+import type { RecordChange } from '../../../types/records';
 import type { Application } from '../../../types/records/application';
 import type { Day } from '../../../types/records/fields';
 import type { Snapshot } from '../../../types/records/season';
-import { yearOf } from '../../dates';
-import { sum } from '../limits';
-import { groupBy } from '../lists';
+import { yearOf } from '../../base/dates';
+import { sum } from '../../base/numbers';
+import { groupBy } from '../../base/lists';
 import { seasonIdOf } from '../seasons';
 
 type Names = ReadonlyMap<string, { name: string }>;
@@ -58,9 +58,9 @@ export function closing(
   snapshotJson: Snapshot,
   moving: readonly Application[],
   closedAt: string,
-): Change[] {
+): RecordChange[] {
   return [
-    ...moving.map((log): Change => ({
+    ...moving.map((log): RecordChange => ({
       type: 'application',
       data: { ...log, seasonId: seasonIdOf(year + 1) },
     })),

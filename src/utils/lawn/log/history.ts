@@ -1,5 +1,5 @@
 import type { Application } from '../../../types/records/application';
-import { groupBy, latestBy, newestFirst } from '../lists';
+import { groupBy, latestBy, newestFirst } from '../../base/lists';
 
 export type HistoryItem =
   { kind: 'product'; id: string; count: number } | { kind: 'entry'; id: string; log: Application };

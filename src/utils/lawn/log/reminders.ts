@@ -4,8 +4,8 @@ import type { Product } from '../../../types/records/product';
 import type { Reminder } from '../../../types/records/reminder';
 import type { CareType, Tree, TreeCareLog } from '../../../types/records/tree';
 import type { Zone } from '../../../types/records/zone';
-import { addDays } from '../../dates';
-import { compareDays, latestBy } from '../lists';
+import { addDays } from '../../base/dates';
+import { compareDays, latestBy } from '../../base/lists';
 
 /** Derived from the logs, so that editing or deleting one recalculates it and logging again ends it. */
 export type Due = Pick<Reminder, 'id' | 'targetId' | 'dueDate'> &

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { ask, dry, liquid, powder, rate, rowsOf } from '../../../../test/questions';
-import { sum } from '../limits';
+import { sum } from '../../base/numbers';
 import { sheetFor } from './sheet';
 import { scaledToLimit, totalsOf } from './totals';
 

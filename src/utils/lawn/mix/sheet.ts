@@ -4,7 +4,7 @@ import {
   type Ingredient,
 } from '../../../types/records/product';
 import { fillsFor, inFill, type Fill } from '../calculator/fills';
-import { sum } from '../limits';
+import { sum } from '../../base/numbers';
 import type { Row } from './rows';
 import { isInTank, type Batch, type Portion } from './totals';
 

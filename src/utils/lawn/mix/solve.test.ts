@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { dry, liquid, rate, rowsOf } from '../../../../test/questions';
-import { sum } from '../limits';
+import { sum } from '../../base/numbers';
 import { solveMix } from './solve';
 import { totalsOf } from './totals';
 

@@ -2,7 +2,7 @@ import { solve, type Constraint } from 'yalps';
 import { pricePerUnit } from '../calculator/buying';
 import { lbPerUnit } from '../calculator/material';
 import { orBlocked, type Given } from '../calculator/problems';
-import { exceeds, sum } from '../limits';
+import { exceeds, sum } from '../../base/numbers';
 import {
   hasNutrients,
   mapNpk,

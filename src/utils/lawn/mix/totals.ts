@@ -10,7 +10,7 @@ import {
 } from '../calculator/guards';
 import { labelWarnings, unstatedNutrients } from '../calculator/material';
 import { need, orBlocked, type Blocked, type Warning } from '../calculator/problems';
-import { exceeds, sum } from '../limits';
+import { exceeds, sum } from '../../base/numbers';
 import {
   forArea,
   isOverNitrogenLimit,

@@ -1,5 +1,5 @@
 import type { ForecastDay, WeatherHour } from '../../../types/weather';
-import { sum } from '../limits';
+import { sum } from '../../base/numbers';
 import { hundredths, known, likelyRainIn, type Reading } from '../weather/readings';
 
 /** A figure over a span of hours. With a gap in the span, the true one is at least `value`. */

@@ -1,5 +1,5 @@
 import { MONDAY, rain, weatherWith, withHours } from '../../../../test/weather';
-import { HOUR_MS } from '../../dates';
+import { HOUR_MS } from '../../base/dates';
 import { byStrictness } from './rules';
 import { bestWindow, nextGoodWindow, sprayDays } from './sprayDays';
 

@@ -1,7 +1,7 @@
 import type { Job } from '../../../types/job';
 import type { Day } from '../../../types/records/fields';
 import type { ForecastDay, Weather, WeatherHour } from '../../../types/weather';
-import { HOUR_MS } from '../../dates';
+import { HOUR_MS } from '../../base/dates';
 import { comingDays } from '../weather/lawnTime';
 import { known } from '../weather/readings';
 import { dayConditions, hourConditions, type Conditions } from './conditions';

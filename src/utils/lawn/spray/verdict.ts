@@ -1,6 +1,6 @@
 import type { Job } from '../../../types/job';
-import { exceeds, sum } from '../limits';
-import { aftercareOfJob } from '../products';
+import { exceeds, sum } from '../../base/numbers';
+import { aftercareOfJob } from '../jobs';
 import type { Conditions } from './conditions';
 import { isSpread, JOB_RULES, SPRAY_LIMITS, type Factor, type Rule } from './rules';
 

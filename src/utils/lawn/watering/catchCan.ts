@@ -1,4 +1,4 @@
-import { sum } from '../limits';
+import { sum } from '../../base/numbers';
 
 export const LEAST_CANS = 3;
 

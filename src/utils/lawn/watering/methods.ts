@@ -1,5 +1,5 @@
 import type { Profile } from '../../../types/records/profile';
-import { sum } from '../limits';
+import { sum } from '../../base/numbers';
 import { clamp, hundredths } from '../weather/readings';
 import { rainOn, span, TODAY, WEEK, type OutlookDay } from './outlook';
 

@@ -1,7 +1,7 @@
 import type { Day } from '../../../types/records/fields';
 import type { Watering } from '../../../types/records/watering';
-import { daysBetween } from '../../dates';
-import { compareDays } from '../lists';
+import { daysBetween } from '../../base/dates';
+import { compareDays } from '../../base/lists';
 import type { Pause, PlanDay } from './planDay';
 import type { WateringPlan } from './planWatering';
 import type { ZonePlan } from './planZone';

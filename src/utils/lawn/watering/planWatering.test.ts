@@ -1,6 +1,6 @@
 import { FRONT, inchesOf, on, planWith, watered } from '../../../../test/watering';
 import { MONDAY, rain, weatherWith, withHours } from '../../../../test/weather';
-import { HOUR_MS } from '../../dates';
+import { HOUR_MS } from '../../base/dates';
 import { entryFor, nextSteps } from './nextSteps';
 import { runTime } from './runTime';
 

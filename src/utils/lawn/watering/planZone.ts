@@ -1,5 +1,5 @@
 import type { Day } from '../../../types/records/fields';
-import { sum } from '../limits';
+import { sum } from '../../base/numbers';
 import { hundredths } from '../weather/readings';
 import {
   LARGEST_SESSION_IN,

@@ -1,8 +1,8 @@
 import type { Day } from '../../../types/records/fields';
 import type { WateringOf } from '../../../types/records/watering';
 import type { Weather } from '../../../types/weather';
-import { HOUR_MS, NOON } from '../../dates';
-import { sum } from '../limits';
+import { HOUR_MS, NOON } from '../../base/dates';
+import { sum } from '../../base/numbers';
 import { daysByDate } from '../weather/lawnTime';
 import { likelyRainIn, type Reading } from '../weather/readings';
 

@@ -1,5 +1,5 @@
 import type { Soil } from '../../../types/records/zone';
-import { wholeNeeded } from '../limits';
+import { wholeNeeded } from '../../base/numbers';
 
 /** Intake is NMSU's. Surface storage is common practice, with no source that we could check. */
 const SOILS: Record<Soil, { intakeInPerHr: number; storageIn: number }> = {

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { FRONT, inchesOf, on, plannedSpray, planWith, watered } from '../../../../test/watering';
 import { MONDAY, rain, weatherWith } from '../../../../test/weather';
-import { HOUR_MS, weekdayOf } from '../../dates';
-import { sum } from '../limits';
+import { HOUR_MS, weekdayOf } from '../../base/dates';
+import { sum } from '../../base/numbers';
 import { aftercarePlan } from './treatments';
 
 const PRODUCTS = [

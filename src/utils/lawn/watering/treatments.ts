@@ -2,9 +2,9 @@ import type { Job } from '../../../types/job';
 import type { Application } from '../../../types/records/application';
 import type { Day } from '../../../types/records/fields';
 import type { Aftercare, Product } from '../../../types/records/product';
-import { daysBetween, NOON } from '../../dates';
-import { sum } from '../limits';
-import { aftercareOf, aftercareOfJob } from '../products';
+import { daysBetween, NOON } from '../../base/dates';
+import { sum } from '../../base/numbers';
+import { aftercareOf, aftercareOfJob } from '../jobs';
 import { hundredths } from '../weather/readings';
 import { span, TODAY, type Outlook } from './outlook';
 

@@ -1,7 +1,7 @@
 import type { WateringOf } from '../../../types/records/watering';
 import type { Zone } from '../../../types/records/zone';
 import { grassNamed } from '../grasses';
-import { sum } from '../limits';
+import { sum } from '../../base/numbers';
 import { hundredths } from '../weather/readings';
 import { unusualUseOf, type WaterLedger, type UnusualUse } from './methods';
 import { TODAY, WEEK, type Outlook } from './outlook';

@@ -1,6 +1,6 @@
 import type { Day } from '../../../types/records/fields';
 import type { Weather } from '../../../types/weather';
-import { addDays, daysFrom, newYearsDay, yearOf } from '../../dates';
+import { addDays, daysFrom, newYearsDay, yearOf } from '../../base/dates';
 import { comingDays, daysByDate, lawnTime } from './lawnTime';
 
 export const GDD_BASE_F = 50;

@@ -1,6 +1,6 @@
 import type { Day } from '../../../types/records/fields';
 import type { ForecastDay, PastDay, Weather } from '../../../types/weather';
-import { addDays, deviceDay, HOUR_MS } from '../../dates';
+import { addDays, deviceDay, HOUR_MS } from '../../base/dates';
 
 const STALE_AFTER_MS = 6 * HOUR_MS;
 

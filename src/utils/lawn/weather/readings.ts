@@ -1,4 +1,4 @@
-import { sum } from '../limits';
+import { sum } from '../../base/numbers';
 
 /** Null is unknown. */
 export type Reading = number | null;

@@ -1,6 +1,6 @@
 import type { Weather, WeatherHour } from '../../../types/weather';
-import { HOUR_MS } from '../../dates';
-import { exceeds } from '../limits';
+import { HOUR_MS } from '../../base/dates';
+import { exceeds } from '../../base/numbers';
 import { meanOf, type Reading } from './readings';
 
 const MEAN_HOURS = 5 * 24;

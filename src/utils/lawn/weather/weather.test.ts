@@ -1,5 +1,5 @@
 import { MONDAY, weatherWith, withHours } from '../../../../test/weather';
-import { addDays, daysFrom, HOUR_MS } from '../../dates';
+import { addDays, daysFrom, HOUR_MS } from '../../base/dates';
 import { dailyGdd, gddOf } from './gdd';
 import { isStale, lawnTime } from './lawnTime';
 import { soilOf } from './soil';

@@ -1,0 +1,90 @@
+import React, { memo, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+import { Text, type Tone } from './Text';
+import { shape, space, themedStyles, useColors } from './theme';
+import { useSteady } from '../useSteady';
+
+const TONES = { main: 'onMarking', outline: 'action', plain: 'action', danger: 'danger' } as const;
+
+interface Props {
+  label: string;
+  onPress(): void;
+  /** A screen has at most one `main` button. */
+  kind?: keyof typeof TONES;
+  icon?: IconName;
+  busy?: boolean;
+  disabled?: boolean;
+  /** Where several buttons show the same label. */
+  accessibilityLabel?: string;
+}
+
+// Paper's button cuts its label at one line, which large text on a narrow phone overruns.
+const Face = memo(
+  ({ label, onPress, kind = 'outline', icon, busy, disabled, accessibilityLabel }: Props) => {
+    const styles = useStyles();
+    const colors = useColors();
+    const tone = TONES[kind];
+    return (
+      <Tappable
+        onPress={onPress}
+        disabled={disabled || busy}
+        aria-label={accessibilityLabel}
+        style={[styles.button, styles[kind]]}
+      >
+        {busy ? (
+          <ActivityIndicator aria-hidden color={colors[tone]} />
+        ) : (
+          icon && <Icon name={icon} tone={tone} />
+        )}
+        <Text variant="heading" tone={tone} style={styles.label}>
+          {label}
+        </Text>
+      </Tappable>
+    );
+  },
+);
+
+export function Button({ onPress, ...rest }: Props): ReactElement {
+  return <Face {...rest} onPress={useSteady(() => void onPress())} />;
+}
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+  tone?: Tone;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  tone = 'action',
+}: IconButtonProps): ReactElement {
+  return (
+    <Tappable aria-label={label} onPress={() => void onPress()} style={useStyles().square}>
+      <Icon name={icon} tone={tone} size={24} />
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingHorizontal: space.m,
+    paddingVertical: space.xs,
+    borderRadius: shape.radius,
+    borderWidth: shape.edge,
+    maxWidth: '100%',
+  },
+  main: { backgroundColor: colors.marking, borderColor: colors.onMarking },
+  outline: { borderColor: colors.action },
+  danger: { borderColor: colors.danger },
+  plain: { borderWidth: 0, paddingHorizontal: 0, alignSelf: 'flex-start' },
+  label: { flexShrink: 1, textAlign: 'center' },
+  square: { alignItems: 'center' },
+}));

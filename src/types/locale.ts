@@ -1,0 +1,7 @@
+export type DecimalMark = '.' | ',';
+
+/** How a device writes numbers. */
+export interface Locale {
+  decimalMark: DecimalMark;
+  groupMark: string;
+}

@@ -1,0 +1,5 @@
+export type ToolRoutes = {
+  MeasureArea: undefined;
+  CalibrateSprayer: undefined;
+  CalibrateSpreader: undefined;
+};

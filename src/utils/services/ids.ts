@@ -1,5 +1,0 @@
-import { v4 } from 'uuid';
-
-export function newId(): string {
-  return v4();
-}
