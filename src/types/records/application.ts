@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { day, id, notes, positive } from './fields';
+import { day, id, instant, notes, positive } from './fields';
 import { amountUnitSchema } from './product';
 import { MAX_AREA_SQ_FT } from './zone';
 
@@ -20,5 +20,7 @@ export const applicationSchema = z.object({
   kDelivered: lbPer1k,
   notes,
   mixId: id.nullable().default(null),
+  /** When it was first saved. */
+  loggedAt: instant.optional(),
 });
 export type Application = z.infer<typeof applicationSchema>;
