@@ -1,28 +1,52 @@
+export type GrassSeason = 'cool' | 'warm';
+
 export interface Grass {
+  /** Links and the year's plan name a grass by this. */
+  id: string;
   name: string;
+  season: GrassSeason;
   /** lb per 1,000 sq ft, from the extension services named in docs/formulas.md. */
   yearlyNLbPer1k: readonly [low: number, high: number];
   /** Water use as a share of reference evapotranspiration (UC ANR). */
   cropCoefficient: number;
 }
 
-const COOL_SEASON = 0.8;
-const WARM_SEASON = 0.6;
+const CROP_COEFFICIENTS: Record<GrassSeason, number> = { cool: 0.8, warm: 0.6 };
+
+function grass(
+  id: string,
+  name: string,
+  season: GrassSeason,
+  yearlyNLbPer1k: Grass['yearlyNLbPer1k'],
+): Grass {
+  return { id, name, season, yearlyNLbPer1k, cropCoefficient: CROP_COEFFICIENTS[season] };
+}
 
 /** A zone's `grassType` holds one of these names. */
 export const GRASSES: readonly Grass[] = [
-  { name: 'Kentucky bluegrass', yearlyNLbPer1k: [2, 4], cropCoefficient: COOL_SEASON },
-  { name: 'Perennial ryegrass', yearlyNLbPer1k: [2, 4], cropCoefficient: COOL_SEASON },
-  { name: 'Tall fescue', yearlyNLbPer1k: [2, 4], cropCoefficient: COOL_SEASON },
-  { name: 'Fine fescue', yearlyNLbPer1k: [1, 2], cropCoefficient: COOL_SEASON },
-  { name: 'Bermuda', yearlyNLbPer1k: [2, 5], cropCoefficient: WARM_SEASON },
-  { name: 'St. Augustine', yearlyNLbPer1k: [2, 4], cropCoefficient: WARM_SEASON },
-  { name: 'Zoysia', yearlyNLbPer1k: [2, 4], cropCoefficient: WARM_SEASON },
-  { name: 'Bahia', yearlyNLbPer1k: [2, 4], cropCoefficient: WARM_SEASON },
-  { name: 'Centipede', yearlyNLbPer1k: [1, 2], cropCoefficient: WARM_SEASON },
-  { name: 'Buffalo', yearlyNLbPer1k: [1, 2], cropCoefficient: WARM_SEASON },
+  grass('bluegrass', 'Kentucky bluegrass', 'cool', [2, 4]),
+  grass('ryegrass', 'Perennial ryegrass', 'cool', [2, 4]),
+  grass('tallFescue', 'Tall fescue', 'cool', [2, 4]),
+  grass('fineFescue', 'Fine fescue', 'cool', [1, 2]),
+  grass('bermuda', 'Bermuda', 'warm', [2, 5]),
+  grass('stAugustine', 'St. Augustine', 'warm', [2, 4]),
+  grass('zoysia', 'Zoysia', 'warm', [2, 4]),
+  grass('bahia', 'Bahia', 'warm', [2, 4]),
+  grass('centipede', 'Centipede', 'warm', [1, 2]),
+  grass('buffalo', 'Buffalo', 'warm', [1, 2]),
+];
+
+/** A year can also be planned for a mixed lawn, or by someone who knows only the kind of grass. */
+export const PLANNED_GRASSES: readonly Grass[] = [
+  grass('cool', 'Cool-season grass', 'cool', [2, 4]),
+  grass('warm', 'Warm-season grass', 'warm', [2, 4]),
+  ...GRASSES,
 ];
 
 export function grassNamed(grassType: string | null): Grass | undefined {
-  return GRASSES.find(grass => grass.name === grassType);
+  return GRASSES.find(({ name }) => name === grassType);
+}
+
+export function grassWithId(grassId: string | null): Grass | undefined {
+  return PLANNED_GRASSES.find(({ id }) => id === grassId);
 }

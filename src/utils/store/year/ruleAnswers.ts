@@ -1,0 +1,4 @@
+import { NO_ANSWERS, ruleAnswersSchema } from '../../lawn/localRules/exceptions';
+import { definePersisted } from '../persisted';
+
+export const persistedRuleAnswers = definePersisted('ruleAnswers', ruleAnswersSchema, NO_ANSWERS);
