@@ -62,3 +62,9 @@ export function sourceWords({ citation, sourceYears }: LocalRule): string {
 
 export const RULES_CHANGE =
   'Rules change, and your town may have stricter ones. This isn’t legal advice: ask your county extension office what applies today.';
+
+/** What the user can say that sets a rule aside. */
+export const ANSWERS: Partial<Record<LocalRule['kind'], string>> = {
+  phosphorus: 'I have a soil test',
+  oftenClosed: 'My town has no summer ban',
+};
