@@ -1,10 +1,15 @@
 import { calculate } from '../src/utils/lawn/calculator/calculate';
 
-export function dry(n, p = 0, k = 0, rest = {}) {
+export function dry(n, p = 0, k = 0, { fe = null, s = null, ...rest } = {}) {
   return {
     form: 'granular',
     dry: true,
-    analysis: { n, p, k },
+    spooned: false,
+    analysis: { n, p, k, fe, s },
+    ccePct: null,
+    coversSqFt: null,
+    labelRate: rate(null),
+    yearlyMaxPer1k: null,
     slowNPct: null,
     densityLbPerGal: null,
     pesticide: false,

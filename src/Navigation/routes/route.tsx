@@ -18,6 +18,7 @@ export interface Route {
   name: Name;
   path: string;
   title: string;
+  pro?: boolean;
   component: AnyScreen;
   preload?(): Promise<void>;
 }
@@ -29,5 +30,5 @@ export function route<N extends Name>({ name, path, title, pro, load }: Definiti
       <Free {...props} />
     </ProGate>
   );
-  return { name, path, title, component: pro ? Pro : Free, preload: Free.preload };
+  return { name, path, title, pro, component: pro ? Pro : Free, preload: Free.preload };
 }

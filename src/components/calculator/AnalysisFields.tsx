@@ -1,7 +1,7 @@
 import React, { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Typed } from '../../types/entry';
-import { NUTRIENTS, type Nutrient } from '../../utils/lawn/nutrients';
+import { NPK, type MajorNutrient } from '../../types/nutrients';
 import { unpicked } from '../../utils/product/editProduct';
 import { readTyped } from '../../utils/units/entries';
 import { readAnalysis } from '../../utils/units/readAnalysis';
@@ -12,7 +12,7 @@ import { space } from '../ui/theme';
 import { productFields, type ProductFieldsProps } from './productFields';
 
 interface Props extends Pick<ProductFieldsProps, 'change'> {
-  nutrient: Nutrient;
+  nutrient: MajorNutrient;
   value: Typed;
 }
 
@@ -40,10 +40,10 @@ const PercentField = memo(({ nutrient, value, change }: Props) => {
   );
 });
 
-export const AnalysisFields = productFields(NUTRIENTS, ({ draft, change, error }) => (
+export const AnalysisFields = productFields(NPK, ({ draft, change, error }) => (
   <Stack gap="xs">
     <View style={styles.row}>
-      {NUTRIENTS.map(nutrient => (
+      {NPK.map(nutrient => (
         <PercentField key={nutrient} nutrient={nutrient} value={draft[nutrient]} change={change} />
       ))}
     </View>

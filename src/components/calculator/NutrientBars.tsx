@@ -1,10 +1,11 @@
 import React, { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { N_LIMIT_LB_PER_1K, NUTRIENTS, type Npk, type Nutrient } from '../../utils/lawn/nutrients';
+import { NPK, type MajorNutrient } from '../../types/nutrients';
+import { N_LIMIT_LB_PER_1K, type Npk } from '../../utils/lawn/nutrients';
 import { useFormat } from '../../utils/store/records/profile';
+import { NUTRIENT_NAMES } from '../product/nutrientWords';
 import { PanelText } from '../ui/PanelText';
 import { COLUMN_GAP, NutrientTracks, type Segment } from './NutrientTracks';
-import { NUTRIENT_NAMES } from '../product/nutrientWords';
 import { nitrogenDigits } from './problemWords';
 
 interface Props {
@@ -13,7 +14,7 @@ interface Props {
   /** One per product, stacked. */
   segments: readonly Segment[];
   /** Left blank on the label, so shown as unknown and not as 0. */
-  unstated?: readonly Nutrient[];
+  unstated?: readonly MajorNutrient[];
   /** Where the nutrients are the screen's answer. */
   large?: boolean;
 }
@@ -47,7 +48,7 @@ export function NutrientBars({
   large = false,
 }: Props): ReactElement {
   const format = useFormat();
-  const figures = NUTRIENTS.map(nutrient => {
+  const figures = NPK.map(nutrient => {
     const digits = total && nutrient === 'n' ? nitrogenDigits(total.n, format) : undefined;
     return total && !unstated.includes(nutrient) ? format.nutrient(total[nutrient], digits) : '–';
   });
@@ -55,7 +56,7 @@ export function NutrientBars({
   return (
     <View>
       <View style={styles.totals}>
-        {NUTRIENTS.map((nutrient, index) => (
+        {NPK.map((nutrient, index) => (
           <Total
             key={nutrient}
             name={NUTRIENT_NAMES[nutrient]}

@@ -1,7 +1,8 @@
 import React, { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { NPK } from '../../types/nutrients';
 import { sum } from '../../utils/base/numbers';
-import { N_LIMIT_LB_PER_1K, NUTRIENTS, type Npk } from '../../utils/lawn/nutrients';
+import { N_LIMIT_LB_PER_1K, type Npk } from '../../utils/lawn/nutrients';
 import { useAfterPaint } from '../afterPaint';
 import { PALETTES, space, themedStyles } from '../ui/theme';
 
@@ -27,12 +28,12 @@ const Tracks = memo(({ segments }: Props) => {
   const styles = useStyles();
   const scale = Math.max(
     LEAST_SCALE,
-    ...NUTRIENTS.map(nutrient => sum(segments.map(({ nutrients }) => nutrients[nutrient]))),
+    ...NPK.map(nutrient => sum(segments.map(({ nutrients }) => nutrients[nutrient]))),
   );
   const share = (lbPer1k: number): `${number}%` => `${(100 * lbPer1k) / scale}%`;
   return (
     <View style={styles.tracks}>
-      {NUTRIENTS.map(nutrient => (
+      {NPK.map(nutrient => (
         <View key={nutrient} style={styles.track}>
           {segments
             .filter(({ nutrients }) => nutrients[nutrient] > 0)

@@ -1,10 +1,17 @@
-import { NUTRIENTS, type Npk, type Nutrient } from '../../utils/lawn/nutrients';
+import { NPK, type MajorNutrient, type Nutrient } from '../../types/nutrients';
+import type { Npk } from '../../utils/lawn/nutrients';
 import type { Format } from '../../utils/units/format';
 
-export const NUTRIENT_NAMES: Record<Nutrient, string> = { n: 'N', p: 'P₂O₅', k: 'K₂O' };
+export const NUTRIENT_NAMES: Record<Nutrient, string> = {
+  n: 'N',
+  p: 'P₂O₅',
+  k: 'K₂O',
+  fe: 'Fe',
+  s: 'S',
+};
 
 /** "0.25 lb K₂O". */
-export function nutrientWords(lbPer1k: Npk, nutrient: Nutrient, format: Format): string {
+export function nutrientWords(lbPer1k: Npk, nutrient: MajorNutrient, format: Format): string {
   return `${format.nutrient(lbPer1k[nutrient])} ${NUTRIENT_NAMES[nutrient]}`;
 }
 
@@ -12,9 +19,9 @@ export function nutrientWords(lbPer1k: Npk, nutrient: Nutrient, format: Format):
 export function nutrientsLine(
   lbPer1k: Npk,
   format: Format,
-  unstated: readonly Nutrient[] = [],
+  unstated: readonly MajorNutrient[] = [],
 ): string {
-  const each = NUTRIENTS.filter(nutrient => !unstated.includes(nutrient)).map(nutrient =>
+  const each = NPK.filter(nutrient => !unstated.includes(nutrient)).map(nutrient =>
     nutrientWords(lbPer1k, nutrient, format),
   );
   return each.length > 0 ? `Per ${format.nutrientBasis}: ${each.join(', ')}` : '';

@@ -1,8 +1,8 @@
 import { NUTRIENT_NAMES } from '../../components/product/nutrientWords';
 import type { SingleDraft } from '../../types/calculatorDraft';
 import type { Entry } from '../../types/entry';
+import { NPK } from '../../types/nutrients';
 import type { Answer, Question, SpotAnswer } from '../../utils/lawn/calculator/calculate';
-import { NUTRIENTS } from '../../utils/lawn/nutrients';
 import { inSystem, storedOf, unitOf } from '../../utils/units/entries';
 import type { Format } from '../../utils/units/format';
 import {
@@ -82,7 +82,7 @@ export function workingSteps(
     ...(dose.by === 'amount'
       ? []
       : [step('Product = rate × area', `${rate} × ${area} = ${amount}`)]),
-    ...NUTRIENTS.filter(nutrient => nutrients?.[nutrient]).map(nutrient =>
+    ...NPK.filter(nutrient => nutrients?.[nutrient]).map(nutrient =>
       step(
         `${NUTRIENT_NAMES[nutrient]} = rate${word} × its share`,
         `${rate}${figure} × ${percent(analysis[nutrient])} = ${format.nutrient(nutrients![nutrient])} per ${format.nutrientBasis}`,

@@ -21,23 +21,23 @@ const Numbered = memo(({ index, measure }: { index: number; measure: string }) =
 /** Each product's amount by name. A long mix has them by row number, and only while they are solved for. */
 export function Amounts({ mix: { rows, totals, solution } }: { mix: LiveMix }): ReactNode {
   const format = useFormat();
-  const portions = totals.batch.kind === 'batch' ? totals.batch.portions : [];
-  const amounts = portions.map(({ id, name, amount, material }) => ({
+  const portions = totals.amounts.kind === 'amounts' ? totals.amounts.portions : [];
+  const lines0 = portions.map(({ id, name, amount, material }) => ({
     name,
     index: rows.findIndex(row => row.id === id),
     measure: formatMeasure(amount, material.dry, format),
   }));
-  if (amounts.length === 0) {
+  if (lines0.length === 0) {
     return null;
   }
   if (rows.length <= MOST_NAMED) {
-    const lines = amounts.map(({ name, measure }) => `${measure} of ${name}`);
+    const lines = lines0.map(({ name, measure }) => `${measure} of ${name}`);
     return <PanelText variant="label">{lines.join('\n')}</PanelText>;
   }
   return (
     solution && (
       <View style={styles.grid}>
-        {amounts.map(({ index, measure }) => (
+        {lines0.map(({ index, measure }) => (
           <Numbered key={index} index={index} measure={measure} />
         ))}
       </View>

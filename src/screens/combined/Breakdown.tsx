@@ -6,7 +6,7 @@ import { Button } from '../../components/ui/Button';
 import { Figure, Section } from '../../components/ui/Layout';
 import { Text } from '../../components/ui/Text';
 import { useNavigate } from '../../components/useNavigate';
-import { NUTRIENTS } from '../../utils/lawn/nutrients';
+import { NPK } from '../../types/nutrients';
 import { selectMix } from '../../utils/store/calculator/mix';
 import { useFormat } from '../../utils/store/records/profile';
 import { formatMeasure, formatRate } from '../../utils/units/measures';
@@ -17,13 +17,13 @@ export const Breakdown = memo(() => {
   const mix = useLateSelector(selectMix);
   const navigation = useNavigate();
   const format = useFormat();
-  const { batch } = mix.totals;
-  if (batch.kind === 'blocked' || batch.portions.length === 0) {
+  const { amounts } = mix.totals;
+  if (amounts.kind === 'blocked' || amounts.portions.length === 0) {
     return null;
   }
   return (
     <>
-      <MixNextSteps mix={mix} batch={batch}>
+      <MixNextSteps mix={mix} amounts={amounts}>
         <Button
           label="Mix sheet"
           icon="format-list-checks"
@@ -31,13 +31,13 @@ export const Breakdown = memo(() => {
         />
       </MixNextSteps>
       <Section title="What each brings">
-        {batch.portions.map(({ id, name, amount, per1k, material, nutrients, cost }) => (
+        {amounts.portions.map(({ id, name, amount, per1k, material, nutrients, cost }) => (
           <View key={id}>
             <Figure label={name} value={formatMeasure(amount, material.dry, format)} />
             <Text variant="small" tone="muted">
               {[
                 formatRate(per1k, material, format),
-                ...NUTRIENTS.filter(nutrient => nutrients[nutrient] > 0).map(nutrient =>
+                ...NPK.filter(nutrient => nutrients[nutrient] > 0).map(nutrient =>
                   nutrientWords(nutrients, nutrient, format),
                 ),
                 ...(cost === null ? [] : [format.money(cost)]),
@@ -45,8 +45,8 @@ export const Breakdown = memo(() => {
             </Text>
           </View>
         ))}
-        {batch.sprayGal !== null && (
-          <Figure label="Carrier water" value={format.water(batch.sprayGal)} />
+        {amounts.sprayGal !== null && (
+          <Figure label="Carrier water" value={format.water(amounts.sprayGal)} />
         )}
       </Section>
     </>

@@ -24,8 +24,8 @@ import { TotalsPanel } from './TotalsPanel';
 function useErrorUnder(field: Field): string | undefined {
   const format = useFormat();
   return useAppSelector(state => {
-    const { batch } = selectMix(state).totals;
-    return errorUnder(field, batch.kind === 'blocked' ? batch.blocker : null, format);
+    const { amounts } = selectMix(state).totals;
+    return errorUnder(field, amounts.kind === 'blocked' ? amounts.blocker : null, format);
   });
 }
 

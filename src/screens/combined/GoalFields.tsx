@@ -8,12 +8,13 @@ import { Button } from '../../components/ui/Button';
 import { Stack } from '../../components/ui/Layout';
 import { Text } from '../../components/ui/Text';
 import { space } from '../../components/ui/theme';
+import { NPK, type MajorNutrient } from '../../types/nutrients';
 import { nextId } from '../../utils/base/ids';
 import { rowOf } from '../../utils/drafts/blankDrafts';
 import { withRates } from '../../utils/drafts/editMix';
 import { STRAIGHTS } from '../../utils/lawn/calculator/generics';
 import { MAX_ROWS } from '../../utils/lawn/mix/rows';
-import { N_LIMIT_LB_PER_1K, NUTRIENTS, type Nutrient } from '../../utils/lawn/nutrients';
+import { N_LIMIT_LB_PER_1K } from '../../utils/lawn/nutrients';
 import { fromGeneric } from '../../utils/product/editProduct';
 import { persistedMix, useChange } from '../../utils/store/calculator/drafts';
 import { selectMix, type LiveMix } from '../../utils/store/calculator/mix';
@@ -22,7 +23,7 @@ import { useFormat } from '../../utils/store/records/profile';
 import { inSystem } from '../../utils/units/entries';
 import type { Format } from '../../utils/units/format';
 
-const GoalField = memo(({ nutrient }: { nutrient: Nutrient }) => {
+const GoalField = memo(({ nutrient }: { nutrient: MajorNutrient }) => {
   const { system } = useFormat();
   const change = useChange(persistedMix);
   const entry = useAppSelector(state => persistedMix.select(state).goal[nutrient]);
@@ -62,7 +63,7 @@ const Outcome = memo(() => {
   const change = useChange(persistedMix);
   const format = useFormat();
   const { draft, solution } = mix;
-  const addStraight = (nutrient: Nutrient): void =>
+  const addStraight = (nutrient: MajorNutrient): void =>
     change(({ rows }) => ({
       rows: [...rows, rowOf(fromGeneric(STRAIGHTS[nutrient], 'granular'), nextId(rows))],
     }));
@@ -109,7 +110,7 @@ export function GoalFields(): ReactElement {
       {solving && (
         <>
           <View style={styles.row}>
-            {NUTRIENTS.map(nutrient => (
+            {NPK.map(nutrient => (
               <GoalField key={nutrient} nutrient={nutrient} />
             ))}
           </View>

@@ -1,16 +1,16 @@
 import React, { type ReactElement, type ReactNode } from 'react';
 import { NextSteps } from '../../components/calculator/NextSteps';
-import type { Batch } from '../../utils/lawn/mix/totals';
+import type { MixAmounts } from '../../utils/lawn/mix/totals';
 import type { LiveMix } from '../../utils/store/calculator/mix';
 
 interface Props {
   mix: LiveMix;
-  batch: Batch;
+  amounts: MixAmounts;
   children: ReactNode;
 }
 
-export function MixNextSteps({ mix, batch, children }: Props): ReactElement {
-  const applied = batch.portions.map(({ id, amount, per1k }) => ({
+export function MixNextSteps({ mix, amounts, children }: Props): ReactElement {
+  const applied = amounts.portions.map(({ id, amount, per1k }) => ({
     draft: mix.draft.rows.find(row => row.id === id)!,
     amount,
     per1k,
@@ -18,7 +18,7 @@ export function MixNextSteps({ mix, batch, children }: Props): ReactElement {
   return (
     <NextSteps
       applied={applied}
-      areaSqFt={batch.areaSqFt}
+      areaSqFt={amounts.areaSqFt}
       zones={mix.zones}
       nLbPer1k={mix.totals.nutrients.n}
     >

@@ -17,7 +17,7 @@ import { mixParams } from '../../utils/drafts/mixLink';
 import { isCalibrated } from '../../utils/drafts/sprayer';
 import { ifGiven } from '../../utils/lawn/calculator/problems';
 import { sheetFor } from '../../utils/lawn/mix/sheet';
-import type { Batch } from '../../utils/lawn/mix/totals';
+import type { MixAmounts } from '../../utils/lawn/mix/totals';
 import { useMix, type LiveMix } from '../../utils/store/calculator/mix';
 import { selectSprayer } from '../../utils/store/calculator/sprayer';
 import { useAppSelector } from '../../utils/store/hooks';
@@ -26,18 +26,18 @@ import { storedOf } from '../../utils/units/entries';
 import { formatMeasure } from '../../utils/units/measures';
 import { ChecklistSection } from './ChecklistSection';
 import { MixNextSteps } from './MixNextSteps';
-import { batchLine, mixNotices, overLimitNotice } from './mixWords';
+import { amountsLine, mixNotices, overLimitNotice } from './mixWords';
 import { checklistsOf, clashNotices, jarTestSteps, LABEL_FIRST } from './sheetWords';
 
-function FilledSheet({ mix, batch }: { mix: LiveMix; batch: Batch }): ReactElement {
+function FilledSheet({ mix, amounts }: { mix: LiveMix; amounts: MixAmounts }): ReactElement {
   const navigation = useNavigate();
   const format = useFormat();
   const share = useShare('combined');
   const sprayer = useAppSelector(selectSprayer);
   const tankGal = ifGiven(storedOf(sprayer.tank));
   const { totals, zones } = mix;
-  const sheet = sheetFor(batch, tankGal);
-  const summary = [batchLine(batch, format), nutrientsLine(totals.nutrients, format)];
+  const sheet = sheetFor(amounts, tankGal);
+  const summary = [amountsLine(amounts, format), nutrientsLine(totals.nutrients, format)];
   const notices = [
     ...(totals.overLimit ? [overLimitNotice(totals.overLimit, format)] : []),
     ...clashNotices(sheet),
@@ -102,16 +102,16 @@ function FilledSheet({ mix, batch }: { mix: LiveMix; batch: Batch }): ReactEleme
           print={lb => formatMeasure(lb, true, format)}
         />
       ))}
-      {batch.sprayGal !== null && (
+      {amounts.sprayGal !== null && (
         <ZoneCheckpoints
           title="The spray, zone by zone"
           zones={zones}
-          total={batch.sprayGal}
+          total={amounts.sprayGal}
           fillSize={sheet.loads[0]!.gal}
           print={format.water}
         />
       )}
-      <MixNextSteps mix={mix} batch={batch}>
+      <MixNextSteps mix={mix} amounts={amounts}>
         <Button label="Share" icon="share-variant" onPress={shareSheet} />
       </MixNextSteps>
     </Screen>
@@ -121,16 +121,16 @@ function FilledSheet({ mix, batch }: { mix: LiveMix; batch: Batch }): ReactEleme
 export function MixSheetScreen(): ReactElement {
   const mix = useMix();
   const openMode = useOpenMode();
-  const { batch } = mix.totals;
-  if (batch.kind === 'batch' && batch.portions.length > 0) {
-    return <FilledSheet mix={mix} batch={batch} />;
+  const { amounts } = mix.totals;
+  if (amounts.kind === 'amounts' && amounts.portions.length > 0) {
+    return <FilledSheet mix={mix} amounts={amounts} />;
   }
   return (
     <Screen title="Mix sheet">
       <EmptyState
         icon="format-list-checks"
         title="No mix yet"
-        text={`${batch.kind === 'blocked' ? blockerHeadline(batch.blocker) : 'Enter a product and its rate'} in combined mode.`}
+        text={`${amounts.kind === 'blocked' ? blockerHeadline(amounts.blocker) : 'Enter a product and its rate'} in combined mode.`}
       >
         <Button kind="main" label="Open combined mode" onPress={() => openMode('combined')} />
       </EmptyState>

@@ -11,7 +11,7 @@ import { withRates } from '../../utils/drafts/editMix';
 import { persistedMix, useChange } from '../../utils/store/calculator/drafts';
 import { useFormat } from '../../utils/store/records/profile';
 import { Amounts } from './Amounts';
-import { batchLine, mixNotices, overLimitNotice, solutionNotices } from './mixWords';
+import { amountsLine, mixNotices, overLimitNotice, solutionNotices } from './mixWords';
 import { useMix } from '../../utils/store/calculator/mix';
 
 export function TotalsPanel(): ReactElement {
@@ -19,7 +19,7 @@ export function TotalsPanel(): ReactElement {
   const mix = useMix();
   const { rows, totals, solution } = mix;
   const change = useChange(persistedMix);
-  const { batch, dosed, overLimit } = totals;
+  const { amounts, dosed, overLimit } = totals;
   const started = dosed.length > 0;
   const segments = dosed.map(({ id, nutrients }) => ({
     nutrients,
@@ -40,10 +40,10 @@ export function TotalsPanel(): ReactElement {
       <View aria-live="polite">
         <Amounts mix={mix} />
         <PanelText variant="small">
-          {batch.kind === 'blocked'
-            ? `${blockerHeadline(batch.blocker)} for the amounts.`
+          {amounts.kind === 'blocked'
+            ? `${blockerHeadline(amounts.blocker)} for the amounts.`
             : started
-              ? batchLine(batch, format)
+              ? amountsLine(amounts, format)
               : 'Enter a product and its rate.'}
         </PanelText>
       </View>

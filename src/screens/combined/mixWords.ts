@@ -10,7 +10,7 @@ import { dotted, listOf, saidOnce } from '../../utils/base/text';
 import { STRAIGHTS } from '../../utils/lawn/calculator/generics';
 import { isFixed, type BlockedRow, type DosedRow, type Row } from '../../utils/lawn/mix/rows';
 import type { Solution } from '../../utils/lawn/mix/solve';
-import type { Batch, OverLimit, Totals } from '../../utils/lawn/mix/totals';
+import type { MixAmounts, OverLimit, Totals } from '../../utils/lawn/mix/totals';
 import { analysisText } from '../../utils/product/readProduct';
 import type { LiveMix } from '../../utils/store/calculator/mix';
 import type { Format } from '../../utils/units/format';
@@ -26,11 +26,11 @@ export interface RowWords {
   fixed: boolean;
 }
 
-function statusOf(row: DosedRow | BlockedRow, { batch }: Totals, format: Format): string {
+function statusOf(row: DosedRow | BlockedRow, { amounts }: Totals, format: Format): string {
   if (row.kind === 'blocked') {
     return blockerHeadline(row.blocker);
   }
-  const portion = batch.kind === 'batch' && batch.portions.find(({ id }) => id === row.id);
+  const portion = amounts.kind === 'amounts' && amounts.portions.find(({ id }) => id === row.id);
   if (portion) {
     return formatMeasure(portion.amount, row.material.dry, format);
   }
@@ -62,13 +62,13 @@ export function overLimitNotice({ lbPer1k, causes, scale }: OverLimit, format: F
   return { tone: 'danger', text: `${overLimitWords(lbPer1k, format)} ${cause}` };
 }
 
-export function batchLine(batch: Batch, format: Format): string {
-  const unpriced = batch.portions.some(({ cost }) => cost === null);
+export function amountsLine(amounts: MixAmounts, format: Format): string {
+  const unpriced = amounts.portions.some(({ cost }) => cost === null);
   return dotted([
-    `On ${format.area(batch.areaSqFt)}`,
-    batch.sprayGal !== null && `${format.water(batch.sprayGal)} of spray`,
-    batch.cost !== null &&
-      `${format.money(batch.cost)}${unpriced ? ' for those with a price' : ''}`,
+    `On ${format.area(amounts.areaSqFt)}`,
+    amounts.sprayGal !== null && `${format.water(amounts.sprayGal)} of spray`,
+    amounts.cost !== null &&
+      `${format.money(amounts.cost)}${unpriced ? ' for those with a price' : ''}`,
   ]);
 }
 
@@ -85,10 +85,10 @@ function warningNotices(warnings: Totals['warnings'], format: Format): Worded[] 
 
 /** Everything but the nitrogen limit, which has a button of its own. */
 export function mixNotices(
-  { incomplete, understated, batch, warnings }: Totals,
+  { incomplete, understated, amounts, warnings }: Totals,
   format: Format,
 ): Worded[] {
-  const blocked = batch.kind === 'blocked' && blockerReason(batch.blocker, format);
+  const blocked = amounts.kind === 'blocked' && blockerReason(amounts.blocker, format);
   const caution = (text: string): Worded => ({ tone: 'caution', text });
   return [
     ...(incomplete.length > 0
@@ -99,7 +99,7 @@ export function mixNotices(
         ]
       : []),
     ...(blocked
-      ? [{ tone: 'danger' as const, text: `${blockerHeadline(batch.blocker)}. ${blocked}` }]
+      ? [{ tone: 'danger' as const, text: `${blockerHeadline(amounts.blocker)}. ${blocked}` }]
       : []),
     ...warningNotices(warnings, format),
     ...(understated.length > 0

@@ -6,7 +6,7 @@ import { FormNumber, FormQuantity, FormSelect, FormText } from '../../components
 import { Card, Stack } from '../../components/ui/Layout';
 import { Notice } from '../../components/ui/Notice';
 import type { Product } from '../../types/records/product';
-import { materialOfProduct } from '../../utils/lawn/log/amounts';
+import { materialOfProduct } from '../../utils/lawn/productRecord';
 import { amountUnits, hasUnitIn } from '../../utils/product/fieldUnits';
 import { useFormat } from '../../utils/store/records/profile';
 import { entryOf } from '../../utils/units/entries';

@@ -2,14 +2,14 @@ import type { RecordChange } from '../../types/records';
 import type { Application } from '../../types/records/application';
 import type { Product } from '../../types/records/product';
 import type { Zone } from '../../types/records/zone';
+import { newId } from '../../utils/base/ids';
+import { exceeds, sum } from '../../utils/base/numbers';
 import type { Blocked, Warning } from '../../utils/lawn/calculator/problems';
 import { zonesAreaSqFt } from '../../utils/lawn/calculator/zoneShares';
-import { exceeds, sum } from '../../utils/base/numbers';
-import { storedRatePer1k } from '../../utils/lawn/log/amounts';
 import { deliveredBy, rescaled, splitOverZones } from '../../utils/lawn/log/applications';
 import { perThousand, type Npk } from '../../utils/lawn/nutrients';
+import { storedRatePer1k } from '../../utils/lawn/productRecord';
 import { isPesticide } from '../../utils/lawn/products';
-import { newId } from '../../utils/base/ids';
 import { storedOf } from '../../utils/units/entries';
 import { amountOf, labelOf, NEW_PRODUCT, type Logged, type LogValues } from './logForm';
 

@@ -7,7 +7,8 @@ import type {
   Ingredient,
   Product,
 } from '../../types/records/product';
-import { recordedAmount, storedBag, storedRatePer1k } from '../../utils/lawn/log/amounts';
+import { recordedAmount } from '../../utils/lawn/log/amounts';
+import { storedBag, storedRatePer1k } from '../../utils/lawn/productRecord';
 import { isDry } from '../../utils/lawn/products';
 import {
   amountUnits,

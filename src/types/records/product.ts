@@ -1,5 +1,8 @@
 import * as z from 'zod';
+import { keyed } from '../keyed';
+import { MINOR_NUTRIENTS, NPK } from '../nutrients';
 import { between, id, intervalDays, name, notes, positive } from './fields';
+import { MAX_AREA_SQ_FT } from './zone';
 
 export const categorySchema = z.enum([
   'fertilizer',
@@ -44,9 +47,8 @@ export const productSchema = z
     name: name(80),
     category: categorySchema,
     form: formSchema,
-    n: percent,
-    p: percent,
-    k: percent,
+    ...keyed(NPK, () => percent),
+    ...keyed(MINOR_NUTRIENTS, () => percent.optional()),
     /** Null for a product saved from a calculation that named no bag. */
     bagSize: positive(1_000_000).nullable().default(null),
     /** `oz` is a weight for a dry product and fluid ounces for a liquid. */
@@ -64,8 +66,17 @@ export const productSchema = z
     pesticide: z.boolean().optional(),
     /** As the label prints it: a share of the bag, not of the N. */
     slowNPct: percent.optional(),
+    /** Lime's strength, as its calcium carbonate equivalent. Quicklime's is the highest, at 179. */
+    ccePct: between(1, 200).optional(),
+    coversSqFt: positive(MAX_AREA_SQ_FT).optional(),
+    /** In `rateUnit`, for a label that gives its rate per gallon of spray and not by area. */
+    ratePerGal: positive(1_000_000).optional(),
+    /** In `rateUnit`: the most that the label allows in a year. */
+    yearlyMaxPer1k: positive(1_000_000).optional(),
     formulation: formulationSchema.optional(),
     ingredients: z.array(ingredientSchema).max(5).optional(),
+    /** The user has said that it holds none of them. An empty list alone only means "not said". */
+    holdsNone: z.boolean().optional(),
     aftercare: aftercareSchema.optional(),
   })
   .refine(({ n, p, k }) => n + p + k <= 100 + 1e-9, {
@@ -77,3 +88,6 @@ export const productSchema = z
     message: 'Slow-release N is a share of the bag, so it can’t be more than N.',
   });
 export type Product = z.infer<typeof productSchema>;
+
+/** What is read off the bag or bottle. The rest of the record is the library's own. */
+export type ProductLabel = Omit<Product, 'id' | 'reapplyDays' | 'notes' | 'archived' | 'aftercare'>;

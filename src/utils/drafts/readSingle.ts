@@ -1,18 +1,16 @@
 import type { SingleDraft, SprayerDraft, Start } from '../../types/calculatorDraft';
+import { NPK } from '../../types/nutrients';
 import type { Question } from '../lawn/calculator/calculate';
-import type { Dose } from '../lawn/calculator/dose';
+import type { StartingPoint } from '../lawn/calculator/dose';
 import type { Given } from '../lawn/calculator/problems';
-import { NUTRIENTS } from '../lawn/nutrients';
 import { isPesticide } from '../lawn/products';
-import { numberOf, storedOf } from '../units/entries';
 import { amountUnits, strengthUnits } from '../product/fieldUnits';
 import { materialOf, rateOf, storedIn } from '../product/readProduct';
+import { numberOf, storedOf } from '../units/entries';
 
 /** A pesticide takes only its label's rate, and a target needs some of its nutrient. */
 export function startsFor(draft: SingleDraft): Start[] {
-  const targets = isPesticide(draft)
-    ? []
-    : NUTRIENTS.filter(nutrient => numberOf(draft[nutrient]) !== 0);
+  const targets = isPesticide(draft) ? [] : NPK.filter(nutrient => numberOf(draft[nutrient]) !== 0);
   return [
     ...targets,
     'rate',
@@ -41,7 +39,7 @@ export function asksForBag(draft: SingleDraft): boolean {
   return startOf({ ...draft, covers: { ...draft.covers, typed: '' } }) === 'covers';
 }
 
-function doseOf(draft: SingleDraft, start: Start): Dose {
+function doseOf(draft: SingleDraft, start: Start): StartingPoint {
   switch (start) {
     case 'rate':
       return rateOf(draft);

@@ -1,10 +1,10 @@
 import type { ProductDraft } from '../../types/calculatorDraft';
 import type { LogDraft } from '../../types/logDraft';
+import { NPK } from '../../types/nutrients';
 import type { Product } from '../../types/records/product';
 import { analysisOf, slowShareOfN } from '../lawn/calculator/material';
 import { ifGiven } from '../lawn/calculator/problems';
 import { recordedAmount } from '../lawn/log/amounts';
-import { NUTRIENTS } from '../lawn/nutrients';
 import { materialOf, nameOf } from '../product/readProduct';
 
 export interface Applied {
@@ -28,7 +28,7 @@ export function logRowOf(
     product =>
       product.id === draft.productId &&
       product.form === draft.form &&
-      NUTRIENTS.every(nutrient => product[nutrient] === analysis[nutrient]),
+      NPK.every(nutrient => product[nutrient] === analysis[nutrient]),
   );
   const rate = recordedAmount(per1k ?? 0, dry);
   return {

@@ -1,25 +1,24 @@
-import { exceeds } from '../base/numbers';
-
-export const NUTRIENTS = ['n', 'p', 'k'] as const;
-export type Nutrient = (typeof NUTRIENTS)[number];
+import { keyed } from '../../types/keyed';
+import { NUTRIENTS, type MajorNutrient, type Nutrients } from '../../types/nutrients';
+import { exceeds, sum } from '../base/numbers';
 
 /** N, P₂O₅ and K₂O: percent by weight for a product, lb per 1,000 sq ft for an application. */
-export type Npk = Record<Nutrient, number>;
+export type Npk = Record<MajorNutrient, number>;
 
 /** The most nitrogen for one feeding (UC IPM). */
 export const N_LIMIT_LB_PER_1K = 1;
 
-export function mapNpk(valueOf: (nutrient: Nutrient) => number): Npk {
+export function mapNpk(valueOf: (nutrient: MajorNutrient) => number): Npk {
   return { n: valueOf('n'), p: valueOf('p'), k: valueOf('k') };
 }
 
-export function hasNutrients({ n, p, k }: Npk): boolean {
-  return n + p + k > 0;
+export function hasNutrients(analysis: Npk): boolean {
+  return sum(Object.values(analysis)) > 0;
 }
 
 /** delivered = rate per 1,000 × % / 100 */
-export function nutrientsDelivered(analysis: Npk, rateLbPer1k: number): Npk {
-  return mapNpk(nutrient => (rateLbPer1k * analysis[nutrient]) / 100);
+export function nutrientsDelivered(analysis: Nutrients, rateLbPer1k: number): Nutrients {
+  return keyed(NUTRIENTS, nutrient => (rateLbPer1k * analysis[nutrient]) / 100);
 }
 
 /** product lb per 1,000 = target ÷ (% / 100) */

@@ -1,7 +1,7 @@
 import type { ProductDraft } from '../../types/calculatorDraft';
 import type { Category, Form, Product } from '../../types/records/product';
 import { genericsFor, type Generic } from '../lawn/calculator/generics';
-import { storedBag, storedRatePer1k } from '../lawn/log/amounts';
+import { storedBag, storedRatePer1k } from '../lawn/productRecord';
 import { isDry, isPesticide } from '../lawn/products';
 import { entryOf, unitOf } from '../units/entries';
 import { UNITS } from '../units/units';

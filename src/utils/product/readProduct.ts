@@ -1,5 +1,6 @@
 import type { ProductDraft } from '../../types/calculatorDraft';
 import type { Entry } from '../../types/entry';
+import type { MajorNutrient } from '../../types/nutrients';
 import type { Rate } from '../lawn/calculator/dose';
 import { solubilityFor } from '../lawn/calculator/generics';
 import {
@@ -32,7 +33,13 @@ export function densityOf(
 }
 
 export function materialOf(draft: ProductDraft): Material {
-  const analysis = { n: numberOf(draft.n), p: numberOf(draft.p), k: numberOf(draft.k) };
+  const analysis = {
+    n: numberOf(draft.n),
+    p: numberOf(draft.p),
+    k: numberOf(draft.k),
+    fe: null,
+    s: null,
+  };
   const dry = isDry(draft);
   return {
     form: draft.form,
@@ -42,6 +49,11 @@ export function materialOf(draft: ProductDraft): Material {
     densityLbPerGal: dry ? null : densityOf(draft),
     pesticide: isPesticide(draft),
     bag: storedIn(draft.bag, amountUnits(draft)),
+    spooned: false,
+    ccePct: null,
+    coversSqFt: null,
+    labelRate: rateOf(draft),
+    yearlyMaxPer1k: null,
     price: numberOf(draft.price),
     solubilityLbPerGal: solubilityFor(draft.genericId, analysis),
   };
@@ -55,7 +67,7 @@ export function rateOf(draft: ProductDraft, units = rateUnits(draft)): Rate {
   return { by: 'rate', value: storedOf(draft.rate), per };
 }
 
-export function analysisText(analysis: Material['analysis']): string {
+export function analysisText(analysis: Record<MajorNutrient, Given>): string {
   const { n, p, k } = analysis;
   return n || p || k ? [n, p, k].map(pct => Number((pct || 0).toPrecision(3))).join('-') : '';
 }

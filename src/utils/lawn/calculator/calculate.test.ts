@@ -157,7 +157,7 @@ describe('properties', () => {
         (pct, lbPer1k, areaSqFt, density, nutrient) => {
           const material = {
             ...(density ? liquid(0, 0, 0, density) : dry(0)),
-            analysis: { n: 1, p: 1, k: 1, [nutrient]: pct },
+            analysis: { n: 1, p: 1, k: 1, fe: null, s: null, [nutrient]: pct },
           };
           const ground = { areaSqFt, carrierGalPer1k: 10 };
           const { amount } = ask(material, target(lbPer1k, nutrient), ground);

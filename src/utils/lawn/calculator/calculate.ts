@@ -1,7 +1,7 @@
 import { exceeds } from '../../base/numbers';
 import { forArea, isOverNitrogenLimit, N_LIMIT_LB_PER_1K, type Npk } from '../nutrients';
 import { buyingFor, type Buying } from './buying';
-import { productPer1k, type Dose, type Ground, type Rate } from './dose';
+import { productPer1k, type StartingPoint, type Ground, type Rate } from './dose';
 import { fillsFor, type Fill } from './fills';
 import {
   areaWarnings,
@@ -32,9 +32,9 @@ import {
 
 export interface Question extends Ground {
   material: Material;
-  dose: Dose;
+  dose: StartingPoint;
   /** What a pesticide's label allows, to check an amount against. */
-  label: Dose | null;
+  label: StartingPoint | null;
   tankGal: Given;
   hoseEnd: boolean;
 }

@@ -1,4 +1,5 @@
-import { perThousand, productLbPer1k, type Nutrient } from '../nutrients';
+import type { MajorNutrient } from '../../../types/nutrients';
+import { perThousand, productLbPer1k } from '../nutrients';
 import { analysisOf, lbPerUnit, type Material } from './material';
 import { block, need, type Given } from './problems';
 
@@ -11,8 +12,8 @@ export interface Rate {
 }
 
 /** What the user knows, from which the rest follows. */
-export type Dose =
-  | { by: 'target'; nutrient: Nutrient; lbPer1k: Given }
+export type StartingPoint =
+  | { by: 'target'; nutrient: MajorNutrient; lbPer1k: Given }
   | Rate
   | { by: 'covers'; sqFt: Given }
   | { by: 'amount'; amount: Given };
@@ -22,7 +23,7 @@ export interface Ground {
   carrierGalPer1k: Given;
 }
 
-function fromTarget(material: Material, nutrient: Nutrient, targetLbPer1k: Given): number {
+function fromTarget(material: Material, nutrient: MajorNutrient, targetLbPer1k: Given): number {
   if (material.pesticide) {
     block({ kind: 'pesticideFromTarget', field: 'target' });
   }
@@ -46,7 +47,7 @@ function fromRate({ value, per }: Rate, carrierGalPer1k: Given): number {
 }
 
 /** The product's lb, or gal, per 1,000 sq ft. */
-export function productPer1k(material: Material, dose: Dose, ground: Ground): number {
+export function productPer1k(material: Material, dose: StartingPoint, ground: Ground): number {
   switch (dose.by) {
     case 'target':
       return fromTarget(material, dose.nutrient, dose.lbPer1k);

@@ -1,5 +1,6 @@
+import { NPK, type MajorNutrient } from '../../../types/nutrients';
 import type { Form, Ingredient } from '../../../types/records/product';
-import { NUTRIENTS, type Npk, type Nutrient } from '../nutrients';
+import type { Npk } from '../nutrients';
 import type { Given } from './problems';
 
 /** A common product, from the extension tables named in docs/formulas.md. The user's label wins. */
@@ -15,7 +16,7 @@ export interface Generic extends Npk {
   ingredients?: Ingredient[];
 }
 
-type Extras = Omit<Generic, 'id' | 'name' | Nutrient>;
+type Extras = Omit<Generic, 'id' | 'name' | MajorNutrient>;
 
 function generic(
   id: string,
@@ -71,16 +72,16 @@ export function genericsFor(form: Form): Generic[] {
 /** A typed 46-0-0 powder is urea, but a typed 0-0-0 could be anything. */
 export function solubilityFor(
   genericId: string | null,
-  analysis: Record<Nutrient, Given>,
+  analysis: Record<MajorNutrient, Given>,
 ): number | null {
   const sameAnalysis = (product: Generic): boolean =>
     product.n + product.k > 0 &&
-    NUTRIENTS.every(nutrient => product[nutrient] === (analysis[nutrient] ?? 0));
+    NPK.every(nutrient => product[nutrient] === (analysis[nutrient] ?? 0));
   return (genericWithId(genericId) ?? GENERICS.find(sameAnalysis))?.solubilityLbPerGal ?? null;
 }
 
 /** Products of one nutrient alone, which close a gap without passing another goal. */
-export const STRAIGHTS: Record<Nutrient, Generic> = {
+export const STRAIGHTS: Record<MajorNutrient, Generic> = {
   n: genericWithId('urea')!,
   p: genericWithId('tsp')!,
   k: genericWithId('sop')!,

@@ -1,26 +1,35 @@
-import type { Form } from '../../../types/records/product';
-import { toStored } from '../../units/units';
-import { exceeds } from '../../base/numbers';
+import { keyed } from '../../../types/keyed';
 import {
-  hasNutrients,
-  mapNpk,
+  NPK,
   NUTRIENTS,
-  nutrientsDelivered,
-  type Npk,
+  type MajorNutrient,
   type Nutrient,
-} from '../nutrients';
+  type Nutrients,
+} from '../../../types/nutrients';
+import type { Form } from '../../../types/records/product';
+import { exceeds } from '../../base/numbers';
+import { toStored } from '../../units/units';
+import { hasNutrients, nutrientsDelivered } from '../nutrients';
+import type { Rate } from './dose';
 import { block, need, type Given, type Warning } from './problems';
 
 /** A product, as its label describes it. Its amounts are lb when it is dry and gal when not. */
 export interface Material {
   form: Form;
   dry: boolean;
+  /** A powder that is measured by the spoon. Its amounts are volumes, so it doesn't count as dry. */
+  spooned: boolean;
   analysis: Record<Nutrient, Given>;
   slowNPct: Given;
+  /** Only lime has one. */
+  ccePct: Given;
   densityLbPerGal: Given;
   pesticide: boolean;
   bag: Given;
+  coversSqFt: Given;
   price: Given;
+  labelRate: Rate;
+  yearlyMaxPer1k: Given;
   /** How much dissolves in cold water, where that is known. */
   solubilityLbPerGal: number | null;
 }
@@ -40,13 +49,13 @@ export function densityFromLabel(netLb: Given, netGal: Given): Given {
   return netLb === null || netGal === null ? null : netGal > 0 ? netLb / netGal : NaN;
 }
 
-export function unstatedNutrients(material: Material): Nutrient[] {
-  return NUTRIENTS.filter(nutrient => material.analysis[nutrient] === null);
+export function unstatedNutrients(material: Material): MajorNutrient[] {
+  return NPK.filter(nutrient => material.analysis[nutrient] === null);
 }
 
 /** The analysis to calculate with. Whoever shows the result says which nutrients were left blank. */
-export function analysisOf(material: Material): Npk {
-  const analysis = mapNpk(nutrient => material.analysis[nutrient] ?? 0);
+export function analysisOf(material: Material): Nutrients {
+  const analysis = keyed(NUTRIENTS, nutrient => material.analysis[nutrient] ?? 0);
   const totalPct = analysis.n + analysis.p + analysis.k;
   if (Number.isNaN(totalPct)) {
     block({ kind: 'unreadable', field: 'analysis' });
@@ -69,12 +78,22 @@ export function lbPerUnit(material: Material): number {
   return lbPerGal;
 }
 
+/** 0 for a liquid with no density. */
+export function knownWeightLb({ dry, densityLbPerGal }: Material, amount: number): number {
+  return amount * (dry ? 1 : densityLbPerGal || 0);
+}
+
+/** No sulfate holds more than 26% sulfur, so a share over 30% is the element itself. */
+export function hasElementalSulfur({ analysis }: Material): boolean {
+  return (analysis.s ?? 0) > 30;
+}
+
 export function lacksDensity(material: Material): boolean {
   return !material.dry && material.densityLbPerGal === null && hasNutrients(analysisOf(material));
 }
 
 /** delivered = amount × density × analysis */
-export function nutrientsIn(material: Material, amount: number): Npk {
+export function nutrientsIn(material: Material, amount: number): Nutrients {
   const analysis = analysisOf(material);
   return nutrientsDelivered(analysis, hasNutrients(analysis) ? amount * lbPerUnit(material) : 0);
 }

@@ -1,4 +1,4 @@
-import type { Nutrient } from '../nutrients';
+import type { MajorNutrient } from '../../../types/nutrients';
 
 /** A number from a field: null when blank, NaN when unreadable. */
 export type Given = number | null;
@@ -20,7 +20,7 @@ export type Field =
 export type Blocker = { field: Field } & (
   | { kind: 'missing' | 'unreadable' | 'zero' | 'areaTooLarge' | 'pesticideFromTarget' }
   | { kind: 'analysisOver100'; totalPct: number }
-  | { kind: 'lacksNutrient'; nutrient: Nutrient }
+  | { kind: 'lacksNutrient'; nutrient: MajorNutrient }
   | { kind: 'impossibleDensity'; lbPerGal: number }
   | { kind: 'moreProductThanCarrier'; productGalPer1k: number | null }
 );

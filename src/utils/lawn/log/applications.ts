@@ -1,16 +1,18 @@
+import { NPK } from '../../../types/nutrients';
 import type { Application } from '../../../types/records/application';
 import type { Day } from '../../../types/records/fields';
 import type { Product } from '../../../types/records/product';
 import type { Zone } from '../../../types/records/zone';
 import { daysBetween } from '../../base/dates';
+import { exceeds, sum } from '../../base/numbers';
 import { nutrientsIn } from '../calculator/material';
 import { orBlocked, type Blocked } from '../calculator/problems';
 import { zonesAreaSqFt } from '../calculator/zoneShares';
 import type { Grass } from '../grasses';
-import { exceeds, sum } from '../../base/numbers';
-import { NUTRIENTS, perThousand, type Npk } from '../nutrients';
+import { perThousand, type Npk } from '../nutrients';
+import { materialOfProduct } from '../productRecord';
 import { isDry, isPesticide } from '../products';
-import { materialOfProduct, recordedAmount, storedAmount } from './amounts';
+import { recordedAmount, storedAmount } from './amounts';
 
 type Label = Omit<Product, 'id'>;
 /** What an application freezes. */
@@ -85,7 +87,7 @@ export function libraryMatch(typed: Label, library: readonly Product[]): Product
       product.form === typed.form &&
       isDry(product) === isDry(typed) &&
       isPesticide(product) === isPesticide(typed) &&
-      NUTRIENTS.every(nutrient => product[nutrient] === typed[nutrient]),
+      NPK.every(nutrient => product[nutrient] === typed[nutrient]),
   );
   return alike.find(named) ?? (typed.n + typed.p + typed.k > 0 ? alike[0] : undefined);
 }

@@ -73,14 +73,14 @@ test('tank rows share one carrier, and ready-to-spray adds no water', () => {
     totalsOf(
       rowsOf([powder(46, 0, 0), rate(0.5)], [liquid(0, 0, 0, null), rate(0.01)], ready),
       GROUND,
-    ).batch.sprayGal,
+    ).amounts.sprayGal,
   ).toBe(5);
-  expect(totalsOf(rowsOf(ready), GROUND).batch.sprayGal).toBeNull();
+  expect(totalsOf(rowsOf(ready), GROUND).amounts.sprayGal).toBeNull();
 });
 
 test('liquids that fit one by one can overflow together', () => {
   const half = [liquid(0, 0, 0, null), rate(0.6)];
-  expect(totalsOf(rowsOf(half, half), GROUND).batch.blocker.kind).toBe('moreProductThanCarrier');
+  expect(totalsOf(rowsOf(half, half), GROUND).amounts.blocker.kind).toBe('moreProductThanCarrier');
 });
 
 describe('the sheet', () => {
@@ -98,7 +98,7 @@ describe('the sheet', () => {
     ],
     [liquid(7, 21, 7, 11.2), rate(0.05)],
   );
-  const sheet = sheetFor(totalsOf(rows, GROUND).batch, 4);
+  const sheet = sheetFor(totalsOf(rows, GROUND).amounts, 4);
   test('lists the tank in mixing order', () =>
     expect(sheet.tank.map(row => row.id)).toEqual(['3', '2', '1', '4']));
   test('gives each fill its measures and its area', () =>
@@ -125,9 +125,9 @@ describe('properties', () => {
   test('one row equals the single calculator', () =>
     fc.assert(
       fc.property(anyRow, row => {
-        const { nutrients, batch } = totalsOf(rowsOf(row), GROUND);
+        const { nutrients, amounts } = totalsOf(rowsOf(row), GROUND);
         const single = ask(...row, GROUND);
-        expect([nutrients, batch.portions[0].amount, batch.sprayGal]).toEqual([
+        expect([nutrients, amounts.portions[0].amount, amounts.sprayGal]).toEqual([
           single.nutrients,
           single.amount,
           single.spray?.sprayGal ?? null,
@@ -145,8 +145,8 @@ describe('properties', () => {
           ['n', 'p', 'k'].forEach(nutrient =>
             expect(a.nutrients[nutrient]).toBeCloseTo(b.nutrients[nutrient], 9),
           );
-          expect([a.batch.sprayGal, a.overLimit === null]).toEqual([
-            b.batch.sprayGal,
+          expect([a.amounts.sprayGal, a.overLimit === null]).toEqual([
+            b.amounts.sprayGal,
             b.overLimit === null,
           ]);
         },
@@ -155,7 +155,7 @@ describe('properties', () => {
   test('the fills add up to each product’s total', () =>
     fc.assert(
       fc.property(anyRows, between(0.5, 25), (rows, tankGal) => {
-        const { tank, loads } = sheetFor(totalsOf(rows, GROUND).batch, tankGal);
+        const { tank, loads } = sheetFor(totalsOf(rows, GROUND).amounts, tankGal);
         tank.forEach((row, index) =>
           expect(sum(loads.map(load => load.count * load.measures[index].amount))).toBeCloseTo(
             row.amount,

@@ -1,8 +1,9 @@
+import { NPK } from '../../../types/nutrients';
 import type { Formulation, Ingredient } from '../../../types/records/product';
 import { productPer1k, type Rate } from '../calculator/dose';
 import { nutrientsIn, unstatedNutrients, type Material } from '../calculator/material';
 import { block, orBlocked, type Blocked, type Given } from '../calculator/problems';
-import { NUTRIENTS, type Npk } from '../nutrients';
+import type { Npk } from '../nutrients';
 
 export const MAX_ROWS = 6;
 
@@ -34,7 +35,7 @@ export function isFixed(row: Row): boolean {
 /** The nutrients in one lb or gal. A pesticide's or a surfactant's label may print no analysis. */
 export function nutrientsPerUnit({ material, formulation }: Row): Npk {
   const printsOne = !material.pesticide && formulation !== 'surfactant';
-  if (printsOne && unstatedNutrients(material).length === NUTRIENTS.length) {
+  if (printsOne && unstatedNutrients(material).length === NPK.length) {
     block({ kind: 'missing', field: 'analysis' });
   }
   return nutrientsIn(material, 1);

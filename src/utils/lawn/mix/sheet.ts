@@ -6,7 +6,7 @@ import {
 import { fillsFor, inFill, type Fill } from '../calculator/fills';
 import { sum } from '../../base/numbers';
 import type { Row } from './rows';
-import { isInTank, type Batch, type Portion } from './totals';
+import { isInTank, type MixAmounts, type Portion } from './totals';
 
 export const JAR_TEST_GAL = 1 / 8;
 
@@ -71,7 +71,10 @@ function clashesIn(tank: readonly Row[]): Clash[] {
   );
 }
 
-export function sheetFor({ areaSqFt, portions, sprayGal }: Batch, tankGal: number | null): Sheet {
+export function sheetFor(
+  { areaSqFt, portions, sprayGal }: MixAmounts,
+  tankGal: number | null,
+): Sheet {
   const tank = portions.filter(isInTank).sort((a, b) => placeInOrder(a) - placeInOrder(b));
   const measuresFor = (share: number): Measure[] =>
     tank.map(row => ({ row, amount: row.amount * share }));

@@ -13,12 +13,12 @@ function solved(rows, goal, areaSqFt = 1000) {
 }
 
 test('three bags meet a soil test (ask.extension.org/questions/603771)', () => {
-  const { batch, short, overLimit } = solved(
+  const { amounts, short, overLimit } = solved(
     rowsOf([dry(21, 22, 4)], [dry(32, 0, 4)], [dry(0, 0, 60)]),
     { n: 1, p: 0.5, k: 1 },
     3500,
   );
-  expect(batch.portions.map(portion => portion.amount)).toEqual(
+  expect(amounts.portions.map(portion => portion.amount)).toEqual(
     [7.954545, 5.71733, 4.921875].map(lb => expect.closeTo(lb, 5)),
   );
   expect([short, overLimit]).toEqual([[], null]);

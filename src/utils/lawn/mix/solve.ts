@@ -1,30 +1,24 @@
 import { solve, type Constraint } from 'yalps';
+import { NPK, type MajorNutrient } from '../../../types/nutrients';
+import { exceeds, sum } from '../../base/numbers';
 import { pricePerUnit } from '../calculator/buying';
 import { lbPerUnit } from '../calculator/material';
 import { orBlocked, type Given } from '../calculator/problems';
-import { exceeds, sum } from '../../base/numbers';
-import {
-  hasNutrients,
-  mapNpk,
-  N_LIMIT_LB_PER_1K,
-  NUTRIENTS,
-  type Npk,
-  type Nutrient,
-} from '../nutrients';
+import { hasNutrients, mapNpk, N_LIMIT_LB_PER_1K, type Npk } from '../nutrients';
 import { doseRow, isFixed, nutrientsPerUnit, type DosedRow, type Row } from './rows';
 import { nutrientsOf } from './totals';
 
 /** lb per 1,000 sq ft. A blank N means "at most the limit"; another blank means "don't care". */
-export type Goal = Record<Nutrient, number | null>;
+export type Goal = Record<MajorNutrient, number | null>;
 
 export interface Solution {
   /** Every row, with a rate found for those that the solver may change. */
   rows: Row[];
   solvedIds: string[];
   chosenBy: 'cost' | 'weight';
-  short: { nutrient: Nutrient; lbPer1k: number }[];
+  short: { nutrient: MajorNutrient; lbPer1k: number }[];
   /** Goals that the fixed rows pass by themselves. */
-  passedByFixed: { nutrient: Nutrient; rows: DosedRow[] }[];
+  passedByFixed: { nutrient: MajorNutrient; rows: DosedRow[] }[];
   /** Potash may pass its goal where the products bring it along. */
   spareKLbPer1k: number;
 }
@@ -59,7 +53,7 @@ function bestRates(
   room: Npk,
   spendOf: (candidate: Candidate) => number,
 ): number[] {
-  const wanted = NUTRIENTS.filter(nutrient => goal[nutrient]);
+  const wanted = NPK.filter(nutrient => goal[nutrient]);
   const constraints: Record<string, Constraint> = {};
   const variables: Record<string, Record<string, number>> = {};
   for (const nutrient of CAPPED.filter(capped => room[capped] < Infinity)) {
@@ -127,11 +121,11 @@ export function solveMix(rows: readonly Row[], goal: Goal, carrierGalPer1k: Give
     }),
     solvedIds,
     chosenBy: priced ? 'cost' : 'weight',
-    short: NUTRIENTS.filter(nutrient => gap[nutrient] > NOISE_LB_PER_1K).map(nutrient => ({
+    short: NPK.filter(nutrient => gap[nutrient] > NOISE_LB_PER_1K).map(nutrient => ({
       nutrient,
       lbPer1k: gap[nutrient],
     })),
-    passedByFixed: NUTRIENTS.filter(nutrient => exceeds(fixed[nutrient], most[nutrient])).map(
+    passedByFixed: NPK.filter(nutrient => exceeds(fixed[nutrient], most[nutrient])).map(
       nutrient => ({
         nutrient,
         rows: fixedRows.filter(row => row.nutrients[nutrient] > 0),

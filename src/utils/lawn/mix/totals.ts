@@ -1,3 +1,5 @@
+import { NPK } from '../../../types/nutrients';
+import { exceeds, sum } from '../../base/numbers';
 import { pricePerUnit } from '../calculator/buying';
 import type { Ground } from '../calculator/dose';
 import {
@@ -10,15 +12,7 @@ import {
 } from '../calculator/guards';
 import { labelWarnings, unstatedNutrients } from '../calculator/material';
 import { need, orBlocked, type Blocked, type Warning } from '../calculator/problems';
-import { exceeds, sum } from '../../base/numbers';
-import {
-  forArea,
-  isOverNitrogenLimit,
-  mapNpk,
-  N_LIMIT_LB_PER_1K,
-  NUTRIENTS,
-  type Npk,
-} from '../nutrients';
+import { forArea, isOverNitrogenLimit, mapNpk, N_LIMIT_LB_PER_1K, type Npk } from '../nutrients';
 import { doseRow, type BlockedRow, type DosedRow, type Row } from './rows';
 
 export interface Portion extends DosedRow {
@@ -28,8 +22,8 @@ export interface Portion extends DosedRow {
 }
 
 /** What the mix comes to on one area. */
-export interface Batch {
-  kind: 'batch';
+export interface MixAmounts {
+  kind: 'amounts';
   areaSqFt: number;
   portions: Portion[];
   /** Null when nothing goes in a tank. */
@@ -53,7 +47,7 @@ export interface Totals {
   understated: DosedRow[];
   nutrients: Npk;
   overLimit: OverLimit | null;
-  batch: Batch | Blocked;
+  amounts: MixAmounts | Blocked;
   /** `row` is null where a warning is about the whole mix. */
   warnings: { row: DosedRow | null; warning: Warning }[];
 }
@@ -81,7 +75,7 @@ function overLimitOf(rows: DosedRow[]): OverLimit | null {
   };
 }
 
-function batchOf(rows: DosedRow[], ground: Ground): Batch {
+function amountsOf(rows: DosedRow[], ground: Ground): MixAmounts {
   const areaSqFt = checkedArea(ground.areaSqFt);
   const tank = rows.filter(isInTank);
   const carrierGalPer1k = tank.length > 0 ? need(ground.carrierGalPer1k, 'carrier') : 0;
@@ -93,7 +87,7 @@ function batchOf(rows: DosedRow[], ground: Ground): Batch {
   });
   const costs = portions.flatMap(({ cost }) => cost ?? []);
   return {
-    kind: 'batch',
+    kind: 'amounts',
     areaSqFt,
     portions,
     sprayGal: tank.length > 0 ? forArea(carrierGalPer1k, areaSqFt) : null,
@@ -113,7 +107,7 @@ function rowWarnings(row: DosedRow, { carrierGalPer1k }: Ground): Warning[] {
 /** A pesticide concentrate prints no analysis. A weed-and-feed does, and its blank would hide nitrogen. */
 function isUnderstated(row: Row): boolean {
   const blanks = unstatedNutrients(row.material).length;
-  return blanks > 0 && !(blanks === NUTRIENTS.length && isInTank(row));
+  return blanks > 0 && !(blanks === NPK.length && isInTank(row));
 }
 
 function needsRinsing(rows: DosedRow[]): boolean {
@@ -129,10 +123,10 @@ export function totalsOf(rows: readonly Row[], ground: Ground): Totals {
   const all = rows.map(row => doseRow(row, ground.carrierGalPer1k));
   const dosed = all.filter(row => row.kind === 'dosed');
   const used = dosed.filter(row => row.per1k > 0);
-  const batch = orBlocked(() => batchOf(used, ground));
+  const amounts = orBlocked(() => amountsOf(used, ground));
   const ofMix: Warning[] = [
     ...(needsRinsing(used) ? [{ kind: 'rinseIn' } as const] : []),
-    ...(batch.kind === 'batch' ? areaWarnings(batch.areaSqFt) : []),
+    ...(amounts.kind === 'amounts' ? areaWarnings(amounts.areaSqFt) : []),
   ];
   return {
     dosed,
@@ -140,7 +134,7 @@ export function totalsOf(rows: readonly Row[], ground: Ground): Totals {
     understated: used.filter(isUnderstated),
     nutrients: nutrientsOf(used),
     overLimit: overLimitOf(used),
-    batch,
+    amounts,
     warnings: [
       ...used.flatMap(row => rowWarnings(row, ground).map(warning => ({ row, warning }))),
       ...ofMix.map(warning => ({ row: null, warning })),
