@@ -67,3 +67,8 @@ export function inSystem(entry: Entry, system: UnitSystem): Entry {
   }
   return { ...entryOf(stored, UNITS[unit].twin as UnitId), system };
 }
+
+/** Makes the user pick the unit again. The figure stays the one that they see in their system. */
+export function withoutUnit(entry: Entry, system: UnitSystem): Entry {
+  return { typed: inSystem(entry, system).typed, unit: null, system };
+}

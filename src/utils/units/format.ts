@@ -1,6 +1,7 @@
 import type { Locale } from '../../types/locale';
 import type { UnitSystem } from '../../types/records/profile';
 import { formatFixed, formatNumber, type NumberOptions } from './formatNumber';
+import { asFraction } from './fractions';
 import { fromStored, KM_PER_MILE, UNITS, type UnitId } from './units';
 
 interface NumberFormat {
@@ -20,12 +21,14 @@ export interface Format extends NumberFormat {
   /** Without the basis: "0.25 lb" or "1.22 g". */
   nutrient(lbPer1k: number, digits?: number): string;
   weight(lb: number): string;
-  /** Of a product, in what it is measured out with: fl oz or mL up to a gallon or a litre. */
+  /** Of a product, in what it is measured out with: fl oz or mL up to a gallon or a liter. */
   volume(gal: number): string;
   /** Of a tank or its water: gal or L. */
   water(gal: number, digits?: number): string;
-  /** Of rain or watering. */
+  /** Of rain or watering, in a table or beside a label: "0.5 in". */
   depth(inches: number): string;
+  /** The same in a sentence, where "0.5 in this morning" would misread: "½ inch". */
+  depthInWords(inches: number): string;
   temperature(fahrenheit: number): string;
   wind(mph: number): string;
 }
@@ -56,9 +59,19 @@ const imperial = ({ number, fixed, inUnit }: NumberFormat): Omit<Format, keyof N
   volume: gal => inUnit(gal, isSmall(gal, 'gal') ? 'floz' : 'gal'),
   water: (gal, digits) => inUnit(gal, 'gal', digits),
   depth: inches => `${number(Number(inches.toFixed(2)))} in`,
+  depthInWords(inches) {
+    const hundredths = Number(inches.toFixed(2));
+    const figure =
+      asFraction(hundredths, 'inch', { tolerance: 0 }) ?? number(hundredths, { digits: 2 });
+    const singular = figure === '1' || (hundredths > 0 && hundredths < 1);
+    return `${figure} ${singular ? 'inch' : 'inches'}`;
+  },
   temperature: fahrenheit => `${fixed(fahrenheit, 0)} °F`,
   wind: mph => `${fixed(mph, 0)} mph`,
 });
+
+const millimeters = (inches: number, number: NumberFormat['number']): string =>
+  `${number(Number(fromStored(inches, 'mm').toFixed(1)), { digits: 2 })} mm`;
 
 const metric = ({ number, fixed, inUnit }: NumberFormat): Omit<Format, keyof NumberFormat> => ({
   system: 'metric',
@@ -68,7 +81,8 @@ const metric = ({ number, fixed, inUnit }: NumberFormat): Omit<Format, keyof Num
   weight: lb => inUnit(lb, isSmall(lb, 'kg') ? 'g' : 'kg'),
   volume: gal => inUnit(gal, isSmall(gal, 'L') ? 'mL' : 'L'),
   water: (gal, digits) => inUnit(gal, 'L', digits),
-  depth: inches => `${number(Number(fromStored(inches, 'mm').toFixed(1)), { digits: 2 })} mm`,
+  depth: inches => millimeters(inches, number),
+  depthInWords: inches => millimeters(inches, number),
   temperature: fahrenheit => `${fixed(((fahrenheit - 32) * 5) / 9, 0)} °C`,
   wind: mph => `${fixed(mph * KM_PER_MILE, 0)} km/h`,
 });

@@ -4,6 +4,8 @@ export interface NumberOptions {
   /** Significant figures. Whole digits are never rounded away. */
   digits?: number;
   grouped?: boolean;
+  /** For a figure that must never read as more than it is. */
+  roundDown?: boolean;
 }
 
 function withMarks(fixed: string, grouped: boolean, locale: Locale): string {
@@ -22,11 +24,14 @@ function toFixed(value: number, decimals: number): string {
 export function formatNumber(
   value: number,
   locale: Locale,
-  { digits = 3, grouped = true }: NumberOptions = {},
+  { digits = 3, grouped = true, roundDown = false }: NumberOptions = {},
 ): string {
   const magnitude = value === 0 ? 0 : Math.floor(Math.log10(Math.abs(value)));
   const decimals = Math.min(12, Math.max(0, digits - 1 - magnitude));
-  const fixed = toFixed(value, decimals);
+  const scale = 10 ** decimals;
+  // The nudge keeps floating-point noise from turning 0.29 into 0.289.
+  const shown = roundDown ? Math.floor(value * scale + 1e-6) / scale : value;
+  const fixed = toFixed(shown, decimals);
   return withMarks(decimals > 0 ? fixed.replace(/\.?0+$/, '') : fixed, grouped, locale);
 }
 

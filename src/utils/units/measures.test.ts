@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { FORMATS } from '../../../test/formats';
-import { entryOf, inSystem, storedOf } from './entries';
+import { entryOf, inSystem, storedOf, withoutUnit } from './entries';
 import { formatBagShare, formatMeasure } from './measures';
 import { UNITS } from './units';
 
@@ -39,6 +39,7 @@ test('a small dry amount shows grams too', () => {
 
 test.each([
   [0.64, 'about ⅔ of the bag'],
+  [8.75 / 12.5, 'about ⅔ of the bag'],
   [1, 'the whole bag'],
   [0.96, '96% of the bag'],
   [0.05, '5% of the bag'],
@@ -47,6 +48,48 @@ test.each([
 ])('%d bags is %s', (bags, text) =>
   expect(formatBagShare(bags, 'bag', FORMATS.imperial)).toBe(text),
 );
+
+const pesticideShare = bags => formatBagShare(bags, 'bag', imperial, { roundDown: true });
+
+test.each([
+  [1.88, 'about 1¾ bags'],
+  [1.999, 'about 1.99 bags'],
+  [0.1 * 3 * (10 / 3), 'the whole bag'],
+  [0.999, '99% of the bag'],
+  [0.64, '64% of the bag'],
+  [0.29, '29% of the bag'],
+])('%d bags of a pesticide is %s', (bags, text) => expect(pesticideShare(bags)).toBe(text));
+
+test('a pesticide’s share never reads as more than it is, nor a tenth less', () => {
+  const GLYPHS = { '⅛': 1 / 8, '¼': 1 / 4, '⅓': 1 / 3, '½': 1 / 2, '⅔': 2 / 3, '¾': 3 / 4 };
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 50_000 }), count => {
+      const text = pesticideShare(count / 10_000).replace('the whole', '1');
+      const [, digits, mark] = /^(?:about )?([\d.]*)(\S?)/.exec(text);
+      const said = mark === '%' ? digits / 100 : Number(digits) + (GLYPHS[mark] ?? 0);
+      expect((said * 10_000) / count).toBeLessThan(1 + 1e-9);
+      expect((said * 10_000) / count).toBeGreaterThan(0.9);
+    }),
+    { numRuns: 1000 },
+  );
+});
+
+test.each([
+  [0.5, '½ inch', '13 mm'],
+  [0.3, '0.3 inch', '7.6 mm'],
+  [1.02, '1 inch', '26 mm'],
+  [1.25, '1¼ inches', '32 mm'],
+  [1.87, '1.9 inches', '48 mm'],
+  [0, '0 inches', '0 mm'],
+])('in a sentence, %d in is %s or %s', (inches, ...texts) => {
+  expect([imperial.depthInWords(inches), metric.depthInWords(inches)]).toEqual(texts);
+});
+
+test('a rate that loses its unit keeps the figure that was on screen', () => {
+  const fromLink = entryOf((20 * 1000) / 10.7639 / 453.59237, 'lb_1k');
+  expect(withoutUnit(fromLink, 'metric').typed).toBeCloseTo(20, 9);
+  expect(withoutUnit(fromLink, 'imperial').typed).toBeCloseTo(4.096, 3);
+});
 
 test('switching units never changes a stored value', () =>
   fc.assert(

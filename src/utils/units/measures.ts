@@ -1,40 +1,20 @@
 import type { Form } from '../../types/records/product';
 import type { Format } from './format';
+import { asFraction } from './fractions';
 import { fromStored, toStored, type UnitId } from './units';
 
-const TSP_PER_FL_OZ = 6;
-const TSP_PER_TBSP = 3;
 /** A spoon is named only when it is this close, so that rounding never changes a dose. */
 const SPOON_TOLERANCE = 0.025;
 const BAG_TOLERANCE = 0.07;
+const WHOLE_BAG_TOLERANCE = 0.005;
 /** A lighter dry rate reads better in ounces. */
 export const OUNCES_UNDER_LB_PER_1K = 0.5;
 
-type Fractions = readonly (readonly [value: number, glyph: string])[];
-
-// prettier-ignore
-const FRACTIONS = {
-  tsp: [[0, ''], [1 / 8, '⅛'], [1 / 4, '¼'], [1 / 2, '½'], [3 / 4, '¾'], [1, '']],
-  tbsp: [[0, ''], [1 / 2, '½'], [1, '']],
-  bag: [[0, ''], [1 / 8, '⅛'], [1 / 4, '¼'], [1 / 3, '⅓'], [1 / 2, '½'], [2 / 3, '⅔'], [3 / 4, '¾'], [1, '']],
-} satisfies Record<string, Fractions>;
-
-/** "1½", or null when no such fraction is close enough. */
-function asFraction(value: number, fractions: Fractions, tolerance: number): string | null {
-  const whole = Math.floor(value);
-  const missBy = ([part]: Fractions[number]): number => Math.abs(whole + part - value);
-  const nearest = fractions.reduce((best, next) => (missBy(next) < missBy(best) ? next : best));
-  const wholes = Math.floor(whole + nearest[0]);
-  return value > 0 && missBy(nearest) <= value * tolerance
-    ? `${wholes ? wholes.toLocaleString('en-US') : ''}${nearest[1]}`
-    : null;
-}
-
-function inSpoons(flOz: number): string | null {
-  const tsp = flOz * TSP_PER_FL_OZ;
-  const tablespoons =
-    tsp > TSP_PER_TBSP * 0.9 && asFraction(tsp / TSP_PER_TBSP, FRACTIONS.tbsp, SPOON_TOLERANCE);
-  const teaspoons = tsp < 2 * TSP_PER_TBSP && asFraction(tsp, FRACTIONS.tsp, SPOON_TOLERANCE);
+function inSpoons(gal: number): string | null {
+  const tbsp = fromStored(gal, 'tbsp');
+  const close = { tolerance: SPOON_TOLERANCE };
+  const tablespoons = tbsp > 0.9 && asFraction(tbsp, 'tbsp', close);
+  const teaspoons = tbsp < 2 && asFraction(fromStored(gal, 'tsp'), 'tsp', close);
   return tablespoons ? `${tablespoons} tbsp` : teaspoons ? `${teaspoons} tsp` : null;
 }
 
@@ -44,21 +24,27 @@ export function formatMeasure(amount: number, dry: boolean, format: Format): str
   if (dry || format.system === 'metric' || amount === 0 || flOz >= 2) {
     return dry ? format.weight(amount) : format.volume(amount);
   }
-  return `${inSpoons(flOz) ?? format.inUnit(amount, 'floz')} (${format.inUnit(amount, 'mL')})`;
+  return `${inSpoons(amount) ?? format.inUnit(amount, 'floz')} (${format.inUnit(amount, 'mL')})`;
 }
 
-/** For those with no scale: "about ⅔ of the bag". */
-export function formatBagShare(bags: number, bag: 'bag' | 'bottle', format: Format): string {
-  const fraction = asFraction(bags, FRACTIONS.bag, BAG_TOLERANCE);
-  if (Math.abs(bags - 1) < 0.005) {
+/** For those with no scale: "about ⅔ of the bag". A pesticide's share takes `roundDown`. */
+export function formatBagShare(
+  bags: number,
+  bag: 'bag' | 'bottle',
+  format: Format,
+  { roundDown = false } = {},
+): string {
+  if (asFraction(bags, 'bag', { tolerance: WHOLE_BAG_TOLERANCE, roundDown }) === '1') {
     return `the whole ${bag}`;
   }
+  const nearest = asFraction(bags, 'bag', { tolerance: BAG_TOLERANCE, roundDown });
+  const fraction = nearest === '1' ? null : nearest;
   if (bags < 1) {
-    return fraction && fraction !== '1'
+    return fraction
       ? `about ${fraction} of the ${bag}`
-      : `${format.number(bags * 100, { digits: 2 })}% of the ${bag}`;
+      : `${format.number(bags * 100, { digits: 2, roundDown })}% of the ${bag}`;
   }
-  return `about ${fraction && fraction !== '1' ? fraction : format.number(bags)} ${bag}s`;
+  return `about ${fraction ?? format.number(bags, { roundDown })} ${bag}s`;
 }
 
 export interface Measured {
@@ -79,7 +65,7 @@ export function formatPer(stored: number, unit: UnitId, format: Format, digits?:
   return format
     .inUnit(stored, unit, digits)
     .replace(/\/gal$/, '/gallon')
-    .replace(/\/L$/, '/litre')
+    .replace(/\/L$/, '/liter')
     .replace('/', ' per ');
 }
 

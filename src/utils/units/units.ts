@@ -13,6 +13,8 @@ const OZ = 1 / OZ_PER_LB;
 const G = 1 / GRAMS_PER_LB;
 const KG = 1000 * G;
 const FL_OZ = 1 / FL_OZ_PER_GAL;
+const TBSP = FL_OZ / 2;
+const TSP = TBSP / 3;
 const ML = 1 / ML_PER_GAL;
 const L = 1000 * ML;
 
@@ -45,6 +47,7 @@ export const UNITS = {
   m2: si('m²', SQ_FT_PER_M2, 'sqft'),
 
   ft: us('ft', 1, 'm'),
+  inch: us('in', 1 / 12, 'm'),
   m: si('m', Math.sqrt(SQ_FT_PER_M2), 'ft'),
 
   in: us('in', 1, 'mm'),
@@ -57,7 +60,10 @@ export const UNITS = {
 
   gal: us('gal', 1, 'L'),
   qt: us('qt', 1 / 4, 'L'),
+  pt: us('pt', 1 / 8, 'mL'),
   floz: us('fl oz', FL_OZ, 'mL'),
+  tbsp: us('tbsp', TBSP, 'mL'),
+  tsp: us('tsp', TSP, 'mL'),
   L: si('L', L, 'gal'),
   mL: si('mL', ML, 'floz'),
 
@@ -75,6 +81,8 @@ export const UNITS = {
   // Volume per area: product or carrier.
   gal_1k: us('gal/1,000 sq ft', 1, 'L_100m2'),
   floz_1k: us('fl oz/1,000 sq ft', FL_OZ, 'mL_100m2'),
+  tbsp_1k: us('tbsp/1,000 sq ft', TBSP, 'mL_100m2'),
+  tsp_1k: us('tsp/1,000 sq ft', TSP, 'mL_100m2'),
   mL_1k: us('mL/1,000 sq ft', ML, 'mL_100m2'),
   floz_acre: us('fl oz/acre', FL_OZ / ACRE, 'mL_100m2'),
   pt_acre: us('pt/acre', 1 / 8 / ACRE, 'L_ha'),
@@ -94,8 +102,8 @@ export const UNITS = {
 
   // Volume per volume: a liquid's share of the spray, stored as gal per gal.
   floz_gal: us('fl oz/gal', FL_OZ, 'mL_L'),
-  tbsp_gal: us('tbsp/gal', FL_OZ / 2, 'mL_L'),
-  tsp_gal: us('tsp/gal', FL_OZ / 6, 'mL_L'),
+  tbsp_gal: us('tbsp/gal', TBSP, 'mL_L'),
+  tsp_gal: us('tsp/gal', TSP, 'mL_L'),
   mL_gal: us('mL/gal', ML, 'mL_L'),
   mL_L: si('mL/L', ML / L, 'floz_gal'),
   pct: us('% of tank', 1 / 100, 'pct'),
@@ -104,10 +112,19 @@ export const UNITS = {
 export type UnitId = keyof typeof UNITS;
 
 export const AREA_UNITS: readonly UnitId[] = ['sqft', 'acre', 'm2'];
-export const LENGTH_UNITS: readonly UnitId[] = ['ft', 'm'];
+export const LENGTH_UNITS: readonly UnitId[] = ['ft', 'inch', 'm'];
 export const DEPTH_UNITS: readonly UnitId[] = ['in', 'mm'];
 export const WEIGHT_UNITS: readonly UnitId[] = ['lb', 'oz', 'kg', 'g'];
-export const VOLUME_UNITS: readonly UnitId[] = ['gal', 'qt', 'floz', 'L', 'mL'];
+export const VOLUME_UNITS: readonly UnitId[] = [
+  'gal',
+  'qt',
+  'pt',
+  'floz',
+  'tbsp',
+  'tsp',
+  'L',
+  'mL',
+];
 export const DENSITY_UNITS: readonly UnitId[] = ['lb_gal', 'kg_L'];
 
 export function toStored(value: number, unit: UnitId): number {
