@@ -17,6 +17,10 @@ input,
 textarea {
   outline: none;
 }
+/* A grade, a range, or a number and its unit. */
+.figure {
+  white-space: nowrap;
+}
 /* A browser control laid invisibly over our own drawing of it, which follows it. */
 .cover {
   position: absolute;

@@ -1,5 +1,6 @@
-import React, { memo } from 'react';
+import React, { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { unbroken } from '../../utils/device/unbroken';
 import { DISPLAY_FONT, themedStyles } from './theme';
 
 const variants = StyleSheet.create({
@@ -34,7 +35,23 @@ interface Props extends TextProps {
   tone?: Tone;
 }
 
-// Most text stays the same from one keystroke to the next.
-export const Text = memo(({ variant = 'body', tone = 'text', style, ...rest }: Props) => (
-  <NativeText {...rest} style={[variants[variant], useTones()[tone], style]} />
-));
+/** Text that may be copied is left as it is. */
+function withFiguresUnbroken({ children, selectable }: TextProps): ReactNode {
+  if (selectable) {
+    return children;
+  }
+  const parts = Children.toArray(children);
+  return parts.some(isValidElement)
+    ? Children.map(children, child => (typeof child === 'string' ? unbroken(child) : child))
+    : unbroken(parts.join(''));
+}
+
+/** No line ends inside a grade, a range, or a number and its unit. */
+export function Text({ variant = 'body', tone = 'text', style, ...rest }: Props): ReactElement {
+  const tones = useTones();
+  return (
+    <NativeText {...rest} style={[variants[variant], tones[tone], style]}>
+      {withFiguresUnbroken(rest)}
+    </NativeText>
+  );
+}

@@ -1,0 +1,28 @@
+const DIGIT = String.raw`[\d¼-¾⅐-⅞]`;
+const NUMBER = String.raw`\$?${DIGIT}+(?:[.,/:]\d+)*%?`;
+
+// prettier-ignore
+const UNIT = [
+  'sq ft', 'm²', 'acres?', 'ha', 'ft', 'feet', 'm', 'in', 'inch(?:es)?', 'mm',
+  'lb', 'oz', 'kg', 'g', 'fl oz', 'gal', 'gallons?', 'qt', 'pt', 'cups?', 'tbsp', 'tsp', 'L', 'mL', 'liters?',
+  '°[FC]', 'mph', 'km/h', '[ap]m', 'min', 'minutes?', 'h', 'hours?', 'days?', 'weeks?', 'GDD',
+  'bags?', 'bottles?',
+].join('|');
+
+const FIGURE = new RegExp(
+  String.raw`(${NUMBER}(?:(?: [ap]m)?[-–]${NUMBER}){0,2}(?: (?:${UNIT})(?![A-Za-z]))?|fl oz|sq ft)`,
+);
+
+export interface Run {
+  text: string;
+  /** A grade, a range, or a number with its unit: no line may end inside it. */
+  figure: boolean;
+}
+
+/** Cuts text at its figures. The runs, joined, are the text again. */
+export function splitAtFigures(text: string): Run[] {
+  return text
+    .split(FIGURE)
+    .map((run, index) => ({ text: run, figure: index % 2 === 1 && /[ –-]/.test(run) }))
+    .filter(run => run.text !== '');
+}
