@@ -1,9 +1,10 @@
-import React, { memo } from 'react';
+import React, { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { space } from '../ui/theme';
+import { ReadOnlyFields } from './ReadOnlyFields';
 
 export interface CheckFieldProps {
   label: string;
@@ -12,24 +13,28 @@ export interface CheckFieldProps {
   onChange(checked: boolean): void;
 }
 
-export const CheckField = memo(({ label, hint, value, onChange }: CheckFieldProps) => (
-  <Tappable
-    role="checkbox"
-    aria-checked={value}
-    onPress={() => onChange(!value)}
-    style={styles.row}
-  >
-    <Icon name={value ? 'checkbox-marked' : 'checkbox-blank-outline'} tone="action" size={28} />
-    <View style={styles.words}>
-      <Text>{label}</Text>
-      {hint ? (
-        <Text variant="small" tone="muted">
-          {hint}
-        </Text>
-      ) : null}
-    </View>
-  </Tappable>
-));
+export function CheckField({ label, hint, value, onChange }: CheckFieldProps): ReactElement {
+  const readOnly = useContext(ReadOnlyFields);
+  return (
+    <Tappable
+      role="checkbox"
+      aria-checked={value}
+      disabled={readOnly}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <Icon name={value ? 'checkbox-marked' : 'checkbox-blank-outline'} tone="action" size={28} />
+      <View style={styles.words}>
+        <Text>{label}</Text>
+        {hint ? (
+          <Text variant="small" tone="muted">
+            {hint}
+          </Text>
+        ) : null}
+      </View>
+    </Tappable>
+  );
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.s },

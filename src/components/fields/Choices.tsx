@@ -1,4 +1,4 @@
-import React, { type ReactElement } from 'react';
+import React, { useContext, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Option } from '../../utils/device/OptionPicker';
 import { Icon } from '../ui/Icon';
@@ -6,6 +6,7 @@ import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { shape, space, themedStyles } from '../ui/theme';
 import { FieldFrame, type FieldWords } from './FieldFrame';
+import { ReadOnlyFields } from './ReadOnlyFields';
 
 interface KeysProps<Value extends string> {
   label: string;
@@ -23,6 +24,7 @@ function Keys<Value extends string>({
   onPress,
 }: KeysProps<Value>): ReactElement {
   const styles = useStyles();
+  const readOnly = useContext(ReadOnlyFields);
   return (
     <View role={many ? 'group' : 'radiogroup'} aria-label={label} style={styles.keys}>
       {options.map(option => {
@@ -32,6 +34,7 @@ function Keys<Value extends string>({
             key={option.value}
             role={many ? 'checkbox' : 'radio'}
             aria-checked={on}
+            disabled={readOnly}
             onPress={() => onPress(option.value)}
             style={[styles.key, !many && styles.fill, on && styles.on]}
           >

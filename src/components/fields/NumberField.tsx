@@ -1,62 +1,56 @@
-import React, { memo, type ReactNode } from 'react';
+import React, { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Typed } from '../../types/entry';
-import { useFormat } from '../../utils/store/records/profile';
-import { readTyped, textOf, typedIn } from '../../utils/units/entries';
+import { textOf, typedIn } from '../../utils/units/entries';
+import { readSigned, type SignedReading } from '../../utils/units/readQuantity';
 import { Text } from '../ui/Text';
 import { space } from '../ui/theme';
-import type { FieldWords } from './FieldFrame';
-import { TextField } from './TextField';
+import { useFieldFormat } from './FieldUnits';
+import { NumberInput, type NumberInputOptions } from './NumberInput';
 
-export interface NumberFieldProps extends FieldWords {
+export interface NumberFieldProps extends NumberInputOptions {
   value: Typed;
+  /** Gets the number without its sign, or all of the text if that can't be read. */
   onChange(typed: Typed): void;
-  /** A fixed unit, or a picker of units. */
-  suffix?: ReactNode;
-  /** Stands beside the box. */
-  beside?: ReactNode;
-  placeholder?: string;
+  /** A fixed unit or sign. The user may type it too. */
+  suffix?: string;
   /** Text to show while `value` is only a part of what was typed. */
   shown?: string;
-  onBlur?(): void;
-  /** Asks for a keypad with a slash, where people write fractions. */
-  fractions?: boolean;
 }
 
-const UNREADABLE = 'Type a number, such as 12, 0.5 or 1 1/2.';
-
-export const NumberField = memo(
-  ({ value, error, hint, suffix, fractions, shown, onChange, ...rest }: NumberFieldProps) => {
-    const format = useFormat();
-    const reading = readTyped(value);
-    const readAs =
-      reading.kind === 'number' && reading.ambiguous && !Number.isInteger(reading.value)
-        ? `Read as a decimal, between ${Math.floor(reading.value)} and ${format.number(Math.ceil(reading.value))}.`
-        : undefined;
-    return (
-      <TextField
-        {...rest}
-        value={shown ?? textOf(value, format.locale)}
-        onChange={text => onChange(typedIn(text, format.locale))}
-        keyboardType={fractions ? 'numbers-and-punctuation' : 'decimal-pad'}
-        returnKeyType="done"
-        autoComplete="off"
-        autoCorrect={false}
-        selectTextOnFocus={typeof value === 'number'}
-        hint={readAs ?? hint}
-        error={reading.kind === 'invalid' ? UNREADABLE : error}
-        suffix={
-          typeof suffix === 'string' ? (
-            <Text tone="muted" style={styles.unit}>
-              {suffix}
-            </Text>
-          ) : (
-            suffix
-          )
-        }
-      />
-    );
-  },
-);
+export function NumberField(props: NumberFieldProps): ReactElement {
+  const { value, onChange, onBlur, suffix, shown, ...rest } = props;
+  const { locale } = useFieldFormat();
+  // The sign stays on screen until the field is left.
+  const [edit, setEdit] = useState<{ text: string; number: string }>();
+  const read = (text: string): SignedReading => readSigned(text, suffix ?? '', locale.decimalMark);
+  const type = (text: string): void => {
+    const reading = read(text);
+    const number = reading.kind === 'read' ? reading.number : text;
+    setEdit({ text, number });
+    onChange(typedIn(number, locale));
+  };
+  return (
+    <NumberInput
+      {...rest}
+      value={value}
+      shown={shown ?? (edit?.number === textOf(value, locale) ? edit.text : undefined)}
+      read={read}
+      onChange={type}
+      onBlur={() => {
+        setEdit(undefined);
+        onBlur?.();
+      }}
+      wrongUnit={suffix ? `Type a number, in ${suffix}.` : 'Type a number, with no unit.'}
+      suffix={
+        suffix ? (
+          <Text tone="muted" style={styles.unit}>
+            {suffix}
+          </Text>
+        ) : null
+      }
+    />
+  );
+}
 
 const styles = StyleSheet.create({ unit: { alignSelf: 'center', paddingRight: space.m } });

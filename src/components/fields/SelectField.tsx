@@ -1,6 +1,7 @@
 import React, { type ReactElement } from 'react';
-import { OptionPicker, type Option } from '../../utils/device/OptionPicker';
+import type { Option } from '../../utils/device/OptionPicker';
 import { FieldFrame, PickerFace, type FieldWords } from './FieldFrame';
+import { Picker } from './Picker';
 
 export interface SelectFieldProps<Value extends string> extends FieldWords {
   value: Value | null;
@@ -17,14 +18,14 @@ export function SelectField<Value extends string>({
   const chosen = options.find(option => option.value === value);
   return (
     <FieldFrame {...words}>
-      <OptionPicker
+      <Picker
         label={words.label}
         value={chosen?.value ?? null}
         options={options}
         onChange={onChange}
       >
         <PickerFace text={chosen?.label} prompt="Choose…" icon="menu-down" />
-      </OptionPicker>
+      </Picker>
     </FieldFrame>
   );
 }

@@ -1,7 +1,9 @@
-import React, { useState, type ReactElement, type ReactNode } from 'react';
+import React, { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { space, themedStyles, useColors } from '../ui/theme';
 import { FieldFrame, useBoxStyles, type FieldWords } from './FieldFrame';
+import { useReturnKey } from './FieldOrder';
+import { ReadOnlyFields } from './ReadOnlyFields';
 
 export interface TextFieldProps extends FieldWords, Omit<TextInputProps, 'onChange' | 'style'> {
   value: string;
@@ -23,6 +25,9 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const box = useBoxStyles();
   const styles = useStyles();
+  const colors = useColors();
+  const readOnly = useContext(ReadOnlyFields);
+  const returnKey = useReturnKey(label);
   const [focused, setFocused] = useState(false);
   const field = (
     <View
@@ -36,8 +41,10 @@ export function TextField({
       <View style={[styles.row, styles.grow]}>
         <TextInput
           aria-label={label}
-          placeholderTextColor={useColors().muted}
+          placeholderTextColor={colors.muted}
+          editable={!readOnly}
           {...input}
+          {...returnKey}
           onChangeText={onChange}
           onFocus={() => setFocused(true)}
           onBlur={event => {

@@ -24,9 +24,9 @@ export function ZipField(): ReactElement {
   );
 }
 
-/** People paste ZIP+4, and spaces. */
+/** People paste all nine digits, with a dash, a space or neither. */
 export function tidyZip(typed: string): string {
-  return typed.replace(/\s/g, '').replace(/^(\d{5})-\d{4}$/, '$1');
+  return typed.replace(/\s/g, '').replace(/^(\d{5})[-‐-―]?\d{4}$/, '$1');
 }
 
 /** Null, with the error under the field, for a ZIP code that doesn't exist. */

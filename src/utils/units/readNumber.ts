@@ -36,10 +36,11 @@ export function readNumber(typed: string, decimalMark: DecimalMark): Reading {
   if (text.length > MAX_LENGTH) {
     return { kind: 'invalid' };
   }
-  const fraction = FRACTION.exec(text);
-  if (fraction && Number(fraction[3]) > 0) {
-    const [, whole = 0, top, bottom] = fraction;
-    return { kind: 'number', value: Number(whole) + Number(top) / Number(bottom) };
+  const [, whole, top, bottom] = FRACTION.exec(text) ?? [];
+  const part = Number(top) / Number(bottom);
+  // "1-3/2" is a range, and no way to write 2½.
+  if (whole ? part < 1 : Number.isFinite(part)) {
+    return { kind: 'number', value: Number(whole ?? 0) + part };
   }
   const ambiguous = AMBIGUOUS.exec(text);
   if (ambiguous) {
