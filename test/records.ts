@@ -1,8 +1,8 @@
-import { recordSchemas } from '../src/types/records';
+import { RECORDS } from '../src/types/records';
 
 const of =
   (type, defaults) =>
-  (id, data = {}) => ({ type, data: recordSchemas[type].parse({ id, ...defaults, ...data }) });
+  (id, data = {}) => ({ type, data: RECORDS[type].schema.parse({ id, ...defaults, ...data }) });
 
 export const zone = of('zone', { name: 'Front', areaSqFt: 5000 });
 export const product = of('product', {
@@ -70,4 +70,14 @@ export const ONE_OF_EACH = [
     uniformityPct: 80,
   })('cans'),
   of('watering', { kind: 'watered', zoneId: 'front', date: '2026-06-02', inches: 0.5 })('soak'),
+  of('spreaderSetting', {
+    productId: 'food',
+    genericId: null,
+    name: 'Turf Food',
+    grade: '24-0-6',
+    setting: '5½',
+    lbPer1k: 2.5,
+    calibrated: true,
+    date: '2026-04-01',
+  })('dial'),
 ];

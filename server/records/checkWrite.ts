@@ -1,6 +1,6 @@
 import type { ErrorReply } from '../../src/types/api';
-import { checkNewRecord, fieldsOf, isRecordType, sentenceOf } from '../../src/types/records/check';
-import { ENTITLEMENT_ID } from '../../src/types/records/entitlement';
+import { isRecordType, RECORDS } from '../../src/types/records';
+import { checkNewRecord, fieldsOf, sentenceOf } from '../../src/types/records/check';
 import { writeSchema, type Write } from '../../src/types/sync';
 
 function refusal(fields: Record<string, string>): ErrorReply {
@@ -18,7 +18,7 @@ export function checkWrite(given: unknown, userId: string): Write | ErrorReply {
   if (!isRecordType(type)) {
     return refusal({ type: 'There is no such record type.' });
   }
-  const onlyId = type === 'profile' ? userId : type === 'entitlement' ? ENTITLEMENT_ID : undefined;
+  const onlyId = RECORDS[type].onlyId?.(userId);
   if (onlyId && (id !== onlyId || write.deleted)) {
     return refusal({
       id: `An account has one ${type}, with the id ${onlyId}, and it can’t be deleted.`,
@@ -29,5 +29,5 @@ export function checkWrite(given: unknown, userId: string): Write | ErrorReply {
   }
   // The owner comes from the token and the id from the write, whatever the data says.
   const checked = checkNewRecord(type, { ...write.data, id, userId: undefined });
-  return checked.fields ? refusal(checked.fields) : { ...write, data: checked.data };
+  return checked.fields ? { error: 'invalid', ...checked } : { ...write, data: checked.data };
 }

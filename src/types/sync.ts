@@ -6,6 +6,7 @@ export const MAX_WRITES_PER_BATCH = 500;
 export const MAX_BODY_BYTES = 8 * 2 ** 20;
 /** As JSON. A closed season's snapshot is the largest record. */
 export const MAX_RECORD_CHARACTERS = 250_000;
+export const MAX_RECORD_DEPTH = 100;
 export const FIRST_CURSOR = '0';
 
 export type Data = Record<string, unknown>;

@@ -11,7 +11,9 @@ import { TextField } from '../fields/TextField';
 type Bound<Props> = Omit<Props, 'value' | 'onChange'> & { name: string };
 
 /** Ties a field to the form around it, by name. */
-function bind<Props extends object>(Field: ComponentType<Props>): ComponentType<Bound<Props>> {
+export function bind<Props extends object>(
+  Field: ComponentType<Props>,
+): ComponentType<Bound<Props>> {
   return function BoundField({ name, ...props }): ReactElement {
     const { field, fieldState } = useController({ name });
     const bound = {

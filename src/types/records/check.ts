@@ -1,10 +1,6 @@
 import type * as z from 'zod';
-import { MAX_RECORD_CHARACTERS, type Data } from '../sync';
-import { recordSchemas, type RecordType } from '.';
-
-export function isRecordType(type: string): type is RecordType {
-  return Object.hasOwn(recordSchemas, type);
-}
+import { MAX_RECORD_CHARACTERS, MAX_RECORD_DEPTH, type Data } from '../sync';
+import { descriptionOf, RECORDS, type RecordType } from '.';
 
 /** The first thing wrong with each field. */
 export function fieldsOf(error: z.ZodError): Record<string, string> {
@@ -13,30 +9,65 @@ export function fieldsOf(error: z.ZodError): Record<string, string> {
   );
 }
 
-export function sentenceOf(fields: Record<string, string>): string {
-  return Object.entries(fields)
-    .map(([field, message]) => `${field}: ${message}`)
-    .join(' ');
+export function sentenceOf(
+  fields: Record<string, string>,
+  labelOf: (field: string) => string = String,
+): string {
+  const sentences = Object.entries(fields).map(([field, text]) => `${labelOf(field)}: ${text}`);
+  return [...new Set(sentences)].join(' ');
 }
 
-export type Checked = { data: Data; fields?: undefined } | { fields: Record<string, string> };
+/** `fields` is for programs, and `message` says the same in the user's words. */
+interface Refusal {
+  fields: Record<string, string>;
+  message: string;
+}
+type Checked = { data: Data; fields?: undefined } | Refusal;
+
+function refusal(type: RecordType, fields: Refusal['fields']): Refusal {
+  const { label, fieldLabels } = descriptionOf(type);
+  return {
+    fields,
+    message: sentenceOf(fields, path => fieldLabels[path.split('.')[0]!] ?? `This ${label.one}`),
+  };
+}
+
+/** For the checks that have no message of their own, since zod's are meant for programmers. */
+const PLAIN_WORDS = { error: () => 'A value is missing or can’t be read.' };
 
 /** The record with its defaults filled in. Fields from a newer app are kept as they are. */
 export function checkRecord(type: RecordType, data: Data): Checked {
-  const parsed = recordSchemas[type].safeParse(data);
+  const parsed = RECORDS[type].schema.safeParse(data, PLAIN_WORDS);
   return parsed.success
     ? { data: { ...data, ...parsed.data } }
-    : { fields: fieldsOf(parsed.error) };
+    : refusal(type, fieldsOf(parsed.error));
+}
+
+/** Deep nesting overflows the stack, and Fastify refuses a whole body that has such keys. */
+function isPlain(value: unknown, depthLeft: number): boolean {
+  return (
+    typeof value !== 'object' ||
+    value === null ||
+    (depthLeft > 0 &&
+      !Object.hasOwn(value, '__proto__') &&
+      !Object.hasOwn(value, 'constructor') &&
+      Object.values(value).every(part => isPlain(part, depthLeft - 1)))
+  );
 }
 
 /** As `checkRecord`, for a record that has yet to fit through the server. */
 export function checkNewRecord(type: RecordType, data: Data): Checked {
+  if (!isPlain(data, MAX_RECORD_DEPTH)) {
+    return refusal(type, {
+      data: `It is nested more than ${MAX_RECORD_DEPTH} levels deep, or uses a reserved name.`,
+    });
+  }
   return JSON.stringify(data).length > MAX_RECORD_CHARACTERS
-    ? { fields: { data: `A record holds at most ${MAX_RECORD_CHARACTERS} characters.` } }
+    ? refusal(type, { data: `It can hold at most ${MAX_RECORD_CHARACTERS} characters.` })
     : checkRecord(type, data);
 }
 
 export function unknownFieldsOf(type: RecordType, data: Data): Data {
-  const known = recordSchemas[type].safeParse(data).data ?? data;
+  const known = RECORDS[type].schema.safeParse(data).data ?? data;
   return Object.fromEntries(Object.entries(data).filter(([field]) => !(field in known)));
 }

@@ -1,11 +1,5 @@
-import type { RecordChange } from '../../types/records';
-import {
-  checkNewRecord,
-  checkRecord,
-  isRecordType,
-  sentenceOf,
-  unknownFieldsOf,
-} from '../../types/records/check';
+import { isRecordType, RECORDS, type RecordChange } from '../../types/records';
+import { checkNewRecord, checkRecord, unknownFieldsOf } from '../../types/records/check';
 import type { Pulled } from '../../types/sync';
 import { newId } from '../base/ids';
 import {
@@ -42,7 +36,7 @@ export function editUpdates(changes: readonly RecordChange[]): Update[] {
   return changes.map(({ type, data, deleted = false }) => {
     const checked = checkNewRecord(type, data);
     if (checked.fields) {
-      throw new Error(sentenceOf(checked.fields));
+      throw new Error(checked.message);
     }
     return {
       type,
@@ -84,12 +78,12 @@ export function restoreUpdates(tables: Tables, records: readonly RecordChange[])
           ]
         : [];
     }
-    return change.type === 'entitlement' ? [] : [change];
+    return RECORDS[change.type].sinceBackup === null ? [] : [change];
   });
   const keys = new Set(wanted.map(({ type, data }) => `${type}/${data.id}`));
   const gone = held.filter(
     ({ type, data, deleted }) =>
-      !deleted && type !== 'profile' && type !== 'entitlement' && !keys.has(`${type}/${data.id}`),
+      !deleted && !RECORDS[type].onlyId && !keys.has(`${type}/${data.id}`),
   );
   return editUpdates([...wanted, ...gone.map(change => ({ ...change, deleted: true }))]);
 }

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { RECORD_TYPES, type RecordChange } from '../../../types/records';
-import { checkNewRecord, isRecordType, sentenceOf } from '../../../types/records/check';
+import { isRecordType, RECORD_TYPES, RECORDS, type RecordChange } from '../../../types/records';
+import { checkNewRecord } from '../../../types/records/check';
 import { treePhotoSchema } from '../../../types/records/tree';
 
 // docs/files.md describes the format.
@@ -27,7 +27,7 @@ const bodySchema = z.object({
   ),
 });
 
-const BACKED_UP = RECORD_TYPES.filter(type => type !== 'entitlement');
+const BACKED_UP = RECORD_TYPES.filter(type => RECORDS[type].sinceBackup !== null);
 
 export function backupText({ createdAt, records, photos }: Backup): string {
   // Nothing in the file names its owner or carries their purchase.
@@ -84,9 +84,7 @@ function recordsOf(type: string, list: Record<string, unknown>[]): RecordChange[
   return list.map((data, index) => {
     const checked = checkNewRecord(type, type === 'profile' ? { ...data, id: 'owner' } : data);
     if (checked.fields) {
-      throw new Error(
-        `This backup is damaged at ${type} ${index + 1}. ${sentenceOf(checked.fields)}`,
-      );
+      throw new Error(`This backup is damaged at ${type} ${index + 1}. ${checked.message}`);
     }
     return { type, data: checked.data } as RecordChange;
   });
@@ -108,7 +106,9 @@ export function readBackup(text: string): Backup {
   const body = bodySchema.safeParse(json);
   // Every kind is always written, so a missing one would wrongly empty that part of the account.
   const damage = body.success
-    ? BACKED_UP.find(type => !body.data.records[type])
+    ? BACKED_UP.find(
+        type => RECORDS[type].sinceBackup! <= head.data.version && !body.data.records[type],
+      )
     : body.error.issues[0]!.path.join(' ');
   if (!body.success || damage) {
     throw new Error(`This backup is damaged: its “${damage}” is missing or unreadable.`);

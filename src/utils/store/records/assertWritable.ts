@@ -1,11 +1,9 @@
-import type { RecordChange, RecordType } from '../../../types/records';
+import { RECORDS, type RecordChange } from '../../../types/records';
 import { statusOf } from '../billing/localBilling';
 import { selectEntitlement } from '../billing/proAccess';
-import { selectRecord } from './selectors';
 import { selectClosedSeason } from '../log/seasons';
 import type { AppState } from '../store';
-
-const FREE: readonly RecordType[] = ['profile', 'entitlement', 'zone', 'calibration', 'watering'];
+import { selectRecord } from './selectors';
 
 export function assertPro(state: AppState, now: number): void {
   if (statusOf(selectEntitlement(state), now).state === 'lapsed') {
@@ -20,7 +18,7 @@ export function assertWritable(
   now: number,
 ): void {
   for (const change of changes) {
-    if (!FREE.includes(change.type)) {
+    if (RECORDS[change.type].pro) {
       assertPro(state, now);
     }
     if (change.type === 'application') {

@@ -1,4 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { descriptionOf, RECORD_TYPES } from '../../../types/records';
+import type { Referable } from '../../../types/records/description';
 import type { Product } from '../../../types/records/product';
 import type { Zone } from '../../../types/records/zone';
 import { byName } from '../../base/search';
@@ -18,23 +20,21 @@ function inUse<Named extends Product | Zone>(
   return [...live, ...revived].sort(byName);
 }
 
-const selectLogs = (state: AppState) => selectRecords(state, 'application');
+/** The ids of that type that any record refers to. */
+function usedIdsSelector(target: Referable): (state: AppState) => ReadonlySet<string> {
+  const selectors = RECORD_TYPES.flatMap(type => {
+    const idsIn = descriptionOf(type).refersTo?.[target];
+    return idsIn
+      ? createSelector([(state: AppState) => selectRecords(state, type)], records => [
+          ...new Set(records.flatMap(record => idsIn(record) ?? [])),
+        ])
+      : [];
+  });
+  return createSelector(selectors, (...lists) => new Set(lists.flat()));
+}
 
-export const selectUsedProductIds = createSelector(
-  [selectLogs],
-  logs => new Set(logs.map(log => log.productId)),
-);
-
-export const selectUsedZoneIds = createSelector(
-  [
-    selectLogs,
-    state => selectRecords(state, 'phReading'),
-    state => selectRecords(state, 'calibration'),
-    state => selectRecords(state, 'watering'),
-  ],
-  (...histories) =>
-    new Set(histories.flatMap(history => history.map(record => record.zoneId ?? ''))),
-);
+export const selectUsedProductIds = usedIdsSelector('product');
+export const selectUsedZoneIds = usedIdsSelector('zone');
 
 /** By name, archived ones included. */
 export const selectProducts = createSelector(
