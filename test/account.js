@@ -1,7 +1,7 @@
 /* global afterEach */
 import { storage } from '../src/utils/device/storage';
+import { syncNow } from '../src/utils/store/records/sync';
 import { enter, signOut } from '../src/utils/store/session/account';
-import { syncNow } from '../src/utils/store/session/selectors';
 import { createStore } from '../src/utils/store/store';
 import { fakeBackend } from './fakeBackend';
 

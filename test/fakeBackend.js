@@ -9,6 +9,8 @@ export function fakeBackend(changes = []) {
     return stamp;
   };
   changes.forEach(put);
+  /** Stands for a write from another device. */
+  backend.put = put;
 
   const routes = {
     '/health': () => ({ status: 'ok' }),

@@ -1,8 +1,7 @@
-import React, { useEffect, type ReactElement, type ReactNode } from 'react';
+import React, { type ReactElement, type ReactNode } from 'react';
 import { Notifier } from '../components/reminders/Notifier';
 import { Button } from '../components/ui/Button';
 import { ErrorScreen } from '../components/ui/ErrorBoundary';
-import { useToast } from '../components/ui/Toast';
 import { useAppDispatch, useAppSelector } from '../utils/store/hooks';
 import { selectProfile } from '../utils/store/records/profile';
 import { signOut, start } from '../utils/store/session/account';
@@ -45,14 +44,8 @@ function SignedIn(): ReactElement {
 /** The gate: Sign in, Onboarding on the first run, and then Home or the link that was opened. */
 export function RootNavigator(): ReactNode {
   const dispatch = useAppDispatch();
-  const toast = useToast();
   const session = useSession();
   const checkingLink = useStartAndMagicLinks();
-  const draftFailure = useAppSelector(state => state.session.draftFailure);
-  useEffect(
-    () => void (draftFailure && toast(`What you typed could not be saved. ${draftFailure}`)),
-    [draftFailure, toast],
-  );
 
   const restart = (): void => void dispatch(start());
   switch (checkingLink ? 'starting' : session.status) {

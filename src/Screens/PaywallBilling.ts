@@ -5,8 +5,8 @@ import type { BillingService } from '../types/billing';
 import { localBilling } from '../utils/store/billing/localBilling';
 import { selectEntitlement } from '../utils/store/billing/proAccess';
 import { useFormat } from '../utils/store/records/profile';
+import { syncNow } from '../utils/store/records/sync';
 import { writeRecords } from '../utils/store/records/write';
-import { syncNow } from '../utils/store/session/selectors';
 import type { AppStore } from '../utils/store/store';
 
 export function useBilling(): BillingService {
@@ -21,9 +21,9 @@ export function useBilling(): BillingService {
         write: data => store.dispatch(writeRecords([{ type: 'entitlement', data }])),
         async pull() {
           await store.dispatch(syncNow());
-          const { sync } = store.getState().session;
-          if (sync.kind === 'failed') {
-            throw new Error(sync.message);
+          const { sync } = store.getState();
+          if (sync.status === 'failed') {
+            throw new Error(sync.failure);
           }
         },
         approve: plan =>

@@ -2,7 +2,7 @@ import notifee, { AuthorizationStatus, TriggerType } from '@notifee/react-native
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { log, product, zone } from '../../../test/records';
 import { renderApp } from '../../../test/renderApp';
-import { syncNow } from '../../utils/store/session/selectors';
+import { syncNow } from '../../utils/store/records/sync';
 import { writeRecords } from '../../utils/store/records/write';
 
 // Far ahead, so that they are still to come whenever this runs.

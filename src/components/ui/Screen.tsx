@@ -1,11 +1,12 @@
-import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import React, { memo, useContext, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFieldInView } from '../../utils/device/useFieldInView';
-import { IconButton } from './Button';
 import { LapsedNotice } from '../ReadOnly';
+import { StorageNotices } from '../StorageNotices';
+import { IconButton } from './Button';
 import { Text } from './Text';
 import { shape, space, themedStyles } from './theme';
 
@@ -94,6 +95,7 @@ export function Screen({
               </View>
             )}
             <View style={[styles.column, styles.page]}>
+              <StorageNotices />
               <LapsedNotice />
               {children}
             </View>

@@ -18,6 +18,8 @@ const metaSchema = z.object({
   head: z.string().nullable(),
   /** The server has said that this account has no profile yet. */
   isNew: z.boolean(),
+  /** When the last sync ended, on this device's clock. It is only shown. */
+  syncedAt: z.number().nullable().default(null),
 });
 export type Meta = z.infer<typeof metaSchema>;
 
@@ -28,6 +30,7 @@ const FIRST_META: Meta = {
   cursor: FIRST_CURSOR,
   head: null,
   isNew: false,
+  syncedAt: null,
 };
 
 function applied(tables: Tables, updates: readonly Update[]): Tables {
@@ -46,10 +49,10 @@ function applied(tables: Tables, updates: readonly Update[]): Tables {
 export class DeviceRecords {
   tables: Tables = {};
   meta = FIRST_META;
+  closed = false;
   onChange: () => void = () => {};
   private pages!: Pages;
   private readonly queue = createQueue();
-  private closed = false;
 
   private constructor(
     private readonly storage: Storage,

@@ -1,42 +1,43 @@
 import {
   combineReducers,
   configureStore,
+  createListenerMiddleware,
   type Store,
   type ThunkAction,
   type ThunkDispatch,
+  type TypedStartListening,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import type { Syncer } from '../api/sync/Syncer';
 import type { DeviceRecords } from '../storage/DeviceRecords';
-import { persistedReducer } from './persisted';
+import { addPersistedListeners, persistedReducer } from './persistedStorage';
 import { recordsReducer } from './records/reducer';
+import { addSyncListeners, syncReducer } from './records/sync';
 import { sessionSlice } from './session/slice';
 
 const reducer = combineReducers({
   session: sessionSlice.reducer,
   records: recordsReducer,
+  sync: syncReducer,
   persisted: persistedReducer,
 });
 
-/** What is running for the open account, which only thunks reach. */
+/** The open account's live objects, which only thunks and listeners reach. */
 export interface Running {
-  account: { deviceRecords: DeviceRecords; syncer: Syncer; token: string } | null;
-  stops: (() => unknown)[];
-  subscribe: Store['subscribe'];
+  account: { deviceRecords: DeviceRecords; token: string; sync(): Promise<void> } | null;
 }
 
 export type AppState = ReturnType<typeof reducer>;
 export type AppThunk<Result> = ThunkAction<Result, AppState, Running, UnknownAction>;
 export type AppDispatch = ThunkDispatch<AppState, Running, UnknownAction>;
 export type AppStore = Store<AppState> & { dispatch: AppDispatch };
+export type AppStartListening = TypedStartListening<AppState, AppDispatch, Running>;
 
 export function createStore(): AppStore {
-  const running: Running = {
-    account: null,
-    stops: [],
-    subscribe: listener => store.subscribe(listener),
-  };
-  const store: AppStore = configureStore({
+  const running: Running = { account: null };
+  const listeners = createListenerMiddleware<AppState, AppDispatch, Running>({ extra: running });
+  addPersistedListeners(listeners.startListening);
+  addSyncListeners(listeners.startListening);
+  return configureStore({
     reducer,
     // Both checks walk every record on every action.
     middleware: defaults =>
@@ -44,8 +45,7 @@ export function createStore(): AppStore {
         thunk: { extraArgument: running },
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).prepend(listeners.middleware),
     devTools: false,
   });
-  return store;
 }

@@ -99,4 +99,5 @@ export async function syncOnce(deviceRecords: DeviceRecords, remote: Remote): Pr
   if (batches.length > 0) {
     await pullAll(deviceRecords, remote);
   }
+  await deviceRecords.setMeta({ syncedAt: Date.now() });
 }

@@ -82,7 +82,7 @@ test.each([
   ['isn’t a Lawn Calculator backup', '{"name":"package"}'],
   ['isn’t a Lawn Calculator backup', 'null'],
   ['newer app', edited(file => ({ ...file, version: 2 }))],
-  ['zone 1. areaSqFt', TEXT.replace('"areaSqFt":5000', '"areaSqFt":-1')],
+  ['zone 1. Area', TEXT.replace('"areaSqFt":5000', '"areaSqFt":-1')],
   [
     '“product” is missing',
     edited(file => ({ ...file, records: { ...file.records, product: undefined } })),

@@ -2,17 +2,18 @@ import type { RecordChange } from '../../../types/records';
 import { changesIn, restoreUpdates } from '../../storage/updates';
 import { useAppSelector } from '../hooks';
 import { assertPro } from '../records/assertWritable';
+import { sync } from '../records/sync';
 import { accountOf } from '../records/write';
 import type { AppThunk } from '../store';
 
 function replace(records: readonly RecordChange[], undoable: boolean): AppThunk<Promise<void>> {
-  return async (_, getState, running) => {
-    const { deviceRecords, syncer } = accountOf(running);
+  return async (dispatch, getState, running) => {
+    const { deviceRecords } = accountOf(running);
     assertPro(getState(), Date.now());
     // Pulled first, where that is possible, so that other devices' records are replaced too.
-    await syncer.run();
+    await dispatch(sync());
     await deviceRecords.replace(tables => restoreUpdates(tables, records), undoable);
-    void syncer.run();
+    void dispatch(sync());
   };
 }
 

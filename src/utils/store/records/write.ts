@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { sync } from './sync';
 import type { RecordChange } from '../../../types/records';
 import { editUpdates } from '../../storage/updates';
 import { useAppDispatch } from '../hooks';
@@ -17,19 +17,19 @@ export function accountOf({ account }: Running): NonNullable<Running['account']>
  * device, and rejects with a message fit to show the user.
  */
 export function writeRecords(changes: readonly RecordChange[]): AppThunk<Promise<void>> {
-  return async (_, getState, running) => {
-    const { deviceRecords, syncer } = accountOf(running);
+  return async (dispatch, getState, running) => {
+    const { deviceRecords } = accountOf(running);
     assertWritable(getState(), changes, Date.now());
     await deviceRecords
       .update(() => editUpdates(changes))
       .catch((error: Error) => {
         throw new Error(`Not saved. ${error.message}`);
       });
-    void syncer.run();
+    void dispatch(sync());
   };
 }
 
 export function useWrite(): (...changes: RecordChange[]) => Promise<void> {
   const dispatch = useAppDispatch();
-  return useCallback((...changes) => dispatch(writeRecords(changes)), [dispatch]);
+  return (...changes) => dispatch(writeRecords(changes));
 }

@@ -1,34 +1,26 @@
-import { AppState as Foreground } from 'react-native';
 import { credentialsSchema, type Credentials, type SignedIn } from '../../../types/auth';
 import { deleteOnServer, revoke } from '../../api/auth';
 import { actAs } from '../../api/client';
-import { Syncer } from '../../api/sync/Syncer';
 import { removeFilesOf } from '../../device/files';
 import { readSecret, writeSecret } from '../../device/keychain';
-import { onReconnect } from '../../device/network';
 import { claimWindow } from '../../device/onlyWindow';
 import { storage } from '../../device/storage';
-import { DeviceRecords } from '../../storage/DeviceRecords';
 import { keysUnder } from '../../storage/Pages';
 import { cancelNotifications } from '../notifications/schedule';
-import { openPersisted, persistedLoaded } from '../persisted';
-import { NO_RECORDS, recordsChanged } from '../records/reducer';
+import { closeAccount, openAccount, openGuest } from '../records/open';
 import { accountOf } from '../records/write';
 import type { AppThunk } from '../store';
 import { sessionSlice, type Session } from './slice';
 
 // Opening and closing accounts. Closing never removes records; only deletion does.
 
-const { changed, synced } = sessionSlice.actions;
+const { changed } = sessionSlice.actions;
 
 function close(next: Session): AppThunk<Promise<void>> {
-  return async (dispatch, _, running) => {
+  return async dispatch => {
     actAs(null);
-    running.account = null;
     dispatch(changed({ status: 'starting' }));
-    await Promise.all(running.stops.splice(0).map(stop => stop()));
-    dispatch(recordsChanged(NO_RECORDS));
-    dispatch(persistedLoaded({}));
+    await dispatch(closeAccount());
     dispatch(changed(next));
   };
 }
@@ -53,36 +45,10 @@ function wipe(accountId: string): AppThunk<Promise<void>> {
 
 function open(
   { token, userId, email }: Credentials,
-  prepare?: (deviceRecords: DeviceRecords) => Promise<void>,
+  profile?: SignedIn['profile'],
 ): AppThunk<Promise<void>> {
-  return async (dispatch, _, running) => {
+  return async dispatch => {
     try {
-      const [deviceRecords] = await Promise.all([
-        DeviceRecords.open(storage, userId),
-        dispatch(openPersisted(userId)),
-      ]);
-      await prepare?.(deviceRecords);
-      const syncer = new Syncer(deviceRecords, token, status => dispatch(synced(status)));
-      const sync = (): void => void syncer.run();
-      const foreground = Foreground.addEventListener(
-        'change',
-        state => state === 'active' && sync(),
-      );
-      deviceRecords.onChange = () =>
-        dispatch(
-          recordsChanged({
-            tables: deviceRecords.tables,
-            canUndoRestore: deviceRecords.meta.undo !== null,
-            isNew: deviceRecords.meta.isNew,
-          }),
-        );
-      running.account = { deviceRecords, syncer, token };
-      running.stops.push(
-        () => syncer.stop(),
-        () => deviceRecords.close(),
-        () => foreground.remove(),
-        onReconnect(sync),
-      );
       actAs({
         token,
         onEnded: status =>
@@ -92,9 +58,8 @@ function open(
               : leave('Sign in again. Your records are safe on this device.'),
           ),
       });
-      deviceRecords.onChange();
+      await dispatch(openAccount({ userId, token, profile })).unwrap();
       dispatch(changed({ status: 'signedIn', userId, email }));
-      sync();
     } catch (error) {
       await dispatch(close({ status: 'unreadable', reason: (error as Error).message }));
     }
@@ -126,21 +91,7 @@ export function enter({ profile, ...credentials }: SignedIn): AppThunk<Promise<v
     if (previous) {
       revoke(previous.token);
     }
-    await dispatch(
-      open(credentials, async deviceRecords => {
-        await deviceRecords.setMeta({ isNew: profile === null });
-        if (profile) {
-          // It stands in until the first pull, and is never sent back.
-          await deviceRecords.update(() => [
-            {
-              type: 'profile',
-              id: profile.id,
-              change: old => old ?? { data: profile, deleted: false, version: 0, revision: 0 },
-            },
-          ]);
-        }
-      }),
-    );
+    await dispatch(open(credentials, profile));
   };
 }
 
@@ -163,7 +114,7 @@ export function deleteAccount(): AppThunk<Promise<void>> {
 
 export function enterAsGuest(): AppThunk<Promise<void>> {
   return async dispatch => {
-    await dispatch(openPersisted('guest'));
+    await dispatch(openGuest()).unwrap();
     dispatch(changed({ status: 'guest' }));
   };
 }
