@@ -70,6 +70,7 @@ export const ONE_OF_EACH = [
     uniformityPct: 80,
   })('cans'),
   of('watering', { kind: 'watered', zoneId: 'front', date: '2026-06-02', inches: 0.5 })('soak'),
+  of('savedMix', { name: 'Spring feed', query: 'rows=24-0-6:2.5,46-0-0:1.3' })('spring'),
   of('spreaderSetting', {
     productId: 'food',
     genericId: null,

@@ -7,6 +7,7 @@ import { phReadingSchema } from './phReading';
 import { productSchema } from './product';
 import { profileSchema } from './profile';
 import { reminderSchema } from './reminder';
+import { savedMixSchema } from './savedMix';
 import { seasonSchema } from './season';
 import { spreaderSettingSchema } from './spreaderSetting';
 import { treeCareLogSchema, treePhotoSchema, treeSchema } from './tree';
@@ -91,7 +92,7 @@ export const RECORDS = {
     refersTo: { product: log => log.productId, zone: log => log.zoneId },
     // The nutrients were worked out from the product, the amount and the zone's area.
     together: [
-      fieldsBut(applicationSchema, ['id', 'date', 'seasonId', 'notes', 'mixId']),
+      fieldsBut(applicationSchema, ['id', 'date', 'seasonId', 'loggedAt', 'notes', 'mixId']),
       ['date', 'seasonId'],
     ],
   }),
@@ -100,6 +101,7 @@ export const RECORDS = {
     fieldLabels: { dueDate: 'Due date' },
     pro: true,
     sinceBackup: 1,
+    together: 'all',
   }),
   phReading: defineRecord(phReadingSchema, {
     label: { one: 'pH reading', many: 'pH readings' },
@@ -165,6 +167,12 @@ export const RECORDS = {
     sinceBackup: 1,
     refersTo: { zone: entry => entry.zoneId },
     together: 'all',
+  }),
+  savedMix: defineRecord(savedMixSchema, {
+    label: { one: 'saved mix', many: 'saved mixes' },
+    fieldLabels: { name: 'Name', query: 'Mix' },
+    pro: false,
+    sinceBackup: 2,
   }),
   spreaderSetting: defineRecord(spreaderSettingSchema, {
     label: { one: 'spreader setting', many: 'spreader settings' },
