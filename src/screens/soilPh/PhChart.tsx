@@ -25,6 +25,7 @@ export function PhChart({ readings }: { readings: readonly PhReading[] }): React
   const days = [...new Set([first.date, last.date])];
   return (
     <View
+      accessible
       role="img"
       aria-label={`Soil pH over time, from ${format.number(first.ph)} to ${format.number(last.ph)}. The optimal band is 6.0 to 7.0.`}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}

@@ -1,4 +1,4 @@
-import React, { useMemo, type ReactElement } from 'react';
+import React, { type ReactElement } from 'react';
 import { namedOptions } from '../../components/fields/options';
 import { SelectField } from '../../components/fields/SelectField';
 import { Button } from '../../components/ui/Button';
@@ -12,24 +12,19 @@ import { formatDay } from '../../utils/base/dates';
 import { newestFirst } from '../../utils/base/lists';
 import { dotted } from '../../utils/base/text';
 import { standingOf } from '../../utils/lawn/soilPh';
-import { useAppSelector } from '../../utils/store/hooks';
-import { selectZones } from '../../utils/store/records/productsAndZones';
 import { useFormat } from '../../utils/store/records/profile';
 import { useRecords } from '../../utils/store/records/selectors';
 import { PhChart } from './PhChart';
+import { useZoneChoices } from './useZoneChoices';
 
 export function SoilPhScreen({ route, navigation }: ScreenProps<'SoilPh'>): ReactElement {
   const format = useFormat();
-  const go = useNavigate();
-  const zones = useAppSelector(selectZones);
+  const { navigate } = useNavigate();
+  const zones = useZoneChoices(route.params?.zoneId);
   const all = useRecords('phReading');
   const zone =
-    zones.find(({ id }) => id === (route.params?.zoneId ?? all.at(-1)?.zoneId)) ??
-    zones.find(({ archived }) => !archived);
-  const readings = useMemo(
-    () => newestFirst(all.filter(reading => reading.zoneId === zone?.id)),
-    [all, zone],
-  );
+    zones.find(({ id }) => id === (route.params?.zoneId ?? all.at(-1)?.zoneId)) ?? zones[0];
+  const readings = newestFirst(all.filter(reading => reading.zoneId === zone?.id));
   return (
     <ListScreen
       title="Soil pH"
@@ -57,7 +52,7 @@ export function SoilPhScreen({ route, navigation }: ScreenProps<'SoilPh'>): Reac
         <ListRow
           title={`pH ${format.number(ph)}, ${standingOf(ph)} the band`}
           detail={dotted([formatDay(date), notes])}
-          onPress={() => go.navigate('PhEdit', { id })}
+          onPress={() => navigate('PhEdit', { id })}
         />
       )}
       empty={
@@ -76,9 +71,7 @@ export function SoilPhScreen({ route, navigation }: ScreenProps<'SoilPh'>): Reac
           kind="main"
           icon="plus"
           label={zone ? 'Add a reading' : 'Add a zone'}
-          onPress={() =>
-            zone ? go.navigate('PhEdit', { zoneId: zone.id }) : go.navigate('ZoneEdit')
-          }
+          onPress={() => (zone ? navigate('PhEdit', { zoneId: zone.id }) : navigate('ZoneEdit'))}
         />
       }
     />

@@ -14,11 +14,13 @@ import { PhotoButtons } from './PhotoButtons';
 export function AddTreeScreen(): ReactElement {
   const format = useFormat();
   const navigation = useNavigate();
-  const [suggestions, setSuggestions] = useState<Suggestion[]>([]);
+  const [suggestions, setSuggestions] = useState<Suggestion[]>();
   const send = async (jpeg: string): Promise<void> => {
+    setSuggestions(undefined);
     const found = await identify(jpeg).catch(() => null);
     setSuggestions(found ?? []);
-    if (!found?.length) {
+    // By the time a slow answer comes, the user may be in the middle of another screen.
+    if (!found?.length && navigation.isFocused()) {
       navigation.navigate('Species', { because: found ? 'unsure' : 'failed' });
     }
   };
@@ -39,8 +41,13 @@ export function AddTreeScreen(): ReactElement {
           onPhoto={send}
           onDenied={() => navigation.navigate('Species', { because: 'denied' })}
         />
+        {suggestions?.length === 0 && (
+          <Text tone="muted">
+            That photo wasn’t identified. Try another, or pick from the list.
+          </Text>
+        )}
         <View>
-          {suggestions.map(({ species, commonName, confidence }) => (
+          {suggestions?.map(({ species, commonName, confidence }) => (
             <ListRow
               key={species}
               title={commonName}

@@ -3,12 +3,13 @@ import { useWatch } from 'react-hook-form';
 import { optionsOf } from '../../components/fields/options';
 import {
   FormDay,
-  FormOneOf,
   FormNumber,
+  FormOneOf,
   FormQuantity,
   FormText,
 } from '../../components/form/FormFields';
 import { FormScreen } from '../../components/form/FormScreen';
+import { notInFuture } from '../../components/form/notInFuture';
 import { useEdited } from '../../components/form/useEdited';
 import { useRecordForm } from '../../components/form/useRecordForm';
 import { careTypeSchema, treeCareLogSchema } from '../../types/records/tree';
@@ -27,7 +28,7 @@ export function CareEditScreen({ route: { params } }: ScreenProps<'CareEdit'>): 
   const tree = useRecord('tree', params.treeId);
   const valueOf = (type: string): number | null => (record?.type === type ? record.value : null);
   const form = useRecordForm(
-    treeCareLogSchema,
+    notInFuture(treeCareLogSchema, 'date', today),
     {
       type: careTypeSchema.safeParse((record ?? params).type).data ?? 'water',
       date: record?.date ?? today,

@@ -1,19 +1,22 @@
 import React, { type ReactElement } from 'react';
 import { FormDay, FormText } from '../../components/form/FormFields';
 import { FormScreen } from '../../components/form/FormScreen';
+import { notInFuture } from '../../components/form/notInFuture';
 import { useEdited } from '../../components/form/useEdited';
 import { useRecordForm } from '../../components/form/useRecordForm';
 import { treePhotoSchema } from '../../types/records/tree';
 import type { ScreenProps } from '../../types/routes';
 import { removePhoto } from '../../utils/device/files';
+import { useToday } from '../../utils/device/useNow';
 import { useAccountId } from '../../utils/store/session/selectors';
 import { Photo } from './Photo';
 
 export function PhotoEditScreen({ route }: ScreenProps<'PhotoEdit'>): ReactElement {
   const accountId = useAccountId()!;
+  const today = useToday();
   const { record, screen } = useEdited('treePhoto', route.params.id, 'this photo');
   const form = useRecordForm(
-    treePhotoSchema,
+    notInFuture(treePhotoSchema, 'takenOn', today),
     { takenOn: record?.takenOn ?? null, caption: record?.caption ?? '' },
     ({ takenOn, caption }) => ({ ...record, takenOn, caption: caption.trim() || null }),
   );
@@ -28,7 +31,7 @@ export function PhotoEditScreen({ route }: ScreenProps<'PhotoEdit'>): ReactEleme
     <FormScreen title="Photo" form={form} {...screen} onDelete={removeWithFile}>
       {record && <Photo photo={record} />}
       <FormText name="caption" label="Caption" />
-      <FormDay name="takenOn" label="Taken on" />
+      <FormDay name="takenOn" label="Taken on" latest={today} />
     </FormScreen>
   );
 }

@@ -1,15 +1,14 @@
-import React, { useMemo, useState, type ReactElement } from 'react';
+import React, { useState, type ReactElement } from 'react';
+import { TextField } from '../../components/fields/TextField';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { TextField } from '../../components/fields/TextField';
 import { ListRow } from '../../components/ui/ListRow';
 import { ListScreen } from '../../components/ui/ListScreen';
 import { Notice } from '../../components/ui/Notice';
-import { useAfterPaint } from '../../components/afterPaint';
 import { useNavigate } from '../../components/useNavigate';
 import type { ScreenProps } from '../../types/routes';
-import { SPECIES } from '../../utils/lawn/trees/species';
 import { searchIn } from '../../utils/base/search';
+import { isListed, SPECIES } from '../../utils/lawn/trees/species';
 
 const REASONS = {
   unsure: 'The photo wasn’t clear enough to be sure. Pick the species here.',
@@ -22,7 +21,7 @@ const search = searchIn(SPECIES, ({ commonName, species }) => `${commonName} ${s
 export function SpeciesScreen({ route }: ScreenProps<'Species'>): ReactElement {
   const navigation = useNavigate();
   const [query, setQuery] = useState('');
-  const sought = useAfterPaint(query);
+  const name = query.trim();
   const reason = Object.entries(REASONS).find(
     ([because]) => because === route.params?.because,
   )?.[1];
@@ -33,9 +32,16 @@ export function SpeciesScreen({ route }: ScreenProps<'Species'>): ReactElement {
         <>
           {reason && <Notice tone="water" text={reason} />}
           <TextField label="Search" autoCorrect={false} value={query} onChange={setQuery} />
+          {name !== '' && !isListed(name) && (
+            <Button
+              icon="plus"
+              label={`Add “${name}”`}
+              onPress={() => navigation.navigate('TreeEdit', { species: name, commonName: name })}
+            />
+          )}
         </>
       }
-      items={useMemo(() => search(sought), [sought])}
+      items={search(query)}
       keyOf={({ species }) => species}
       renderRow={({ species, commonName }) => (
         <ListRow
@@ -49,14 +55,7 @@ export function SpeciesScreen({ route }: ScreenProps<'Species'>): ReactElement {
           icon="magnify"
           title="Not in the list"
           text="You can still add it under that name."
-        >
-          <Button
-            label={`Add “${sought.trim()}”`}
-            onPress={() =>
-              navigation.navigate('TreeEdit', { species: sought.trim(), commonName: sought.trim() })
-            }
-          />
-        </EmptyState>
+        />
       }
     />
   );

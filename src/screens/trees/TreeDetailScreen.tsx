@@ -1,4 +1,4 @@
-import React, { useMemo, type ReactElement } from 'react';
+import React, { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ReminderRow } from '../../components/reminders/ReminderRow';
 import { treeName } from '../../components/reminders/reminderWords';
@@ -103,14 +103,10 @@ export function TreeDetailScreen({ route }: ScreenProps<'TreeDetail'>): ReactEle
   const tree = useRecord('tree', id);
   const logs = useRecords('treeCareLog');
   const photos = useRecords('treePhoto');
-  const entries = useMemo(
-    () =>
-      newestFirst<Entry>(
-        [...logs, ...photos.map(photo => ({ ...photo, date: photo.takenOn }))].filter(
-          entry => entry.treeId === id,
-        ),
-      ),
-    [id, logs, photos],
+  const entries = newestFirst<Entry>(
+    [...logs, ...photos.map(photo => ({ ...photo, date: photo.takenOn }))].filter(
+      entry => entry.treeId === id,
+    ),
   );
   return tree ? (
     <ListScreen

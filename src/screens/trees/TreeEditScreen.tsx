@@ -2,6 +2,7 @@ import { StackActions } from '@react-navigation/native';
 import React, { type ReactElement } from 'react';
 import { FormDay, FormNumber, FormText } from '../../components/form/FormFields';
 import { FormScreen } from '../../components/form/FormScreen';
+import { notInFuture } from '../../components/form/notInFuture';
 import { useEdited } from '../../components/form/useEdited';
 import { useRecordForm } from '../../components/form/useRecordForm';
 import { useRemove } from '../../components/form/useRemove';
@@ -11,6 +12,7 @@ import { useNavigate } from '../../components/useNavigate';
 import { careTypeSchema, treeSchema, type Tree } from '../../types/records/tree';
 import type { ScreenProps } from '../../types/routes';
 import { removePhoto } from '../../utils/device/files';
+import { useToday } from '../../utils/device/useNow';
 import { startingCareDays } from '../../utils/lawn/trees/species';
 import { useRecords } from '../../utils/store/records/selectors';
 import { useAccountId } from '../../utils/store/session/selectors';
@@ -21,6 +23,7 @@ const CARE_TYPES = careTypeSchema.options;
 
 export function TreeEditScreen({ route: { params = {} } }: ScreenProps<'TreeEdit'>): ReactElement {
   const navigation = useNavigate();
+  const today = useToday();
   const remove = useRemove();
   const accountId = useAccountId()!;
   const { id, record, screen } = useEdited('tree', params.id, 'this tree');
@@ -33,7 +36,7 @@ export function TreeEditScreen({ route: { params = {} } }: ScreenProps<'TreeEdit
     idConfidence: Number(params.confidence) || null,
   };
   const form = useRecordForm(
-    treeSchema,
+    notInFuture(treeSchema, 'plantedOn', today),
     {
       species,
       commonName,
@@ -83,7 +86,7 @@ export function TreeEditScreen({ route: { params = {} } }: ScreenProps<'TreeEdit
       <FormText name="commonName" label="Common name" />
       <FormText name="species" label="Species" />
       <FormText name="nickname" label="Nickname" hint="Optional, such as “By the gate”." />
-      <FormDay name="plantedOn" label="Planted on" />
+      <FormDay name="plantedOn" label="Planted on" latest={today} />
       <Section title="Reminders">
         <Text variant="small" tone="muted">
           Counted from the last one that you log. Leave one blank for no reminder.

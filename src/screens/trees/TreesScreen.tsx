@@ -1,4 +1,4 @@
-import React, { useMemo, type ReactElement } from 'react';
+import React, { type ReactElement } from 'react';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ListRow } from '../../components/ui/ListRow';
@@ -14,10 +14,7 @@ export function TreesScreen(): ReactElement {
   return (
     <ListScreen
       title="Trees"
-      items={useMemo(
-        () => trees.map(tree => ({ ...tree, name: treeName(tree) })).sort(byName),
-        [trees],
-      )}
+      items={trees.map(tree => ({ ...tree, name: treeName(tree) })).sort(byName)}
       keyOf={tree => tree.id}
       renderRow={tree => (
         <ListRow

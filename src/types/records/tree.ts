@@ -1,8 +1,11 @@
 import * as z from 'zod';
-import { between, day, id, intervalDays, name, notes, ph, text } from './fields';
+import { between, day, id, name, notes, ph, text } from './fields';
 
 export const careTypeSchema = z.enum(['water', 'feed', 'prune', 'ph']);
 export type CareType = z.infer<typeof careTypeSchema>;
+
+/** A mature tree can go many years between prunings. */
+const careInterval = between(1, 3650).int('Enter whole days.');
 
 export const treeSchema = z.object({
   id,
@@ -13,7 +16,7 @@ export const treeSchema = z.object({
   idSource: z.enum(['library', 'photo']),
   idConfidence: between(0, 1).nullable().default(null),
   /** Days between jobs of each kind. A kind with none has no reminder. */
-  careDays: z.partialRecord(careTypeSchema, intervalDays).optional(),
+  careDays: z.partialRecord(careTypeSchema, careInterval).optional(),
 });
 export type Tree = z.infer<typeof treeSchema>;
 

@@ -3,7 +3,7 @@ import { daysBetween } from '../base/dates';
 
 export const OPTIMAL_PH = { low: 6, high: 7 };
 
-export interface PhPlot {
+interface PhPlot {
   /** Whole numbers that hold the band and every reading. */
   ticks: number[];
   /** From 0 at the left and the bottom to 1. */

@@ -1,13 +1,20 @@
 import type { Tree } from '../../../types/records/tree';
 import list from './species.json';
 
-export interface Species {
+interface Species {
   species: string;
   commonName: string;
   kind: string;
 }
 
 export const SPECIES: readonly Species[] = list;
+
+/** Whether this is the whole name of a species: "white oak" is, and "oak" is not. */
+export function isListed(name: string): boolean {
+  return SPECIES.some(({ commonName, species }) =>
+    [commonName, species].some(known => known.toLowerCase() === name.toLowerCase()),
+  );
+}
 
 type CareDays = NonNullable<Tree['careDays']>;
 
