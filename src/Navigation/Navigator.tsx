@@ -7,6 +7,7 @@ import {
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import React, { type ComponentType, type ReactElement } from 'react';
 import { useScheme } from '../components/ui/theme';
+import { ProScreens } from '../screens/more/ProScreens';
 import type { RootRoutes } from '../types/routes';
 
 const Stack = createStackNavigator();
@@ -19,7 +20,12 @@ const OPTIONS: StackNavigationOptions = {
 };
 
 interface Props {
-  screens: readonly { name: string; title: string; component: ComponentType<object> }[];
+  screens: readonly {
+    name: string;
+    title: string;
+    pro?: boolean;
+    component: ComponentType<object>;
+  }[];
   /** Without it, a link that was opened waits for a navigator that has it. */
   linking?: LinkingOptions<RootRoutes>;
 }
@@ -30,11 +36,13 @@ export function Navigator({ screens, linking }: Props): ReactElement {
       linking={linking}
       theme={useScheme() === 'dark' ? DarkTheme : DefaultTheme}
     >
-      <Stack.Navigator screenOptions={OPTIONS}>
-        {screens.map(({ name, title, component }) => (
-          <Stack.Screen key={name} name={name} component={component} options={{ title }} />
-        ))}
-      </Stack.Navigator>
+      <ProScreens value={screens.filter(({ pro }) => pro).map(({ name }) => name)}>
+        <Stack.Navigator screenOptions={OPTIONS}>
+          {screens.map(({ name, title, component }) => (
+            <Stack.Screen key={name} name={name} component={component} options={{ title }} />
+          ))}
+        </Stack.Navigator>
+      </ProScreens>
     </NavigationContainer>
   );
 }
