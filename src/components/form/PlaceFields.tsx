@@ -1,10 +1,13 @@
 import React, { type ReactElement } from 'react';
-import type { UseFormSetError } from 'react-hook-form';
+import { useController, type UseFormSetError } from 'react-hook-form';
 import type { Place } from '../../types/place';
 import type { UnitSystem } from '../../types/records/profile';
-import type { ApiFailure } from '../../utils/api/client';
 import { findPlace } from '../../utils/api/auth';
+import type { ApiFailure } from '../../utils/api/client';
+import type { FieldWords } from '../fields/FieldFrame';
+import { FieldUnits } from '../fields/FieldUnits';
 import { optionsOf } from '../fields/options';
+import { MeasuredAreaField } from '../measure/MeasuredAreaField';
 import { FormText } from './FormFields';
 
 export const UNIT_OPTIONS = optionsOf<UnitSystem>({
@@ -21,6 +24,27 @@ export function ZipField(): ReactElement {
       inputMode="numeric"
       autoComplete="postal-code"
     />
+  );
+}
+
+interface FormAreaProps extends FieldWords {
+  name: string;
+  /** For a form that asks for the unit system itself. */
+  system?: UnitSystem;
+}
+
+/** An area, typed or measured by shapes. */
+export function FormArea({ name, system, error, ...words }: FormAreaProps): ReactElement {
+  const { field, fieldState } = useController({ name });
+  return (
+    <FieldUnits value={system}>
+      <MeasuredAreaField
+        {...words}
+        value={field.value}
+        onChange={field.onChange}
+        error={fieldState.error?.message ?? error}
+      />
+    </FieldUnits>
   );
 }
 

@@ -1,10 +1,9 @@
-import React, { memo, type ReactElement } from 'react';
+import React, { type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text, type Tone } from './Text';
 import { shape, space, themedStyles, useColors } from './theme';
-import { useSteady } from '../useSteady';
 
 const TONES = { main: 'onMarking', outline: 'action', plain: 'action', danger: 'danger' } as const;
 
@@ -21,33 +20,28 @@ interface Props {
 }
 
 // Paper's button cuts its label at one line, which large text on a narrow phone overruns.
-const Face = memo(
-  ({ label, onPress, kind = 'outline', icon, busy, disabled, accessibilityLabel }: Props) => {
-    const styles = useStyles();
-    const colors = useColors();
-    const tone = TONES[kind];
-    return (
-      <Tappable
-        onPress={onPress}
-        disabled={disabled || busy}
-        aria-label={accessibilityLabel}
-        style={[styles.button, styles[kind]]}
-      >
-        {busy ? (
-          <ActivityIndicator aria-hidden color={colors[tone]} />
-        ) : (
-          icon && <Icon name={icon} tone={tone} />
-        )}
-        <Text variant="heading" tone={tone} style={styles.label}>
-          {label}
-        </Text>
-      </Tappable>
-    );
-  },
-);
-
-export function Button({ onPress, ...rest }: Props): ReactElement {
-  return <Face {...rest} onPress={useSteady(() => void onPress())} />;
+export function Button(props: Props): ReactElement {
+  const { label, onPress, kind = 'outline', icon, busy, disabled, accessibilityLabel } = props;
+  const styles = useStyles();
+  const colors = useColors();
+  const tone = TONES[kind];
+  return (
+    <Tappable
+      onPress={() => void onPress()}
+      disabled={disabled || busy}
+      aria-label={accessibilityLabel}
+      style={[styles.button, styles[kind]]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[tone]} />
+      ) : (
+        icon && <Icon name={icon} tone={tone} />
+      )}
+      <Text variant="heading" tone={tone} style={styles.label}>
+        {label}
+      </Text>
+    </Tappable>
+  );
 }
 
 interface IconButtonProps {
@@ -55,6 +49,7 @@ interface IconButtonProps {
   label: string;
   onPress(): void;
   tone?: Tone;
+  disabled?: boolean;
 }
 
 export function IconButton({
@@ -62,9 +57,15 @@ export function IconButton({
   label,
   onPress,
   tone = 'action',
+  disabled,
 }: IconButtonProps): ReactElement {
   return (
-    <Tappable aria-label={label} onPress={() => void onPress()} style={useStyles().square}>
+    <Tappable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => void onPress()}
+      style={useStyles().square}
+    >
       <Icon name={icon} tone={tone} size={24} />
     </Tappable>
   );

@@ -6,12 +6,14 @@ import { shape, space, themedStyles } from './theme';
 interface Props {
   title: string;
   onDismiss(): void;
+  /** Stays under the title while the rest scrolls. */
+  pinned?: ReactNode;
   buttons: ReactNode;
   children: ReactNode;
 }
 
 /** A dialog; render it only while it is open. The platform's modal keeps the focus inside it. */
-export function Sheet({ title, onDismiss, buttons, children }: Props): ReactElement {
+export function Sheet({ title, onDismiss, pinned, buttons, children }: Props): ReactElement {
   const styles = useStyles();
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onDismiss}>
@@ -19,6 +21,7 @@ export function Sheet({ title, onDismiss, buttons, children }: Props): ReactElem
         <View style={styles.fill}>
           <Dialog visible dismissable={false} style={styles.sheet}>
             <Dialog.Title>{title}</Dialog.Title>
+            {pinned && <View style={styles.pinned}>{pinned}</View>}
             <ScrollView
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
@@ -44,6 +47,7 @@ const useStyles = themedStyles(colors => ({
     borderRadius: shape.radius,
     backgroundColor: colors.surface,
   },
+  pinned: { paddingHorizontal: space.xl, paddingBottom: space.s, marginTop: -space.m },
   content: { gap: space.m, paddingHorizontal: space.xl },
   buttons: {
     flexDirection: 'row',

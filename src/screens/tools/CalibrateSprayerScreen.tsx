@@ -1,5 +1,9 @@
 import React, { useState, type ReactElement } from 'react';
+import { FieldOrder } from '../../components/fields/FieldOrder';
 import { QuantityField } from '../../components/fields/QuantityField';
+import { zeroError } from '../../components/fields/zeroError';
+import { SaveButton } from '../../components/form/SaveButton';
+import { MeasuredAreaField } from '../../components/measure/MeasuredAreaField';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
@@ -7,13 +11,17 @@ import { Steps } from '../../components/ui/Steps';
 import { useAttempt } from '../../components/ui/Toast';
 import { Verdict } from '../../components/ui/Verdict';
 import { useNavigate } from '../../components/useNavigate';
-import { isUsualCarrier, sprayerGalPer1k } from '../../utils/lawn/calculator/calibrate';
+import {
+  isPossibleCarrier,
+  isUsualCarrier,
+  sprayerGalPer1k,
+} from '../../utils/lawn/calculator/calibrate';
 import { saveSprayerCalibration } from '../../utils/store/calculator/sprayer';
 import { useAppDispatch } from '../../utils/store/hooks';
 import { useFormat } from '../../utils/store/records/profile';
 import { entryOf, storedOf } from '../../utils/units/entries';
 import { formatCarrier } from '../../utils/units/measures';
-import { AREA_UNITS, VOLUME_UNITS } from '../../utils/units/units';
+import { VOLUME_UNITS } from '../../utils/units/units';
 
 export function CalibrateSprayerScreen(): ReactElement {
   const navigation = useNavigate();
@@ -23,8 +31,10 @@ export function CalibrateSprayerScreen(): ReactElement {
   const [patch, setPatch] = useState(entryOf(null, 'sqft'));
   const [used, setUsed] = useState(entryOf(null, 'gal'));
   const galPer1k = sprayerGalPer1k(storedOf(used), storedOf(patch));
-  const save = (): unknown =>
-    attempt(() => dispatch(saveSprayerCalibration(galPer1k!)).then(navigation.goBack));
+  const usable = galPer1k !== null && isPossibleCarrier(galPer1k);
+  const save = async (): Promise<void> => {
+    await attempt(() => dispatch(saveSprayerCalibration(galPer1k!)).then(navigation.goBack));
+  };
   return (
     <Screen
       title="Calibrate the sprayer"
@@ -33,7 +43,13 @@ export function CalibrateSprayerScreen(): ReactElement {
           <Verdict
             answered={false}
             headline="Spray a test patch"
-            detail="Then enter its area and the water it took."
+            detail={
+              zeroError(patch)
+                ? 'The patch’s area can’t be 0.'
+                : zeroError(used)
+                  ? 'The water used can’t be 0.'
+                  : 'Then enter its area and the water it took.'
+            }
           />
         ) : (
           <Verdict
@@ -44,7 +60,11 @@ export function CalibrateSprayerScreen(): ReactElement {
         )
       }
       footer={
-        <Button kind="main" label="Use this rate" disabled={galPer1k === null} onPress={save} />
+        usable ? (
+          <SaveButton label="Use this rate" save={save} />
+        ) : (
+          <Button kind="main" label="Use this rate" disabled onPress={save} />
+        )
       }
     >
       <Steps
@@ -55,18 +75,26 @@ export function CalibrateSprayerScreen(): ReactElement {
           'Measure the water that it takes to refill to the mark.',
         ]}
       />
-      <QuantityField label="Patch area" units={AREA_UNITS} value={patch} onChange={setPatch} />
-      <QuantityField
-        label="Water used"
-        fractions
-        units={VOLUME_UNITS}
-        value={used}
-        onChange={setUsed}
-      />
+      <FieldOrder labels={['Patch area', 'Water used']}>
+        <MeasuredAreaField
+          label="Patch area"
+          value={patch}
+          onChange={setPatch}
+          error={zeroError(patch)}
+        />
+        <QuantityField
+          label="Water used"
+          fractions
+          units={VOLUME_UNITS}
+          value={used}
+          onChange={setUsed}
+          error={zeroError(used)}
+        />
+      </FieldOrder>
       {galPer1k !== null && !isUsualCarrier(galPer1k) && (
         <Notice
-          tone="caution"
-          text="That is unusual for a lawn sprayer. Check both numbers and their units."
+          tone={usable ? 'caution' : 'danger'}
+          text={`That is ${usable ? 'unusual' : 'far too much water'} for a lawn sprayer. Check both numbers and their units.`}
         />
       )}
     </Screen>

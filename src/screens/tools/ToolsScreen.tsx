@@ -10,9 +10,10 @@ import { useNavigate } from '../../components/useNavigate';
 import { formatDay } from '../../utils/base/dates';
 import { latestBy } from '../../utils/base/lists';
 import { useActiveZones } from '../../utils/store/records/productsAndZones';
-import { useFormat } from '../../utils/store/records/profile';
+import { useFormat, useProfile } from '../../utils/store/records/profile';
 import { useRecords } from '../../utils/store/records/selectors';
 import { entryOf, storedOf } from '../../utils/units/entries';
+import { formatCarrier } from '../../utils/units/measures';
 import { AREA_UNITS, fromStored, UNITS } from '../../utils/units/units';
 
 function Converter(): ReactElement {
@@ -41,10 +42,37 @@ export function ToolsScreen(): ReactElement {
   const navigation = useNavigate();
   const format = useFormat();
   const zones = useActiveZones();
+  const sprayerGalPer1k = useProfile()?.sprayerGalPer1k;
   const latest = latestBy(useRecords('calibration'), test => test.zoneId);
   return (
     <Screen title="Tools">
       <Converter />
+      <Section title="Measure and calibrate">
+        <View>
+          <ListRow
+            icon="ruler-square"
+            title="Measure the lawn"
+            detail="Its area, from simple shapes"
+            onPress={() => navigation.navigate('MeasureArea')}
+          />
+          <ListRow
+            icon="tune"
+            title="Calibrate the spreader"
+            detail="Find and save the setting for a product"
+            onPress={() => navigation.navigate('CalibrateSpreader')}
+          />
+          <ListRow
+            icon="spray"
+            title="Calibrate the sprayer"
+            detail={
+              sprayerGalPer1k
+                ? `It puts down ${formatCarrier(sprayerGalPer1k, format)}`
+                : 'Find how much water it puts down'
+            }
+            onPress={() => navigation.navigate('CalibrateSprayer')}
+          />
+        </View>
+      </Section>
       <Section title="Sprinkler calibration">
         <Text tone="muted">A catch-can test turns the watering plan’s depths into minutes.</Text>
         <View>

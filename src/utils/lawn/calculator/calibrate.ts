@@ -1,3 +1,4 @@
+import { profileSchema } from '../../../types/records/profile';
 import { forArea, perThousand } from '../nutrients';
 import { ifGiven, type Given } from './problems';
 
@@ -15,6 +16,10 @@ export function isUsualCarrier(galPer1k: number): boolean {
   return galPer1k >= 0.1 && galPer1k <= 10;
 }
 
+export function isPossibleCarrier(galPer1k: number): boolean {
+  return profileSchema.shape.sprayerGalPer1k.safeParse(galPer1k).success;
+}
+
 interface StripTest {
   widthFt: Given;
   lengthFt: Given;
@@ -22,16 +27,21 @@ interface StripTest {
   wantedLbPer1k: Given;
 }
 
+export interface DialChange {
+  turn: 'open' | 'close' | 'leave';
+  /** How much more, or less, has to come out. */
+  share: number;
+}
+
 export interface SpreaderAdvice {
   stripSqFt: number | null;
   /** What the strip takes at the wanted rate. */
   wantedLb: number | null;
   actualLbPer1k: number | null;
-  /** `share` is how much more, or less, has to come out. */
-  change: { turn: 'open' | 'close' | 'leave'; share: number } | null;
+  change: DialChange | null;
 }
 
-function changeFor(wanted: number, actual: number): SpreaderAdvice['change'] {
+export function dialChange(wanted: number, actual: number): DialChange {
   const share = Math.abs(wanted / actual - 1);
   return { turn: share <= CLOSE_ENOUGH ? 'leave' : wanted > actual ? 'open' : 'close', share };
 }
@@ -46,6 +56,6 @@ export function spreaderAdvice(test: StripTest): SpreaderAdvice {
     stripSqFt,
     wantedLb: stripSqFt && wanted && forArea(wanted, stripSqFt),
     actualLbPer1k,
-    change: wanted && actualLbPer1k ? changeFor(wanted, actualLbPer1k) : null,
+    change: wanted && actualLbPer1k ? dialChange(wanted, actualLbPer1k) : null,
   };
 }
