@@ -1,8 +1,8 @@
 import { Kysely, PostgresDialect, type PostgresPool } from 'kysely';
-import pg from 'pg';
 import type { Settings } from '../settings';
 import { embeddedPool } from './embedded';
 import { migrate } from './migrations';
+import { postgresPool } from './postgres';
 import type { Database, Tables } from './tables';
 
 export async function databaseOver(pool: PostgresPool): Promise<Database> {
@@ -15,11 +15,5 @@ export async function openDatabase({
   DATABASE_URL,
   DATA_DIR,
 }: Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'>): Promise<Database> {
-  if (!DATABASE_URL) {
-    return databaseOver(await embeddedPool(DATA_DIR));
-  }
-  const pool = new pg.Pool({ connectionString: DATABASE_URL, connectionTimeoutMillis: 10_000 });
-  // An idle connection that drops is replaced; unheard, its error would end the process.
-  pool.on('error', error => console.error(`Database connection lost: ${error.message}`));
-  return databaseOver(pool);
+  return databaseOver(DATABASE_URL ? postgresPool(DATABASE_URL) : await embeddedPool(DATA_DIR));
 }
