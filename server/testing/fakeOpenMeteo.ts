@@ -61,7 +61,7 @@ function replyTo(path, query, offsetHours) {
 
 /**
  * A loopback server that answers as Open-Meteo's docs and source say. Set `forecast` or `archive`
- * to a function that edits the reply, or returns `[status, text]` in its place.
+ * to a function that edits the reply, or returns `[status, text, headers]` in its place.
  */
 export async function fakeOpenMeteo() {
   const fake = { calls: [], offsetHours: -4, delayMs: 0, mostAtOnce: 0 };
@@ -74,9 +74,9 @@ export async function fakeOpenMeteo() {
     fake.mostAtOnce = Math.max(fake.mostAtOnce, (running += 1));
     await sleep(fake.delayMs);
     const reply = replyTo(pathname, query, fake.offsetHours);
-    const [status, text] = (await fake[api]?.(reply)) ?? [200, JSON.stringify(reply)];
+    const [status, text, headers] = (await fake[api]?.(reply)) ?? [200, JSON.stringify(reply)];
     running -= 1;
-    response.writeHead(status, { 'content-type': 'application/json' }).end(text);
+    response.writeHead(status, { 'content-type': 'application/json', ...headers }).end(text);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const url = `http://127.0.0.1:${server.address().port}`;
@@ -89,4 +89,8 @@ export async function fakeOpenMeteo() {
   });
 }
 
-export const refusal = (status, reason) => () => [status, JSON.stringify({ error: true, reason })];
+export const refusal = (status, reason, headers) => () => [
+  status,
+  JSON.stringify({ error: true, reason }),
+  headers,
+];

@@ -40,7 +40,8 @@ export class PlaceWeather {
     return { ...forecast, history };
   }
 
-  private isFresh(now: number): boolean {
+  /** Whether it can be read without calling the provider. */
+  isFresh(now: number): boolean {
     if (!this.forecast) {
       return false;
     }

@@ -17,8 +17,8 @@ export interface WeatherProvider {
 export class ProviderFailure extends Error {
   constructor(
     message: string,
-    /** The provider is up, but has too much to do or has had enough of us. */
-    readonly busy = false,
+    /** Set when the provider is up, but has too much to do or has had enough of us. */
+    readonly waitMs?: number,
   ) {
     super(message);
   }

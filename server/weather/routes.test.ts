@@ -1,5 +1,6 @@
 import fastify from 'fastify';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import zipcodes from 'zipcodes';
 import { weatherSchema } from '../../src/types/weather';
 import { replyWithError } from '../errors';
 import { readSettings } from '../settings';
@@ -13,6 +14,7 @@ let app;
 const serve = (env = {}, demo = false) =>
   fastify()
     .setErrorHandler(replyWithError)
+    .addHook('onRequest', async request => void (request.userId = request.headers.user))
     .register(weatherRoutes, readSettings({ ...upstream.env, ...env }, demo));
 const ask = (zip = '11772') => app.inject(`/weather?zip=${zip}`);
 const weather = async zip => weatherSchema.parse((await ask(zip)).json());
@@ -124,6 +126,7 @@ describe('the adapter', () => {
 describe('failures', () => {
   test.each([
     ['a 200 that breaks off', reply => [200, `${JSON.stringify(reply).slice(0, 900)}Error`], 502],
+    ['a huge reply', reply => void (reply.padding = ' '.repeat(3_000_000)), 502],
     ['a short column', reply => void reply.hourly.precipitation.pop(), 502],
     ['an unknown unit', reply => void (reply.hourly_units.wind_speed_10m = 'kn'), 502],
     ['an unknown time zone', reply => void (reply.timezone = 'Mars/Olympus'), 502],
@@ -145,6 +148,33 @@ describe('failures', () => {
     expect([(await ask()).statusCode, upstream.calls.length]).toEqual([503, 1]);
     vi.setSystemTime(new Date('2027-06-15T11:00-04:00'));
     expect((await ask()).statusCode).toBe(200);
+  });
+
+  // It is 14:20 UTC, and the daily counter clears at midnight UTC.
+  test.each([
+    ['Daily API request limit exceeded.', undefined, 34_800, '10 hours'],
+    ['Daily API request limit exceeded.', '7200', 7200, '2 hours'],
+    ['Too many concurrent requests', 'Tue, 15 Jun 2027 14:25:00 GMT', 300, '5 minutes'],
+    ['Too many concurrent requests', '99999999', 86_400, '24 hours'],
+  ])(
+    '“%s” with Retry-After %s is waited out, and says so',
+    async (reason, after, seconds, words) => {
+      upstream.forecast = refusal(429, reason, after && { 'retry-after': after });
+      const refused = await ask();
+      expect(refused.headers['retry-after']).toBe(String(seconds));
+      expect(refused.json().message).toContain(`Try again in ${words}.`);
+      upstream.forecast = undefined;
+      vi.setSystemTime(Date.now() + (seconds - 1) * 1000);
+      expect([(await ask()).headers['retry-after'], upstream.calls.length]).toEqual(['1', 1]);
+      vi.setSystemTime(Date.now() + 1000);
+      expect((await ask()).statusCode).toBe(200);
+    },
+  );
+
+  test('a daily counter that clears a little late does not cost another day', async () => {
+    vi.setSystemTime(new Date('2027-06-16T00:00:20Z'));
+    upstream.forecast = refusal(429, 'Daily API request limit exceeded.');
+    expect((await ask()).headers['retry-after']).toBe('40');
   });
 
   test('the last good copy is served with its true age', async () => {
@@ -178,6 +208,29 @@ describe('failures', () => {
   ])('the ZIP code %s is %i, with no call upstream', async (zip, status) => {
     expect([(await ask(zip)).statusCode, upstream.calls]).toEqual([status, []]);
   });
+});
+
+test('one account can’t spend everyone’s quota, and keeps the ZIP codes that it has', async () => {
+  vi.setSystemTime(new Date('2027-01-10T12:00Z'));
+  const zips = zipcodes.lookupByName('Denver', 'CO').map(({ zip }) => zip);
+  const statusOf = async (user, zip) =>
+    (await app.inject({ url: `/weather?zip=${zip}`, headers: { user } })).statusCode;
+  const statuses = [];
+  for (const zip of zips.slice(0, 22)) {
+    statuses.push(await statusOf('greedy', zip));
+  }
+  expect(statuses).toEqual([...Array(20).fill(200), 429, 429]);
+  expect(upstream.calls).toHaveLength(20);
+
+  expect([await statusOf('other', zips[20]), await statusOf('greedy', zips[20])]).toEqual([
+    200, 200,
+  ]);
+  vi.setSystemTime(new Date('2027-01-10T23:00Z'));
+  expect([await statusOf('greedy', zips[0]), await statusOf('greedy', zips[21])]).toEqual([
+    200, 429,
+  ]);
+  vi.setSystemTime(new Date('2027-01-11T00:00Z'));
+  expect(await statusOf('greedy', zips[21])).toBe(200);
 });
 
 describe('the cache', () => {

@@ -1,22 +1,35 @@
+import pLimit from 'p-limit';
 import * as z from 'zod';
 import { DAY_MS, HOUR_MS } from '../../../src/utils/base/dates';
+import { readJson, retryAfterMs } from '../../providerReply';
 import { ProviderFailure } from '../provider';
 
 const MAX_WAITING = 100;
+const MINUTE_MS = 60_000;
 
 /** How often each of Open-Meteo's counters clears, by the first word of its refusal. */
 const LIMIT_PERIODS_MS: Partial<Record<string, number>> = {
-  Minutely: HOUR_MS / 60,
+  Minutely: MINUTE_MS,
   Hourly: HOUR_MS,
   Daily: DAY_MS,
 };
 
 const refusalSchema = z.object({ reason: z.string() });
 
+function msUntilCleared(reason: string, now: number): number | undefined {
+  const period = LIMIT_PERIODS_MS[reason.split(' ')[0]!];
+  if (!period) {
+    return undefined;
+  }
+  // A counter can clear up to a minute late, so a refusal that early may still be the last period's.
+  const elapsed = now % period;
+  return (elapsed < MINUTE_MS ? MINUTE_MS : period) - elapsed;
+}
+
 /** One of Open-Meteo's addresses, called at the pace that it allows. */
 export class Host {
-  private queue: Promise<unknown> = Promise.resolve();
-  private waiting = 0;
+  /** The free hosts run one request at a time for each caller. */
+  private readonly queue = pLimit(1);
   private limitedUntil = 0;
 
   constructor(
@@ -31,34 +44,33 @@ export class Host {
     if (this.key) {
       return this.send({ ...query, apikey: this.key }, signal);
     }
-    // The free hosts run one request at a time for each caller.
-    if (this.waiting >= MAX_WAITING) {
-      throw new ProviderFailure('Too many calls are waiting for Open-Meteo.', true);
+    if (this.queue.pendingCount >= MAX_WAITING) {
+      throw new ProviderFailure('Too many calls are waiting for Open-Meteo.', MINUTE_MS);
     }
-    this.waiting += 1;
-    const reply = this.queue.then(() => this.send(query, signal));
-    this.queue = reply.catch(() => {}).finally(() => (this.waiting -= 1));
-    return reply;
+    return this.queue(() => this.send(query, signal));
   }
 
   private async send(query: Record<string, string>, signal: AbortSignal): Promise<unknown> {
-    if (Date.now() < this.limitedUntil) {
-      throw new ProviderFailure('Open-Meteo’s request limit has not cleared yet.', true);
+    // A refused request still counts, so none is sent until the limit clears.
+    const limitedMs = this.limitedUntil - Date.now();
+    if (limitedMs > 0) {
+      throw new ProviderFailure('Open-Meteo’s request limit has not cleared yet.', limitedMs);
     }
     const response = await fetch(`${this.url}?${new URLSearchParams(query)}`, { signal });
     if (response.ok) {
-      return response.json();
+      return readJson(response);
     }
-    const body = await response.json().catch(() => undefined);
+    const body = await readJson(response).catch(() => undefined);
     const reason = refusalSchema.safeParse(body).data?.reason ?? 'no reason given';
-    const period = response.status === 429 && LIMIT_PERIODS_MS[reason.split(' ')[0]!];
-    if (period) {
-      // A refused request still counts, so none is sent until the counter clears.
-      this.limitedUntil = (Math.floor(Date.now() / period) + 1) * period;
+    const now = Date.now();
+    const waitMs = retryAfterMs(response, now) ?? msUntilCleared(reason, now);
+    if (waitMs) {
+      this.limitedUntil = now + waitMs;
     }
+    const busy = response.status === 429 || response.status === 503;
     throw new ProviderFailure(
       `Open-Meteo answered ${response.status}: ${this.key ? reason.replaceAll(this.key, '…') : reason}`,
-      response.status === 429 || response.status === 503,
+      waitMs ?? (busy ? MINUTE_MS : undefined),
     );
   }
 }
