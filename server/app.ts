@@ -1,12 +1,12 @@
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
-import rateLimit from '@fastify/rate-limit';
 import fastify, { type FastifyInstance } from 'fastify';
 import { accountRoutes } from './auth/accountRoutes';
 import { userIdOf } from './auth/sessions';
 import { signInRoutes } from './auth/signInRoutes';
 import type { Database } from './database/tables';
 import { replyWithError } from './errors';
+import { healthRoute } from './health';
 import { recordRoutes } from './records/routes';
 import type { Settings } from './settings';
 import { treeRoutes } from './trees/routes';
@@ -22,7 +22,6 @@ export async function buildApp(settings: Settings, db: Database): Promise<Fastif
   });
   app.setErrorHandler(replyWithError);
   app.addHook('onClose', () => db.destroy());
-  await app.register(rateLimit, { global: false });
   await app.register(helmet, {
     // A home server on plain http has to work too.
     contentSecurityPolicy: {
@@ -36,7 +35,7 @@ export async function buildApp(settings: Settings, db: Database): Promise<Fastif
       : false,
   });
 
-  app.get('/health', () => ({ status: 'ok' }));
+  healthRoute(app, db, settings.demo);
   await signInRoutes(app, db, settings);
 
   await app.register(async signedIn => {

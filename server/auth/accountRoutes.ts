@@ -2,21 +2,22 @@ import type { FastifyInstance } from 'fastify';
 import { newPasswordSchema } from '../../src/types/auth';
 import type { Database } from '../database/tables';
 import { parseBody } from '../errors';
-import { limitOf } from './limits';
-import { accountGone, tokenHashOf, userIdOf } from './sessions';
-import { hashPassword } from './signInRoutes';
+import { createLimit } from '../limits';
+import { LIMIT_MINUTES } from './limits';
+import { hashPassword } from './passwords';
+import { accountGone, endSession, endSessionsOf, tokenHashOf, userIdOf } from './sessions';
 
 export function accountRoutes(app: FastifyInstance, db: Database): void {
-  const newPasswords = limitOf(app, { max: 10, keyGenerator: request => request.userId });
+  const newPasswords = createLimit(10, LIMIT_MINUTES);
 
   app.post('/auth/signout', async (request, reply) => {
-    await db.deleteFrom('sessions').where('token_hash', '=', tokenHashOf(request)).execute();
+    await endSession(db, tokenHashOf(request));
     return reply.status(204).send();
   });
 
   app.put('/auth/password', async (request, reply) => {
     const { password } = parseBody(newPasswordSchema, request.body);
-    await newPasswords.take(request);
+    await newPasswords.take(request.userId);
     const passwordHash = await hashPassword(password);
     await db.transaction().execute(async tx => {
       await tx
@@ -26,11 +27,7 @@ export function accountRoutes(app: FastifyInstance, db: Database): void {
         .execute();
       // Now that the row is locked: this session may have been ended while the password was hashed.
       await userIdOf(tx, request);
-      await tx
-        .deleteFrom('sessions')
-        .where('user_id', '=', request.userId)
-        .where('token_hash', '!=', tokenHashOf(request))
-        .execute();
+      await endSessionsOf(tx, request.userId, tokenHashOf(request));
     });
     return reply.status(204).send();
   });

@@ -2,14 +2,18 @@ import type { FastifyInstance } from 'fastify';
 import { createTransport } from 'nodemailer';
 import type { LinkSent } from '../../src/types/auth';
 import { isLoopback, type Settings } from '../settings';
+import { LINK_MINUTES } from './magicLinks';
 
-export const LINK_MINUTES = 15;
+/** For the whole exchange. It is inside the app's own 10 s, so that the app hears why. */
+const TIMEOUT_MS = 8000;
+
+export type LinkPurpose = 'signIn' | 'verify';
 
 export interface LinkSender extends LinkSent {
-  send(email: string, token: string, purpose: 'signIn' | 'verify'): Promise<void>;
+  send(email: string, token: string, purpose: LinkPurpose): Promise<void>;
 }
 
-const SUBJECTS = {
+const SUBJECTS: Record<LinkPurpose, string> = {
   signIn: 'Sign in to Lawn Calculator',
   verify: 'Confirm your address for Lawn Calculator',
 };
@@ -22,14 +26,10 @@ export function linkSender(
   // The origin never comes from a request, and the token stands after #, which no server logs.
   const origin = (): string => PUBLIC_URL ?? app.listeningOrigin;
   const links = (token: string): string =>
-    `In the phone app:\nlawncalculator://sign-in#token=${token}\n\nIn a browser:\n${origin()}/sign-in#token=${token}`;
+    `Open this link, and then choose the app or your browser:\n${origin()}/sign-in#token=${token}\n\nOr go straight to the phone app:\nlawncalculator://sign-in#token=${token}`;
 
   if (SMTP_URL) {
-    const transport = createTransport({
-      url: SMTP_URL,
-      connectionTimeout: 8000,
-      greetingTimeout: 8000,
-    });
+    const transport = createTransport(SMTP_URL);
     return {
       delivery: 'mail',
       async send(address, token, purpose) {
@@ -38,6 +38,7 @@ export function linkSender(
           to: { name: '', address },
           subject: SUBJECTS[purpose],
           text: `${links(token)}\n\nThe link works once, for ${LINK_MINUTES} minutes. If you didn’t ask for it, ignore this message.`,
+          signal: AbortSignal.timeout(TIMEOUT_MS),
         });
       },
     };

@@ -2,10 +2,15 @@ import { createHash, randomBytes } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
 import type { SignedIn } from '../../src/types/auth';
 import { DAY_MS } from '../../src/utils/base/dates';
-import type { Database } from '../database/tables';
+import type { Database, Tables } from '../database/tables';
 import { HttpError } from '../errors';
 
 const UNUSED_SESSION_MS = 180 * DAY_MS;
+/**
+ * A session is ended by making it expire. Its row stays, so that a signed-out device which still
+ * has the account's records can be told when the account is deleted.
+ */
+const ENDED = { last_used_at: new Date(0) };
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -49,26 +54,56 @@ export async function startSession(
   return { token, userId: id, email, profile: JSON.parse(profile?.data ?? 'null') };
 }
 
-export async function userIdOf(db: Database, request: FastifyRequest): Promise<string> {
-  const hash = tokenHashOf(request);
-  const session = await db
+export async function endSession(db: Database, tokenHash: string): Promise<void> {
+  await db.updateTable('sessions').set(ENDED).where('token_hash', '=', tokenHash).execute();
+}
+
+export async function endSessionsOf(db: Database, userId: string, exceptHash = ''): Promise<void> {
+  await db
+    .updateTable('sessions')
+    .set(ENDED)
+    .where('user_id', '=', userId)
+    .where('token_hash', '!=', exceptHash)
+    .execute();
+}
+
+function findSession(db: Database, tokenHash: string): Promise<Tables['sessions'] | undefined> {
+  return db
     .selectFrom('sessions')
     .selectAll()
-    .where('token_hash', '=', hash)
+    .where('token_hash', '=', tokenHash)
     .executeTakeFirst();
+}
+
+const unusedMs = (session: Tables['sessions']): number => Date.now() - Number(session.last_used_at);
+
+export async function isSignedInAs(
+  db: Database,
+  tokenHash: string,
+  userId: string,
+): Promise<boolean> {
+  const session = await findSession(db, tokenHash);
+  return session?.user_id === userId && unusedMs(session) <= UNUSED_SESSION_MS;
+}
+
+export async function userIdOf(db: Database, request: FastifyRequest): Promise<string> {
+  const session = await findSession(db, tokenHashOf(request));
   if (session?.user_id === null) {
     throw accountGone();
   }
-  const unusedMs = Date.now() - Number(session?.last_used_at);
-  if (!session || unusedMs > UNUSED_SESSION_MS) {
+  if (!session || unusedMs(session) > UNUSED_SESSION_MS) {
     throw new HttpError(401, 'signedOut', 'Sign in again.');
   }
-  if (unusedMs > DAY_MS) {
+  if (unusedMs(session) > DAY_MS) {
     await db
       .updateTable('sessions')
       .set({ last_used_at: new Date() })
-      .where('token_hash', '=', hash)
-      .execute();
+      .where('token_hash', '=', session.token_hash)
+      // It may have been ended since it was read.
+      .where('last_used_at', '>', ENDED.last_used_at)
+      .execute()
+      // A full disk must not stop a device from reading.
+      .catch((error: Error) => request.log.warn(error.message));
   }
   return session.user_id;
 }

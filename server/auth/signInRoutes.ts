@@ -1,25 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { hash, verify } from '@node-rs/argon2';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import {
   addressSchema,
-  linkTokenSchema,
+  openedLinkSchema,
   signInSchema,
   signUpSchema,
+  type LinkDetails,
   type LinkSent,
 } from '../../src/types/auth';
 import type { Database } from '../database/tables';
 import { HttpError, parseBody } from '../errors';
 import type { Settings } from '../settings';
-import { authLimits } from './limits';
-import { linkSender } from './linkSender';
-import { issueLink, redeemLink } from './magicLinks';
-import { newToken, startSession, tokenHashOf } from './sessions';
-
-/** The library's defaults are argon2id at OWASP's 19 MiB and two passes. Keyboards differ on accents. */
-export function hashPassword(password: string): Promise<string> {
-  return hash(password.normalize('NFKC'));
-}
+import { addressLimit, callerLimit } from './limits';
+import { linkSender, type LinkPurpose } from './linkSender';
+import { findLink, issueLink, redeemLink } from './magicLinks';
+import { createPasswordCheck, hashPassword } from './passwords';
+import { startSession, tokenHashOf } from './sessions';
 
 /** The routes that need no token. */
 export async function signInRoutes(
@@ -27,43 +23,60 @@ export async function signInRoutes(
   db: Database,
   settings: Settings,
 ): Promise<void> {
-  const limits = authLimits(app);
   const sender = linkSender(app, settings);
-  // Checked in a missing password's place, so that the time taken doesn't tell who has an account.
-  const decoy = await hashPassword(newToken());
-  const open = { onRequest: limits.caller.take };
-  const logMailFailure = (error: Error): void => app.log.error(`Mail failed: ${error.message}`);
+  const isRightPassword = await createPasswordCheck();
+  const countLink = addressLimit(5);
+  // The server's own failures never count, and neither does signing in.
+  const counting = callerLimit(60);
+  const countEach = counting(status => status < 500);
+  const countRefused = counting(status => status >= 400 && status < 500);
 
-  app.post('/auth/signup', open, async request => {
+  async function sendLink(
+    request: FastifyRequest,
+    email: string,
+    purpose: LinkPurpose,
+  ): Promise<LinkSent> {
+    if (!sender) {
+      throw new HttpError(503, 'noMail', 'This server can’t send e-mail. Sign in with a password.');
+    }
+    const giveBack = await countLink(request, email);
+    try {
+      await sender.send(email, await issueLink(db, email), purpose).catch((error: Error) => {
+        app.log.error(`Mail failed: ${error.message}`);
+        throw new HttpError(502, 'mailFailed', 'The e-mail could not be sent. Try again later.');
+      });
+    } catch (error) {
+      await giveBack();
+      throw error;
+    }
+    return { delivery: sender.delivery };
+  }
+
+  app.post('/auth/signup', countEach, async request => {
     const { email, password } = parseBody(signUpSchema, request.body);
-    const user = await db
-      .insertInto('users')
-      .values({
-        id: randomUUID(),
-        email,
-        password_hash: await hashPassword(password),
-        verified: false,
-      })
-      .onConflict(conflict => conflict.doNothing())
-      .returning(['id', 'email'])
-      .executeTakeFirst();
-    if (!user) {
-      const message = 'This address already has an account. Sign in, or ask for a link.';
-      throw new HttpError(409, 'addressTaken', message, { email: message });
-    }
+    const passwordHash = await hashPassword(password);
+    const signedIn = await db.transaction().execute(async tx => {
+      const user = await tx
+        .insertInto('users')
+        .values({ id: randomUUID(), email, password_hash: passwordHash, verified: false })
+        .onConflict(conflict => conflict.doNothing())
+        .returning(['id', 'email'])
+        .executeTakeFirst();
+      if (!user) {
+        const message = 'This address already has an account. Sign in, or ask for a link.';
+        throw new HttpError(409, 'addressTaken', message, { email: message });
+      }
+      return startSession(tx, user);
+    });
     if (sender?.delivery === 'mail') {
-      const token = await issueLink(db, email);
-      limits.links
-        .take(request)
-        .then(() => sender.send(email, token, 'verify'))
-        .catch(logMailFailure);
+      // The account works without it, and any later link confirms the address too.
+      sendLink(request, email, 'verify').catch(() => {});
     }
-    return startSession(db, user);
+    return signedIn;
   });
 
-  app.post('/auth/signin', open, async request => {
+  app.post('/auth/signin', countRefused, async request => {
     const { email, password } = parseBody(signInSchema, request.body);
-    await limits.wrongPasswords.take(request);
     const wrong = new HttpError(
       401,
       'wrongPassword',
@@ -74,38 +87,48 @@ export async function signInRoutes(
       .selectAll()
       .where('email', '=', email)
       .executeTakeFirst();
-    if (!(await verify(user?.password_hash ?? decoy, password.normalize('NFKC'))) || !user) {
+    const passwordHash = user?.password_hash ?? null;
+    if (!(await isRightPassword(request, { email, password, passwordHash })) || !user) {
       throw wrong;
     }
-    await limits.wrongPasswords.giveBack(request);
     return db.transaction().execute(async tx => {
       // The password may have been ended while it was being checked.
       await tx
         .selectFrom('users')
         .select('id')
         .where('id', '=', user.id)
-        .where('password_hash', '=', user.password_hash)
+        .where('password_hash', '=', passwordHash)
         .forShare()
         .executeTakeFirstOrThrow(() => wrong);
       return startSession(tx, user);
     });
   });
 
-  app.post('/auth/magic-link', open, async (request, reply): Promise<LinkSent> => {
+  app.post('/auth/magic-link', countEach, async (request, reply) => {
     const { email } = parseBody(addressSchema, request.body);
-    if (!sender) {
-      throw new HttpError(503, 'noMail', 'This server can’t send e-mail. Sign in with a password.');
-    }
-    await limits.links.take(request);
-    await sender.send(email, await issueLink(db, email), 'signIn').catch((error: Error) => {
-      logMailFailure(error);
-      throw new HttpError(502, 'mailFailed', 'The e-mail could not be sent. Try again later.');
-    });
-    reply.status(202);
-    return { delivery: sender.delivery };
+    const sent = await sendLink(request, email, 'signIn');
+    return reply.status(202).send(sent);
   });
 
-  app.post('/auth/magic-link/verify', open, request =>
-    redeemLink(db, parseBody(linkTokenSchema, request.body).token, tokenHashOf(request)),
-  );
+  app.post('/auth/magic-link/check', countRefused, async (request): Promise<LinkDetails> => {
+    const { token } = parseBody(openedLinkSchema, request.body);
+    const heldTokenHash = tokenHashOf(request);
+    const { email, needsPassword } = await findLink(db, token, { heldTokenHash });
+    return { email, needsPassword };
+  });
+
+  app.post('/auth/magic-link/verify', countRefused, async request => {
+    const { token, password } = parseBody(openedLinkSchema, request.body);
+    const heldTokenHash = tokenHashOf(request);
+    if (password === undefined) {
+      return redeemLink(db, token, { heldTokenHash });
+    }
+    const { email, passwordHash } = await findLink(db, token, { heldTokenHash });
+    if (!(await isRightPassword(request, { email, password, passwordHash }))) {
+      // Not 401, which would sign the device out of the account that it has open.
+      const message = 'That isn’t the password this account was made with.';
+      throw new HttpError(400, 'wrongPassword', message, { password: message });
+    }
+    return redeemLink(db, token, { heldTokenHash, provenPasswordHash: passwordHash });
+  });
 }

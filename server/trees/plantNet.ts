@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import type { Suggestion } from '../../src/types/identify';
-import { HttpError } from '../errors';
+import { HOUR_MS } from '../../src/utils/base/dates';
+import { HttpError, TryLater } from '../errors';
+import { readJson, retryAfterMs } from '../providerReply';
 
 export type Identify = (photo: Blob) => Promise<Suggestion[]>;
 
@@ -22,10 +24,18 @@ const replySchema = z.object({
 
 const notAPlantSchema = z.object({ message: z.literal('Species not found') });
 
+function quotaSpent(waitMs: number): HttpError {
+  return new TryLater(503, 'identifyBusy', 'Photo identification has used up its quota.', waitMs);
+}
+
 /** `log` gets the provider's status alone, since its URL holds the key. */
 export function plantNet(origin: string, key: string, log: (problem: string) => void): Identify {
   const url = `${origin}/v2/identify/all?${new URLSearchParams({ 'api-key': key, lang: 'en', 'nb-results': String(WANTED) })}`;
+  let limitedUntil = 0;
   return async photo => {
+    if (Date.now() < limitedUntil) {
+      throw quotaSpent(limitedUntil - Date.now());
+    }
     const body = new FormData();
     body.append('images', photo, photo.type === 'image/png' ? 'photo.png' : 'photo.jpg');
     body.append('organs', 'auto');
@@ -34,17 +44,20 @@ export function plantNet(origin: string, key: string, log: (problem: string) => 
       body,
       signal: AbortSignal.timeout(TIMEOUT_MS),
     }).catch(() => null);
-    const json = await response?.json().catch(() => null);
+    const json = response && (await readJson(response).catch(() => null));
     if (response?.status === 404 && notAPlantSchema.safeParse(json).success) {
       return [];
     }
     const reply = response?.ok ? replySchema.safeParse(json).data : undefined;
     if (!reply) {
       log(`Pl@ntNet gave ${response ? `an unusable ${response.status}` : 'no answer'}`);
+      if (response?.status === 429) {
+        const waitMs = retryAfterMs(response, Date.now()) ?? HOUR_MS;
+        limitedUntil = Date.now() + waitMs;
+        throw quotaSpent(waitMs);
+      }
       // Never its own status: a 401 would sign our user out.
-      throw response?.status === 429
-        ? new HttpError(503, 'identifyBusy', 'Photo identification has used up today’s quota.')
-        : new HttpError(502, 'identifyFailed', 'The identification service did not answer.');
+      throw new HttpError(502, 'identifyFailed', 'The identification service did not answer.');
     }
     return reply.results
       .slice(0, WANTED)

@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
-import rateLimit from '@fastify/rate-limit';
 import fastify from 'fastify';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { replyWithError } from '../errors';
@@ -23,8 +22,8 @@ beforeEach(async () => {
       organs: form.get('organs'),
       image: Buffer.from(await form.get('images').arrayBuffer()),
     });
-    const [status, body] = provider.reply;
-    response.writeHead(status).end(JSON.stringify(body));
+    const [status, body, headers] = provider.reply;
+    response.writeHead(status, headers).end(JSON.stringify(body));
   });
   Object.assign(provider, { calls: [], reply: [200, { results: [] }] });
   await once(provider.listen(0, '127.0.0.1'), 'listening');
@@ -39,7 +38,6 @@ function serve(PLANTNET_KEY = 'secret') {
   const app = fastify()
     .setErrorHandler(replyWithError)
     .decorateRequest('userId', 'one')
-    .register(rateLimit, { global: false })
     .register(treeRoutes, settings);
   return async (bytes = JPEG) => {
     const payload = new FormData();
@@ -90,6 +88,20 @@ test('with no provider, a file that is no photo, or one over 10 MB, nothing is s
     await serve()(Buffer.concat([JPEG, Buffer.alloc(10 * 2 ** 20)])),
   ];
   expect([replies.map(({ status }) => status), provider.calls]).toEqual([[503, 400, 413], []]);
+});
+
+test('a reply far larger than any real one is refused', async () => {
+  provider.reply = [200, { results: [], padding: ' '.repeat(3_000_000) }];
+  expect((await serve()()).status).toBe(502);
+});
+
+test('once the quota is spent, nothing is sent until Retry-After, and no try counts', async () => {
+  provider.reply = [429, {}, { 'retry-after': '10800' }];
+  const send = serve();
+  for (let count = 0; count < 21; count += 1) {
+    expect(await send()).toMatchObject({ status: 503, message: expect.stringMatching(/3 hours/) });
+  }
+  expect(provider.calls).toHaveLength(1);
 });
 
 test('one user can’t spend everyone’s quota', async () => {

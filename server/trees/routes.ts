@@ -1,8 +1,8 @@
 import multipart from '@fastify/multipart';
 import type { FastifyPluginAsync, FastifyRequest } from 'fastify';
 import { MAX_PHOTO_BYTES } from '../../src/types/identify';
-import { limitOf } from '../auth/limits';
-import { HttpError } from '../errors';
+import { HttpError, TryLater } from '../errors';
+import { createLimit } from '../limits';
 import type { Settings } from '../settings';
 import { plantNet, type Identify } from './plantNet';
 
@@ -31,18 +31,23 @@ export const treeRoutes: FastifyPluginAsync<Settings> = async (app, settings) =>
     ? sample
     : PLANTNET_KEY && plantNet(PLANTNET_URL, PLANTNET_KEY, problem => app.log.warn(problem));
   // Every user draws on one daily quota.
-  const limit = limitOf(app, {
-    max: 20,
-    timeWindow: '1 hour',
-    keyGenerator: request => request.userId,
-  });
+  const limit = createLimit(20, 60);
   await app.register(multipart, { limits: { fileSize: MAX_PHOTO_BYTES, files: 1, parts: 10 } });
 
   app.post('/trees/identify', async request => {
     if (!identify) {
       throw new HttpError(503, 'noProvider', 'This server has no photo identification.');
     }
-    await limit.take(request);
-    return { suggestions: await identify(await photoOf(request)) };
+    await limit.take(request.userId);
+    const photo = await photoOf(request);
+    try {
+      return { suggestions: await identify(photo) };
+    } catch (error) {
+      // The provider did no work, so the user has had nothing of the quota.
+      if (error instanceof TryLater) {
+        await limit.giveBack(request.userId);
+      }
+      throw error;
+    }
   });
 };

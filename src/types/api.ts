@@ -7,3 +7,6 @@ export const errorReplySchema = z.object({
   fields: z.record(z.string(), z.string()).optional(),
 });
 export type ErrorReply = z.infer<typeof errorReplySchema>;
+
+export const healthSchema = z.object({ status: z.literal('ok'), demo: z.boolean().optional() });
+export type Health = z.infer<typeof healthSchema>;

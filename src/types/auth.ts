@@ -17,10 +17,15 @@ export const newPasswordSchema = z.object({
   password: password.min(8, 'Use at least 8 characters.'),
 });
 export const signUpSchema = addressSchema.extend(newPasswordSchema.shape);
-export const signInSchema = addressSchema.extend({
-  password: password.min(1, 'Enter your password.'),
-});
-export const linkTokenSchema = z.object({ token: z.string('The link has no token.').max(200) });
+export const passwordSchema = z.object({ password: password.min(1, 'Enter your password.') });
+export const signInSchema = addressSchema.extend(passwordSchema.shape);
+export const openedLinkSchema = passwordSchema
+  .partial()
+  .extend({ token: z.string('The link has no token.').max(200) });
+
+/** With `needsPassword`, using the link without the account's password ends it and every session. */
+export const linkDetailsSchema = z.object({ email: z.string(), needsPassword: z.boolean() });
+export type LinkDetails = z.infer<typeof linkDetailsSchema>;
 
 /** What a device keeps in its keychain. */
 export const credentialsSchema = z.object({
