@@ -1,18 +1,29 @@
 import React, { useState, type ReactElement } from 'react';
-import { QuantityField } from '../../components/fields/QuantityField';
+import { FieldOrder } from '../../components/fields/FieldOrder';
+import { QuantityField, type QuantityFieldProps } from '../../components/fields/QuantityField';
+import { zeroError } from '../../components/fields/zeroError';
+import { SavedSettings } from '../../components/spreader/SavedSettings';
+import { SettingSheet } from '../../components/spreader/SettingSheet';
+import { spreadRate } from '../../components/spreader/spreaderWords';
+import { Button } from '../../components/ui/Button';
 import { Columns } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
 import { Steps } from '../../components/ui/Steps';
 import { Verdict } from '../../components/ui/Verdict';
+import type { ScreenProps } from '../../types/routes';
+import { readSpreaderParams } from '../../utils/drafts/spreaderLink';
 import { spreaderAdvice, type SpreaderAdvice } from '../../utils/lawn/calculator/calibrate';
+import { knownSettings, type SpreadProduct } from '../../utils/lawn/calculator/spreader';
 import { DRY_PER_AREA } from '../../utils/product/fieldUnits';
 import { useCalculation } from '../../utils/store/calculator/calculation';
-import { useFormat } from '../../utils/store/records/profile';
+import { useFormat, useProfile } from '../../utils/store/records/profile';
+import { useRecords } from '../../utils/store/records/selectors';
 import { entryOf, storedOf } from '../../utils/units/entries';
-import { formatRate } from '../../utils/units/measures';
 import { LENGTH_UNITS, WEIGHT_UNITS } from '../../utils/units/units';
+import { HopperFields } from './HopperFields';
 
-function Advice({ stripSqFt, wantedLb, actualLbPer1k, change }: SpreaderAdvice): ReactElement {
+function Advice({ advice, hasZero }: { advice: SpreaderAdvice; hasZero: boolean }): ReactElement {
+  const { stripSqFt, wantedLb, actualLbPer1k, change } = advice;
   const format = useFormat();
   const aim =
     stripSqFt && wantedLb
@@ -23,7 +34,11 @@ function Advice({ stripSqFt, wantedLb, actualLbPer1k, change }: SpreaderAdvice):
       <Verdict
         answered={false}
         headline="Weigh a test strip"
-        detail={aim ?? 'Enter the rate you want and the strip’s size.'}
+        detail={
+          hasZero
+            ? 'None of its numbers can be 0.'
+            : (aim ?? 'Enter the rate you want and the strip’s size.')
+        }
       />
     );
   }
@@ -33,56 +48,95 @@ function Advice({ stripSqFt, wantedLb, actualLbPer1k, change }: SpreaderAdvice):
     close: `Close it: ${share} less`,
     leave: 'Keep this setting',
   }[change.turn];
-  const again =
-    change.turn === 'leave' ? '' : ' A dial’s numbers aren’t in proportion, so test again.';
+  const again = change.turn === 'leave' ? '' : ' Move the dial a little and test again.';
   return (
     <Verdict
       answered
       headline={headline}
-      detail={`It lays ${formatRate(actualLbPer1k, { dry: true, form: 'granular' }, format)}. ${aim}${again}`}
+      detail={`It puts down ${spreadRate(actualLbPer1k, format)}. ${aim}${again}`}
     />
   );
 }
 
-export function CalibrateSpreaderScreen(): ReactElement {
+/** The calculator's rate, for a screen that was opened without one. */
+function useCalculatedLbPer1k(): number | null {
   const { draft, outcome } = useCalculation();
-  const calculated = draft.form === 'granular' && outcome.kind === 'answer' ? outcome.per1k : null;
-  const [wanted, setWanted] = useState(entryOf(calculated, 'lb_1k'));
-  const [width, setWidth] = useState(entryOf(null, 'ft'));
-  const [length, setLength] = useState(entryOf(null, 'ft'));
-  const [caught, setCaught] = useState(entryOf(null, 'oz'));
-  const advice = spreaderAdvice({
-    wantedLbPer1k: storedOf(wanted),
-    widthFt: storedOf(width),
-    lengthFt: storedOf(length),
-    caughtLb: storedOf(caught),
+  return draft.form === 'granular' && outcome.kind === 'answer' ? outcome.per1k : null;
+}
+
+export function CalibrateSpreaderScreen({ route }: ScreenProps<'CalibrateSpreader'>): ReactElement {
+  const given = readSpreaderParams(route.params);
+  const calculated = useCalculatedLbPer1k();
+  const hasAccount = useProfile() !== undefined;
+  const settings = useRecords('spreaderSetting');
+  const [chosen, setChosen] = useState<SpreadProduct | null>(null);
+  const [saving, setSaving] = useState(false);
+  const [strip, setStrip] = useState({
+    wanted: entryOf(given.lbPer1k ?? calculated, 'lb_1k'),
+    width: entryOf(null, 'ft'),
+    length: entryOf(null, 'ft'),
+    caught: entryOf(null, 'oz'),
   });
+
+  const product = given.product ?? chosen;
+  const wantedLbPer1k = storedOf(strip.wanted);
+  const advice = spreaderAdvice({
+    wantedLbPer1k,
+    widthFt: storedOf(strip.width),
+    lengthFt: storedOf(strip.length),
+    caughtLb: storedOf(strip.caught),
+  });
+  const weighed = advice.actualLbPer1k;
+  const aimedAt = wantedLbPer1k || weighed;
+  const bound = (
+    key: keyof typeof strip,
+  ): Pick<QuantityFieldProps, 'value' | 'onChange' | 'error'> => ({
+    value: strip[key],
+    onChange: entry => setStrip(old => ({ ...old, [key]: entry })),
+    error: zeroError(strip[key]),
+  });
+
   return (
-    <Screen title="Calibrate the spreader" pinned={<Advice {...advice} />}>
+    <Screen
+      title="Calibrate the spreader"
+      pinned={<Advice advice={advice} hasZero={Object.values(strip).some(zeroError)} />}
+    >
       <Steps
         steps={[
+          'Set the dial as the label says, or low if it doesn’t say.',
           'Weigh some product and put it in the hopper.',
           'Walk one measured strip at your usual pace. Its width is the distance between your passes.',
           'Weigh what is left. The difference is what the strip took.',
         ]}
       />
-      <QuantityField label="Rate wanted" units={DRY_PER_AREA} value={wanted} onChange={setWanted} />
-      <Columns>
-        <QuantityField label="Strip width" units={LENGTH_UNITS} value={width} onChange={setWidth} />
-        <QuantityField
-          label="Strip length"
-          units={LENGTH_UNITS}
-          value={length}
-          onChange={setLength}
+      <FieldOrder labels={['Rate wanted', 'Strip width', 'Strip length', 'The strip took']}>
+        <QuantityField label="Rate wanted" units={DRY_PER_AREA} {...bound('wanted')} />
+        <Columns>
+          <QuantityField label="Strip width" units={LENGTH_UNITS} {...bound('width')} />
+          <QuantityField label="Strip length" units={LENGTH_UNITS} {...bound('length')} />
+        </Columns>
+        <QuantityField label="The strip took" fractions units={WEIGHT_UNITS} {...bound('caught')} />
+      </FieldOrder>
+      {hasAccount && !given.product && <HopperFields onChange={setChosen} />}
+      {hasAccount && (
+        <Button
+          kind="main"
+          label="Save this setting"
+          disabled={!product || !weighed}
+          onPress={() => setSaving(true)}
         />
-      </Columns>
-      <QuantityField
-        label="The strip took"
-        fractions
-        units={WEIGHT_UNITS}
-        value={caught}
-        onChange={setCaught}
-      />
+      )}
+      {product && aimedAt !== null && (
+        <SavedSettings {...knownSettings(settings, product, aimedAt)} />
+      )}
+      {saving && product && weighed !== null && (
+        <SettingSheet
+          product={product}
+          lbPer1k={weighed}
+          calibrated
+          onClose={() => setSaving(false)}
+        />
+      )}
     </Screen>
   );
 }
