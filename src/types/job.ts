@@ -4,8 +4,11 @@ import * as z from 'zod';
 export const jobSchema = z.enum([
   'anySpray',
   'weedKiller',
+  'leafFeed',
   'preEmergent',
   'preEmergentSpray',
   'granularFertilizer',
+  'granularPestControl',
+  'otherGranules',
 ]);
 export type Job = z.infer<typeof jobSchema>;

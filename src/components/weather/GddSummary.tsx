@@ -1,7 +1,7 @@
-import React, { useMemo, type ReactElement } from 'react';
+import React, { type ReactElement } from 'react';
 import { gddOf } from '../../utils/lawn/weather/gdd';
-import { useWeather } from '../../utils/store/weather/useWeather';
 import { useFormat } from '../../utils/store/records/profile';
+import { useWeather } from '../../utils/store/weather/useWeather';
 import { ListRow } from '../ui/ListRow';
 import { useNavigate } from '../useNavigate';
 import { gddTotal, stageSentence } from './gddWords';
@@ -11,12 +11,12 @@ export function GddSummary(): ReactElement {
   const { weather, now } = useWeather();
   const format = useFormat();
   const navigation = useNavigate();
-  const gdd = useMemo(() => weather && gddOf(weather, now), [weather, now]);
+  const gdd = weather && gddOf(weather, now);
   return (
     <ListRow
       icon="sprout"
       title={gdd ? `${gddTotal(gdd, format)} since January 1` : 'Growing degree days'}
-      detail={gdd ? stageSentence(gdd, format) : 'They are worked out once there is weather.'}
+      detail={`Growing degree days add up the year’s warmth. ${gdd ? stageSentence(gdd, format) : ''}`}
       onPress={() => navigation.navigate('Gdd')}
     />
   );

@@ -5,6 +5,7 @@ import { newGrassRisks } from '../../utils/lawn/watering/newGrassRisks';
 import { useActiveZones } from '../../utils/store/records/productsAndZones';
 import { Notice } from '../ui/Notice';
 import { riskOfTreating } from './newGrassWords';
+
 interface Props {
   /** With none, as when an area is typed, every zone with new grass is named. */
   zoneIds: readonly string[];

@@ -1,4 +1,4 @@
-import React, { type ReactElement } from 'react';
+import React, { useState, type ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import type { Weather } from '../../types/weather';
 import { formatDuration } from '../../utils/base/dates';
@@ -30,15 +30,29 @@ export function caveatOf(weather: Weather, now: number): string {
   return `${weather.sample ? ' Sample weather.' : ''}${isStale(weather, now) ? ' From an old forecast.' : ''}`;
 }
 
-function Retry({ state }: { state: WeatherState }): ReactElement {
+/** It stays on screen only while something is wrong, so after a try it says that nothing came. */
+export function Retry({ state }: { state: WeatherState }): ReactElement {
+  const [status, setStatus] = useState<'untried' | 'trying' | 'tried'>('untried');
+  const retry = async (): Promise<void> => {
+    setStatus('trying');
+    await state.refresh();
+    setStatus('tried');
+  };
   return (
-    <Button
-      kind="plain"
-      icon="refresh"
-      label="Retry"
-      busy={state.refreshing}
-      onPress={state.refresh}
-    />
+    <>
+      {status === 'tried' && (
+        <Text variant="label" role="status">
+          That didn’t help. {state.failure ?? 'The weather service had nothing more to send.'}
+        </Text>
+      )}
+      <Button
+        kind="plain"
+        icon="refresh"
+        label="Retry"
+        busy={status === 'trying'}
+        onPress={retry}
+      />
+    </>
   );
 }
 
@@ -94,7 +108,7 @@ function Link({ label, url }: { label: string; url: string }): ReactElement {
   );
 }
 
-/** Open-Meteo's licence asks for these links beside its data. */
+/** Open-Meteo's license asks for these links beside its data. */
 export function Attribution(): ReactElement {
   return (
     <View style={styles.links}>

@@ -1,69 +1,48 @@
-import React, { type ReactElement, type ReactNode } from 'react';
+import React, { type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Weather } from '../../types/weather';
-import { bestWindow, nearestWindow, sprayDays } from '../../utils/lawn/spray/sprayDays';
-import { comingDays, lawnTime } from '../../utils/lawn/weather/lawnTime';
-import { soilOf } from '../../utils/lawn/weather/soil';
-import { useWeather } from '../../utils/store/weather/useWeather';
+import { isPoor, upcomingSprays } from '../../utils/lawn/spray/plannedSprays';
+import { sprayDays } from '../../utils/lawn/spray/sprayDays';
 import { useFormat } from '../../utils/store/records/profile';
+import { useWeather } from '../../utils/store/weather/useWeather';
+import { useWateringPlan } from '../../utils/store/weather/watering';
+import { Button } from '../ui/Button';
 import { Stack } from '../ui/Layout';
-import { ListRow } from '../ui/ListRow';
-import { Text } from '../ui/Text';
-import { RatingBadge } from './RatingBadge';
-import { degrees, orUnknown, skyOf } from './skyWords';
-import { percent, sprayAnswer } from './sprayWords';
-import { dayWord } from './timeWords';
-import { useOpenWeather } from './useOpenWeather';
-import { Attribution, NoWeather, placeAndAge, StaleNotice } from './WeatherStatus';
+import { Alerts, useWateringAlerts } from './Alerts';
+import { sprayAlerts } from './alertWords';
+import { GddSummary } from './GddSummary';
+import { NowRow, SprayRow, WateringRow } from './SummaryRows';
+import { sprayParams, useOpenWeather } from './useOpenWeather';
+import { Attribution, NoWeather, StaleNotice } from './WeatherStatus';
 
-function Rows({
-  weather,
-  now,
-  children,
-}: {
-  weather: Weather;
-  now: number;
-  children: ReactNode;
-}): ReactElement {
+function Guidance({ weather, now }: { weather: Weather; now: number }): ReactElement {
   const format = useFormat();
   const open = useOpenWeather();
-  const { tempF, weatherCode, isDay } = weather.current;
-  const sky = skyOf(weatherCode, isDay);
-  const { tmaxF, tminF, rainProb } = comingDays(weather, now)[0]!;
-  const today = lawnTime(weather, now).date;
-  const days = sprayDays(weather, now, ['anySpray']);
-  const nearest = nearestWindow(days);
+  const plan = useWateringPlan(weather, now);
+  const planned = upcomingSprays(weather, now, plan.entries);
   return (
-    <View>
-      <ListRow
-        icon={sky.icon}
-        title={`${tempF === null ? '' : `${format.temperature(tempF)}, `}${sky.words}`}
-        detail={[
-          `High ${degrees(tmaxF, format)}, low ${degrees(tminF, format)}`,
-          `Rain ${orUnknown(rainProb, percent)}`,
-          `Soil ${orUnknown(soilOf(weather, now).nowF, format.temperature)}`,
-        ].join(' · ')}
-        onPress={() => open({ view: 'forecast' })}
-      >
-        <Text variant="small" tone="muted">
-          {placeAndAge(weather, now)}
-        </Text>
-      </ListRow>
-      <ListRow
-        icon="spray"
-        title={`Spraying ${dayWord(nearest?.date ?? today, today)}`}
-        detail={sprayAnswer(bestWindow(days), today, format).answer}
-        trailing={nearest && <RatingBadge rating={nearest.verdict.rating} />}
-        onPress={() => open({ view: 'spray' })}
-      />
-      {children}
-      <Attribution />
-    </View>
+    <>
+      <Alerts alerts={sprayAlerts(planned, plan.today, format)}>
+        <Button
+          kind="plain"
+          label="Pick another time"
+          onPress={() => open(sprayParams(planned.find(isPoor)!.spray.jobs))}
+        />
+      </Alerts>
+      <Alerts alerts={useWateringAlerts(plan)} />
+      <View>
+        <NowRow weather={weather} now={now} />
+        <SprayRow days={sprayDays(weather, now, ['anySpray'])} today={plan.today} />
+        <WateringRow plan={plan} />
+        <GddSummary />
+        <Attribution />
+      </View>
+    </>
   );
 }
 
-/** Today's weather, soil temperature and spray rating, and then `children`, above the data's credit. */
-export function WeatherSummary({ children }: { children: ReactNode }): ReactElement | null {
+/** Today's weather, spray rating and watering, under any advice that has changed. */
+export function WeatherSummary(): ReactElement | null {
   const state = useWeather();
   if (!state.weather) {
     return state.zip ? <NoWeather state={state} /> : null;
@@ -71,9 +50,7 @@ export function WeatherSummary({ children }: { children: ReactNode }): ReactElem
   return (
     <Stack gap="s">
       <StaleNotice state={state} />
-      <Rows weather={state.weather} now={state.now}>
-        {children}
-      </Rows>
+      <Guidance weather={state.weather} now={state.now} />
     </Stack>
   );
 }

@@ -5,11 +5,11 @@ import type { Format } from '../../utils/units/format';
 export const PRESSURES: Record<Pressure, { name: string; meaning: string }> = {
   crabgrass: {
     name: 'Crabgrass germination',
-    meaning: 'Pre-emergent must be down before this window opens.',
+    meaning: 'Put pre-emergent down before this begins.',
   },
   dollarSpot: {
     name: 'Dollar spot season',
-    meaning: 'The disease is possible from here on. Watch for small straw-coloured patches.',
+    meaning: 'The disease is possible from here on. Watch for small straw-colored patches.',
   },
   grubs: {
     name: 'Grub prevention',
@@ -27,11 +27,11 @@ export function gddTotal({ total, missingDays }: Gdd, format: Format): string {
 }
 
 export function gddBasis(format: Format): string {
-  return `Since January 1, base ${format.temperature(GDD_BASE_F)}`;
+  return `Growing degree days (GDD) add up the warmth above ${format.temperature(GDD_BASE_F)} since January 1`;
 }
 
 export function incompleteSentence({ missingDays }: Gdd): string {
-  return `Incomplete: the temperatures of ${plural(missingDays, 'day')} are missing.`;
+  return `Incomplete: the weather service sent no temperatures for ${plural(missingDays, 'day')}.`;
 }
 
 export function stageSentence(gdd: Gdd, format: Format): string {

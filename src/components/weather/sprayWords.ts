@@ -1,19 +1,29 @@
 import type { Job } from '../../types/job';
 import type { Day } from '../../types/records/fields';
+import { listOf } from '../../utils/base/text';
 import { SPRAY_LIMITS, type Rule } from '../../utils/lawn/spray/rules';
 import type { SprayWindow } from '../../utils/lawn/spray/sprayDays';
-import type { Limit, Verdict } from '../../utils/lawn/spray/verdict';
+import type { Breach, Verdict } from '../../utils/lawn/spray/verdict';
 import type { Format } from '../../utils/units/format';
-import { listOf } from '../../utils/base/text';
+import { closureWords } from '../localRules/ruleWords';
 import { dayWord, hoursWord } from './timeWords';
 
 export const JOB_NAMES: Record<Job, string> = {
   anySpray: 'any spray',
   weedKiller: 'weed killer',
+  leafFeed: 'leaf feed or iron',
   preEmergent: 'pre-emergent',
   preEmergentSpray: 'sprayed pre-emergent',
   granularFertilizer: 'granular fertilizer',
+  granularPestControl: 'grub or disease granules',
+  otherGranules: 'granules',
 };
+
+/** "weed killer and pre-emergent". In a sentence, the catch-all job is just "spray". */
+export function jobsWord(jobs: readonly Job[]): string {
+  const other = jobs.length > 1 ? 'other spray' : 'spray';
+  return listOf(jobs.map(job => (job === 'anySpray' ? other : JOB_NAMES[job])));
+}
 
 const READINGS: Record<Rule['reads'], string> = {
   windMph: 'wind',
@@ -23,6 +33,7 @@ const READINGS: Record<Rule['reads'], string> = {
   soilTempF: 'soil temperature',
   rainIn: 'rain',
   rainIn48h: 'rain',
+  rainProb6h: 'chance of rain',
   rainProb24h: 'chance of rain',
 };
 
@@ -36,48 +47,60 @@ export function rangeWord([low, high]: readonly [number, number], print: Print):
 }
 
 /** A value that would print as its own limit is told apart from it. */
-function past({ value, limit }: Limit, print: Print): string {
+export function besideLimit(value: number, limit: number, print: Print): string {
   const side = value > limit ? 'over' : 'under';
-  return print(value) === print(limit) ? `just ${side} ${print(limit)}` : print(value);
+  return value !== limit && print(value) === print(limit)
+    ? `just ${side} ${print(limit)}`
+    : print(value);
 }
 
-function limitSentence(broken: Limit, { wind, temperature, depth }: Format): string {
-  const { factor, value, limit } = broken;
+function breachSentence({ factor, value, limit }: Breach, format: Format): string {
+  const { wind, temperature, depthInWords } = format;
+  const past = (print: Print): string => besideLimit(value, limit, print);
   switch (factor) {
     case 'breeze':
       return `Breezy: under ${wind(limit)} is best.`;
     case 'drift':
       return `Too windy: at ${wind(value)} it can drift onto other plants.`;
     case 'wind':
-      return `Too windy: ${past(broken, wind)}.`;
+      return `Too windy: ${past(wind)}.`;
     case 'gusts':
-      return `Too gusty: ${past(broken, wind)}.`;
+      return `Too gusty: ${past(wind)}.`;
     case 'rainChance':
       return `Rain may wash it off: ${percent(value)} chance within 24 hours.`;
+    case 'rainSoon':
+      return `Rain may wash it off: ${percent(value)} chance within 6 hours.`;
     case 'cold':
-      return `Too cold: ${past(broken, temperature)}.`;
+      return `Too cold: ${past(temperature)}.`;
     case 'hot':
-      return `Too hot: ${past(broken, temperature)}.`;
+      return `Too hot: ${past(temperature)}.`;
     case 'hotLater':
-      return `Too hot: ${past(broken, temperature)} within 24 hours.`;
+      return `Too hot: ${past(temperature)} within 24 hours.`;
     case 'washout':
-      return `Heavy rain could wash it away: ${depth(value)} within 48 hours.`;
+      return `Heavy rain could wash it away: ${depthInWords(value)} within 48 hours.`;
     case 'frozenSoil':
       return 'The soil is frozen.';
     case 'raining':
-      return 'Rain is due in those hours.';
+      return 'It will be raining.';
   }
 }
 
-/** What limits it, then its cautions and its plus. Empty for a plainly good hour. */
+/** Heat within 24 hours takes in the heat of the hour itself. */
+function withoutRepeats<Broken extends Breach>(breaches: readonly Broken[]): Broken[] {
+  const hotLater = breaches.some(({ factor }) => factor === 'hotLater');
+  return breaches.filter(({ factor }) => !(hotLater && factor === 'hot'));
+}
+
+/** What breaches it, then its cautions and its plus. Empty for a plainly good hour. */
 export function verdictSentences(verdict: Verdict, format: Format): string[] {
-  const { rating, limits, missing, cautions, rainWatersIn } = verdict;
+  const { rating, breaches, missing, cautions, rainWatersIn, closure } = verdict;
+  if (closure) {
+    return [closureWords(closure)];
+  }
   if (rating === 'poor') {
-    const hotLater = limits.some(({ factor }) => factor === 'hotLater');
-    return limits
-      .filter(({ factor }) => !(hotLater && factor === 'hot'))
+    return withoutRepeats(breaches)
       .slice(0, 2)
-      .map(limit => limitSentence(limit, format));
+      .map(breach => breachSentence(breach, format));
   }
   const lacking = listOf([...new Set(missing.map(reads => READINGS[reads]))]);
   const cautionWords = {
@@ -85,11 +108,22 @@ export function verdictSentences(verdict: Verdict, format: Format): string[] {
     gusty: `Gusts pass ${format.wind(SPRAY_LIMITS.gustMph)}.`,
   };
   return [
-    ...(rating === 'unknown' ? [`The forecast lacks the ${lacking}.`] : []),
-    ...limits.map(limit => limitSentence(limit, format)),
+    ...(rating === 'unknown' ? [`The forecast is missing the ${lacking}.`] : []),
+    ...breaches.map(breach => breachSentence(breach, format)),
     ...cautions.map(caution => cautionWords[caution]),
     ...(rainWatersIn ? ['Rain will water it in.'] : []),
   ];
+}
+
+/** Why a day has its rating. A poor one has no good hours to describe, so all of it is told. */
+export function daySentences({ verdict, spoilers }: SprayWindow, format: Format): string[] {
+  if (verdict.rating !== 'poor' || verdict.closure) {
+    return verdictSentences(verdict, format);
+  }
+  return withoutRepeats(spoilers).map(({ hours, ...breach }) => {
+    const sentence = breachSentence(breach, format);
+    return hours ? `${sentence.slice(0, -1)} (${hoursWord(hours)}).` : sentence;
+  });
 }
 
 /** "Wind 4–9 mph, 5% chance of rain, 55–66 °F." */
@@ -119,18 +153,21 @@ export function sprayAnswer(
     return { answer: 'No window this week', reason: 'No day has two hours of daylight left.' };
   }
   const when = windowWord(best, today);
-  const why = verdictSentences(best.verdict, format).join(' ');
+  const why = daySentences(best, format).join(' ');
+  if (best.verdict.closure) {
+    return { answer: 'No feeding this week', reason: why };
+  }
   switch (best.verdict.rating) {
     case 'good':
       return { answer: `Best: ${when}`, reason: `${windowFigures(best, format)} ${why}`.trim() };
     case 'unknown':
       return { answer: 'No sure day this week', reason: `Perhaps ${when}. ${why}` };
     case 'marginal':
-      return { answer: 'No good day this week', reason: `Least bad: ${when}. ${why}` };
+      return { answer: 'No good day this week', reason: `Your best bet is ${when}. ${why}` };
     case 'poor':
       return {
         answer: 'No good day this week',
-        reason: `Wait if you can. Least bad: ${when}. ${why}`,
+        reason: `Wait if you can. Your best bet is ${when}. ${why}`,
       };
   }
 }

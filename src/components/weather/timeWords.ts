@@ -29,18 +29,13 @@ export function hoursWord({
 }: {
   from: number;
   to: number;
-  begun: boolean;
+  begun?: boolean;
 }): string {
   const start = halfOf(from) === halfOf(to) ? onDial(from) : hourWord(from);
   return `${begun ? 'now' : start}–${hourWord(to)}`;
 }
 
-/** Keeps each figure on one line with its unit. */
-export function unbroken(text: string): string {
-  return text.replace(/(\d) (?=(am|pm|min|in|mm|mph|km|°[FC])\b)/g, '$1\u00a0');
-}
-
-/** Large type would otherwise break "7 am–12 pm" at its dash. */
-export function hoursOnOwnLine(text: string): string {
-  return text.replace(/ (?=\d+\s[ap]m–)/, '\n');
+/** "Thursday at 9 am" */
+export function timeWord({ date, hour }: { date: Day; hour: number }, today: Day): string {
+  return `${dayWord(date, today)} at ${hourWord(hour)}`;
 }

@@ -1,13 +1,10 @@
 import React, { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { LapsedContext } from '../../components/ReadOnly';
 import { Button } from '../../components/ui/Button';
 import { Card, Section } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useNavigate } from '../../components/useNavigate';
-import { GddSummary } from '../../components/weather/GddSummary';
-import { WateringLine } from '../../components/weather/WateringLine';
 import { WeatherSummary } from '../../components/weather/WeatherSummary';
 import { formatDay } from '../../utils/base/dates';
 import { useToday } from '../../utils/device/useNow';
@@ -53,12 +50,7 @@ export function HomeScreen(): ReactElement {
       >
         {pressing && <ComingUp today={today} />}
         <Section title="Today">
-          <View>
-            <WeatherSummary>
-              <WateringLine />
-              <GddSummary />
-            </WeatherSummary>
-          </View>
+          <WeatherSummary />
         </Section>
         {access === 'locked' ? (
           <LockCard />

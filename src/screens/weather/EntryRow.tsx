@@ -1,48 +1,57 @@
-import React, { type ReactElement } from 'react';
+import React, { type ReactElement, type ReactNode } from 'react';
 import { IconButton } from '../../components/ui/Button';
 import type { IconName } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
-import { JOB_NAMES } from '../../components/weather/sprayWords';
-import { dayWord, hourWord } from '../../components/weather/timeWords';
-import { useWateringEntries } from '../../components/weather/useWatering';
+import { jobsWord } from '../../components/weather/sprayWords';
+import { dayWord, timeWord } from '../../components/weather/timeWords';
+import type { Day } from '../../types/records/fields';
 import type { Watering } from '../../types/records/watering';
-import { WHOLE_LAWN, type WateringPlan } from '../../utils/lawn/watering/planWatering';
+import { capital } from '../../utils/base/text';
+import { WHOLE_LAWN } from '../../utils/lawn/watering/planWatering';
 import { useFormat } from '../../utils/store/records/profile';
 import { useRecord, useRefusal } from '../../utils/store/records/selectors';
 import type { Format } from '../../utils/units/format';
-import { capital, listOf } from '../../utils/base/text';
+import { useWateringEntries } from './WateringEntries';
 
-function describe(entry: Watering, zone: string, { depth }: Format): [IconName, string] {
+function describe(entry: Watering, zone: string, { depthInWords }: Format): [IconName, string] {
   switch (entry.kind) {
-    case 'watered':
-      return ['sprinkler-variant', `Watered ${zone} ${depth(entry.inches)}`];
+    case 'watered': {
+      const ran = entry.minutes ? `${entry.minutes} min, about ` : '';
+      return ['sprinkler-variant', `Watered ${zone}: ${ran}${depthInWords(entry.inches)}`];
+    }
     case 'timerRun':
       return [
         'timer-outline',
-        entry.inches > 0 ? `Timer gives ${zone} ${depth(entry.inches)}` : `Timer skips ${zone}`,
+        `Timer for ${zone}: ${entry.inches > 0 ? depthInWords(entry.inches) : 'skipped'}`,
       ];
     case 'gauge':
-      return ['cup-water', `Rain gauge: ${depth(entry.inches)}`];
+      return ['cup-water', `Rain gauge: ${depthInWords(entry.inches)}`];
     case 'plannedSpray':
-      return ['spray', capital(listOf(entry.jobs.map(job => JOB_NAMES[job])))];
+      return ['spray', capital(jobsWord(entry.jobs))];
     case 'notWatered':
       return ['water-off', 'Not watered in the week before'];
+    case 'waterOrder':
+      return ['water', `The water came ${entry.cameAfter ? 'after' : 'before'} the product`];
   }
 }
 
+interface Props {
+  entry: Watering;
+  today: Day;
+  children?: ReactNode;
+}
+
 /** Something that the user told the plan, which can be taken back. */
-export function EntryRow({ entry, plan }: { entry: Watering; plan: WateringPlan }): ReactElement {
-  const entries = useWateringEntries();
+export function EntryRow({ entry, today, children }: Props): ReactElement {
+  const { edit, settling } = useWateringEntries();
   const refusal = useRefusal('watering', entry.id);
   const zone = useRecord('zone', entry.zoneId) ?? WHOLE_LAWN;
   const [icon, title] = describe(entry, zone.name, useFormat());
-  const from = entry.kind === 'gauge' && entry.from < entry.date ? entry.from : undefined;
-  const when = [
-    ...(from ? [dayWord(from, plan.today), 'to'] : []),
-    dayWord(entry.date, plan.today),
-    ...(entry.kind === 'plannedSpray' ? ['at', hourWord(entry.hour)] : []),
-  ].join(' ');
+  const from =
+    entry.kind === 'gauge' && entry.from < entry.date ? `${dayWord(entry.from, today)} to ` : '';
+  const when =
+    entry.kind === 'plannedSpray' ? timeWord(entry, today) : `${from}${dayWord(entry.date, today)}`;
   return (
     <ListRow
       icon={icon}
@@ -52,10 +61,11 @@ export function EntryRow({ entry, plan }: { entry: Watering; plan: WateringPlan 
         <IconButton
           icon="close"
           label={`Remove: ${title}, ${when}`}
-          onPress={() => entries.remove(entry)}
+          onPress={() => settling || edit({ remove: [entry] }, 'Removed.')}
         />
       }
     >
+      {children}
       {refusal && <Notice tone="danger" text={`The server refused this: ${refusal}`} />}
     </ListRow>
   );

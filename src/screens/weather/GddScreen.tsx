@@ -17,14 +17,15 @@ import {
   Attribution,
   NoWeather,
   placeAndAge,
+  Retry,
   StaleNotice,
 } from '../../components/weather/WeatherStatus';
 import type { Day } from '../../types/records/fields';
 import { formatDay } from '../../utils/base/dates';
-import { gddOf, type Stage } from '../../utils/lawn/weather/gdd';
+import { GDD_BASE_F, gddOf, type Stage } from '../../utils/lawn/weather/gdd';
 import { lawnTime } from '../../utils/lawn/weather/lawnTime';
-import { useWeather } from '../../utils/store/weather/useWeather';
 import { useFormat } from '../../utils/store/records/profile';
+import { useWeather } from '../../utils/store/weather/useWeather';
 
 const TITLE = 'Growing degree days';
 
@@ -95,7 +96,9 @@ export function GddScreen(): ReactElement {
     >
       <StaleNotice state={state} />
       {!complete && (
-        <Notice tone="caution" text={`${incompleteSentence(gdd)} The true total may be higher.`} />
+        <Notice tone="caution" text={`${incompleteSentence(gdd)} The true total may be higher.`}>
+          <Retry state={state} />
+        </Notice>
       )}
       <Section title="Pressure timeline">
         <View>
@@ -106,7 +109,7 @@ export function GddScreen(): ReactElement {
       </Section>
       <Text variant="small" tone="muted">
         Weeds, insects and fungi develop with warmth, not by the calendar. Each day adds the degrees
-        by which the mean of its high and low passes the base.
+        by which the average of its high and low tops {format.temperature(GDD_BASE_F)}.
       </Text>
       <Attribution />
     </Screen>

@@ -4,12 +4,14 @@ import { MONDAY, weatherWith } from '../../../test/weather';
 
 test('the Weather tab answers both questions, and “I watered” enters the sum', async () => {
   jest.spyOn(Date, 'now').mockReturnValue(MONDAY);
-  await renderApp({ path: '/forecast', replies: { '/weather': () => weatherWith() } });
+  const weather = weatherWith({ every: { et0In: 0.15 } });
+  await renderApp({ path: '/forecast', replies: { '/weather': () => weather } });
   expect(await screen.findByTestId('spray-answer', {}, { timeout: 30_000 })).toHaveTextContent(
     /Best: /,
   );
-  fireEvent.press(screen.getByTestId('water-answer'));
+  fireEvent.press(screen.getByText('Water ½ inch this morning'));
   fireEvent.press(await screen.findByText('I watered'));
-  expect(await screen.findByText(/Recorded 0.5 in on the lawn/)).toBeOnTheScreen();
+  expect(await screen.findByText('Recorded ½ inch.')).toBeOnTheScreen();
   expect(screen.getByTestId('water-sum')).toHaveTextContent(/Still needed0.5 in/);
+  expect(screen.getByRole('img', { name: /^The soil is 85% full now/ })).toBeOnTheScreen();
 });

@@ -1,10 +1,17 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import React, { useMemo, type ReactElement } from 'react';
+import React, { type ReactElement } from 'react';
+import { View } from 'react-native';
 import { optionsOf } from '../../components/fields/options';
 import { PanelTabs } from '../../components/ui/PanelTabs';
 import { Screen } from '../../components/ui/Screen';
-import { useWateringPlan } from '../../components/weather/useWatering';
-import { Attribution, NoWeather, StaleNotice } from '../../components/weather/WeatherStatus';
+import { NowRow, WateringRow } from '../../components/weather/SummaryRows';
+import { sprayParams } from '../../components/weather/useOpenWeather';
+import {
+  Attribution,
+  caveatOf,
+  NoWeather,
+  StaleNotice,
+} from '../../components/weather/WeatherStatus';
 import type { Job } from '../../types/job';
 import type { ScreenProps, TabRoutes } from '../../types/routes';
 import type { WeatherTabParams, WeatherView } from '../../types/routes/weather';
@@ -12,11 +19,14 @@ import type { Weather } from '../../types/weather';
 import { byStrictness } from '../../utils/lawn/spray/rules';
 import { sprayDays } from '../../utils/lawn/spray/sprayDays';
 import { useWeather, type WeatherState } from '../../utils/store/weather/useWeather';
-import { AnswerPanel } from './AnswerPanel';
+import { useWateringPlan } from '../../utils/store/weather/watering';
 import { ForecastView } from './forecast/ForecastView';
 import { NowPanel } from './forecast/NowPanel';
+import { SprayAnswer } from './spray/SprayAnswer';
 import { SprayView } from './spray/SprayView';
+import { WaterAnswer } from './water/WaterAnswer';
 import { WaterView } from './water/WaterView';
+import { WateringEntriesProvider } from './WateringEntries';
 
 const TITLE = 'Weather';
 const VIEWS = optionsOf<WeatherView>({
@@ -37,38 +47,37 @@ function Guidance({ state, weather, params }: Props): ReactElement {
   const show = (view: WeatherView): void => navigation.setParams({ view });
   // A link can hold anything, so only known views and jobs are taken from it.
   const view = VIEWS.find(({ value }) => value === params.view)?.value ?? 'spray';
-  const jobs = useMemo(
-    () => byStrictness(`${params.job},${params.also}`.split(',') as Job[]),
-    [params.job, params.also],
-  );
-  const days = useMemo(() => sprayDays(weather, now, jobs), [weather, now, jobs]);
+  const jobs = byStrictness(`${params.job},${params.also}`.split(',') as Job[]);
+  const days = sprayDays(weather, now, jobs);
   const plan = useWateringPlan(weather, now);
+  const caveat = caveatOf(weather, now);
+  const panels: Record<WeatherView, ReactElement> = {
+    spray: <SprayAnswer days={days} job={jobs[0]} today={plan.today} caveat={caveat} />,
+    water: <WaterAnswer plan={plan} caveat={caveat} />,
+    forecast: <NowPanel weather={weather} now={now} />,
+  };
   return (
     <Screen
       // Each view opens at its top.
       key={view}
       title={TITLE}
       pinned={<PanelTabs label="Weather views" options={VIEWS} value={view} onChange={show} />}
-      panel={
-        view === 'forecast' ? (
-          <NowPanel weather={weather} now={now} />
-        ) : (
-          <AnswerPanel {...{ view, weather, now, days, jobs, plan }} onShow={show} />
-        )
-      }
+      panel={panels[view]}
     >
       <StaleNotice state={state} />
       {view === 'spray' && (
         <SprayView
-          days={days}
-          jobs={jobs}
-          plan={plan}
-          onJob={job => navigation.setParams({ job, also: undefined })}
+          {...{ weather, now, days, jobs, plan }}
+          onJobs={chosen => navigation.setParams(sprayParams(chosen))}
         />
       )}
       {view === 'water' && <WaterView plan={plan} />}
       {view === 'forecast' && <ForecastView weather={weather} now={now} />}
-      <Attribution />
+      <View>
+        {view === 'spray' && <WateringRow plan={plan} />}
+        {view !== 'forecast' && <NowRow weather={weather} now={now} />}
+        <Attribution />
+      </View>
     </Screen>
   );
 }
@@ -76,7 +85,9 @@ function Guidance({ state, weather, params }: Props): ReactElement {
 export function WeatherScreen({ route }: ScreenProps<'Weather'>): ReactElement {
   const state = useWeather();
   return state.weather ? (
-    <Guidance state={state} weather={state.weather} params={route.params ?? {}} />
+    <WateringEntriesProvider>
+      <Guidance state={state} weather={state.weather} params={route.params ?? {}} />
+    </WateringEntriesProvider>
   ) : (
     <Screen title={TITLE}>
       <NoWeather state={state} />

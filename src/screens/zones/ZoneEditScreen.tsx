@@ -1,10 +1,10 @@
 import React, { type ReactElement } from 'react';
-import { Button } from '../../components/ui/Button';
 import { optionsOf, WEEKDAY_OPTIONS } from '../../components/fields/options';
 import {
   FormAnyOf,
   FormCheck,
   FormNumber,
+  FormOneOf,
   FormQuantity,
   FormSelect,
   FormText,
@@ -12,16 +12,19 @@ import {
 import { FormScreen } from '../../components/form/FormScreen';
 import { useEditedNamed } from '../../components/form/useEdited';
 import { useRecordForm } from '../../components/form/useRecordForm';
+import { Button } from '../../components/ui/Button';
 import { Section } from '../../components/ui/Layout';
 import { useNavigate } from '../../components/useNavigate';
-import type { Typed } from '../../types/entry';
-import { zoneSchema } from '../../types/records/zone';
+import { DATE_OPTIONS, SPRINKLER_NAMES } from '../../components/weather/sprinklerWords';
 import type { ScreenProps } from '../../types/routes';
+import { useToday } from '../../utils/device/useNow';
 import { GRASSES } from '../../utils/lawn/grasses';
-import { entryOf, numberOf, storedOf } from '../../utils/units/entries';
+import { useAppSelector } from '../../utils/store/hooks';
+import { selectZones } from '../../utils/store/records/productsAndZones';
 import { AREA_UNITS } from '../../utils/units/units';
+import { PlantingFields } from './PlantingFields';
+import { UNKNOWN, withOwnName, zoneOf, zoneValues } from './zoneForm';
 
-const UNKNOWN = 'unknown';
 const GRASS_OPTIONS = [
   { value: UNKNOWN, label: 'Not sure' },
   ...GRASSES.map(({ name }) => ({ value: name, label: name })),
@@ -33,34 +36,15 @@ const SOIL_OPTIONS = optionsOf({
   sandyLoam: 'Sandy loam',
   sand: 'Sand',
 });
+const SPRINKLER_OPTIONS = optionsOf({ [UNKNOWN]: 'Not sure', ...SPRINKLER_NAMES });
 
 export function ZoneEditScreen({ route }: ScreenProps<'ZoneEdit'>): ReactElement {
   const navigation = useNavigate();
   const { id, record: zone, screen } = useEditedNamed('zone', route.params?.id);
-  const form = useRecordForm(
-    zoneSchema,
-    {
-      name: zone?.name ?? '',
-      areaSqFt: entryOf(zone?.areaSqFt, 'sqft'),
-      grassType: zone?.grassType ?? UNKNOWN,
-      soil: zone?.soil ?? UNKNOWN,
-      timer: {
-        weekdays: zone?.timer?.weekdays.map(String) ?? [],
-        minutes: (zone?.timer?.minutes ?? '') as Typed,
-      },
-      archived: zone?.archived ?? false,
-    },
-    ({ areaSqFt, grassType, soil, timer, ...rest }) => ({
-      ...rest,
-      id,
-      areaSqFt: storedOf(areaSqFt),
-      grassType: grassType === UNKNOWN ? null : grassType,
-      soil: soil === UNKNOWN ? undefined : soil,
-      timer:
-        timer.weekdays.length > 0
-          ? { weekdays: timer.weekdays.map(Number).sort(), minutes: numberOf(timer.minutes) }
-          : undefined,
-    }),
+  const zones = useAppSelector(selectZones);
+  const today = useToday();
+  const form = useRecordForm(withOwnName(zones), zoneValues(zone, today), values =>
+    zoneOf(id, values),
   );
   return (
     <FormScreen title={zone ? 'Edit zone' : 'New zone'} form={form} {...screen}>
@@ -76,16 +60,16 @@ export function ZoneEditScreen({ route }: ScreenProps<'ZoneEdit'>): ReactElement
         name="soil"
         label="Soil"
         options={SOIL_OPTIONS}
-        hint="Splits a watering into cycles where it would run off."
+        hint="Sets how much water it holds, and how fast that soaks in."
       />
-      <Section title="Sprinkler timer">
-        <FormAnyOf
-          name="timer.weekdays"
-          label="It runs on"
-          options={WEEKDAY_OPTIONS}
-          hint="Pick none if you water by hand."
+      <PlantingFields zoneId={id} />
+      <Section title="Sprinkler">
+        <FormSelect
+          name="sprinkler"
+          label="Kind of sprinkler"
+          options={SPRINKLER_OPTIONS}
+          hint="Gives rough minutes until you measure what it puts down."
         />
-        <FormNumber name="timer.minutes" label="Each run" suffix="min" />
         {zone && (
           <Button
             kind="plain"
@@ -94,6 +78,16 @@ export function ZoneEditScreen({ route }: ScreenProps<'ZoneEdit'>): ReactElement
             onPress={() => navigation.navigate('CatchCan', { zoneId: id })}
           />
         )}
+      </Section>
+      <Section title="Sprinkler timer">
+        <FormAnyOf
+          name="timer.weekdays"
+          label="It runs on"
+          options={WEEKDAY_OPTIONS}
+          hint="Leave the timer blank if you water by hand."
+        />
+        <FormOneOf name="timer.dates" label="On these dates" options={DATE_OPTIONS} />
+        <FormNumber name="timer.minutes" label="Each run" suffix="min" />
       </Section>
       {zone && (
         <FormCheck

@@ -4,6 +4,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { ListRow } from '../../components/ui/ListRow';
 import { ListScreen } from '../../components/ui/ListScreen';
 import { useNavigate } from '../../components/useNavigate';
+import { plantingWord } from '../../components/weather/newGrassWords';
 import { dotted } from '../../utils/base/text';
 import { useAppSelector } from '../../utils/store/hooks';
 import { selectZones } from '../../utils/store/records/productsAndZones';
@@ -17,10 +18,15 @@ export function ZonesScreen(): ReactElement {
       title="Zones"
       items={useAppSelector(selectZones)}
       keyOf={zone => zone.id}
-      renderRow={({ id, name, areaSqFt, grassType, archived }) => (
+      renderRow={({ id, name, areaSqFt, grassType, planting, archived }) => (
         <ListRow
           title={name}
-          detail={dotted([archived && 'Archived', format.area(areaSqFt), grassType])}
+          detail={dotted([
+            archived && 'Archived',
+            format.area(areaSqFt),
+            grassType,
+            planting && plantingWord(planting),
+          ])}
           onPress={() => navigation.navigate('ZoneEdit', { id })}
         />
       )}

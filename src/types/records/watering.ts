@@ -8,12 +8,18 @@ const inches = z.number('Enter a depth.').min(0, 'Enter 0 or more.').max(30, TOO
 const inZone = z.object({ id, zoneId: id, date: day, inches });
 const wholeLawn = z.object({ id, zoneId: z.undefined().optional(), date: day });
 
-export const wateredSchema = inZone.extend({ kind: z.literal('watered') });
+export const wateredSchema = inZone.extend({
+  kind: z.literal('watered'),
+  /** How long the sprinkler ran, where the depth was worked out from that. */
+  minutes: between(1, 600).optional(),
+  /** When the user said that this water came after the day's products. */
+  wateredInAt: instant.optional(),
+});
 
 /** What a zone's timer really put down on one of its days: 0 for a skipped run. */
 const timerRunSchema = inZone.extend({ kind: z.literal('timerRun') });
 
-/** The rain of the days `from` to `date`. Rain that fell after `readAt` is not in it. */
+/** The rain of the days `from` to `date`, after any earlier reading and up to `readAt`. */
 export const gaugeSchema = wholeLawn
   .extend({
     kind: z.literal('gauge'),
@@ -36,6 +42,13 @@ const plannedSpraySchema = wholeLawn.extend({
 /** The answer "no" to the first-use question, "Was the lawn watered this week?" */
 const notWateredSchema = wholeLawn.extend({ kind: z.literal('notWatered') });
 
+/** The answer to "Did that day's water come after the product?" */
+const waterOrderSchema = wholeLawn.extend({
+  kind: z.literal('waterOrder'),
+  cameAfter: z.boolean(),
+  answeredAt: instant,
+});
+
 /** Whatever the user tells the watering plan. */
 export const wateringSchema = z.discriminatedUnion('kind', [
   wateredSchema,
@@ -43,6 +56,7 @@ export const wateringSchema = z.discriminatedUnion('kind', [
   gaugeSchema,
   plannedSpraySchema,
   notWateredSchema,
+  waterOrderSchema,
 ]);
 export type Watering = z.infer<typeof wateringSchema>;
 export type WateringOf<Kind extends Watering['kind']> = Extract<Watering, { kind: Kind }>;

@@ -2,25 +2,35 @@ import type { Job } from '../../types/job';
 import type { Aftercare, Product } from '../../types/records/product';
 import { isPesticide } from './products';
 
-type Kind = Pick<Product, 'category' | 'form' | 'pesticide' | 'aftercare'>;
+type Kind = Pick<Product, 'category' | 'form' | 'pesticide' | 'aftercare' | 'fe'>;
 
 /** A control of unnamed kind counts as a weed killer, whose weather rules are the strictest. */
 export function jobOf(product: Kind): Job {
-  const spread = product.form === 'granular';
-  if (product.category === 'preEmergent') {
+  const { category, form, pesticide, fe } = product;
+  const spread = form === 'granular';
+  if (category === 'preEmergent') {
     return spread ? 'preEmergent' : 'preEmergentSpray';
   }
-  if (
-    product.category === 'herbicide' ||
-    (product.pesticide && !isPesticide({ category: product.category }))
-  ) {
+  if (category === 'herbicide' || (pesticide && !isPesticide({ category }))) {
     return 'weedKiller';
   }
-  return spread ? 'granularFertilizer' : 'anySpray';
+  if (isPesticide(product)) {
+    return spread ? 'granularPestControl' : 'anySpray';
+  }
+  if (spread) {
+    return category === 'fertilizer' ? 'granularFertilizer' : 'otherGranules';
+  }
+  return category === 'fertilizer' || fe ? 'leafFeed' : 'anySpray';
+}
+
+const ON_LEAVES: readonly Job[] = ['anySpray', 'weedKiller', 'leafFeed'];
+
+export function isSpread(job: Job): boolean {
+  return !ON_LEAVES.includes(job) && job !== 'preEmergentSpray';
 }
 
 export function aftercareOfJob(job: Job): Aftercare {
-  return job === 'weedKiller' || job === 'anySpray' ? 'keepDry' : 'waterIn';
+  return ON_LEAVES.includes(job) ? 'keepDry' : 'waterIn';
 }
 
 export function aftercareOf(product: Kind): Aftercare {

@@ -13,12 +13,14 @@ import { addPersistedListeners, persistedReducer } from './persistedStorage';
 import { recordsReducer } from './records/reducer';
 import { addSyncListeners, syncReducer } from './records/sync';
 import { sessionSlice } from './session/slice';
+import { weatherReducer } from './weather/request';
 
 const reducer = combineReducers({
   session: sessionSlice.reducer,
   records: recordsReducer,
   sync: syncReducer,
   persisted: persistedReducer,
+  weather: weatherReducer,
 });
 
 /** The open account's live objects, which only thunks and listeners reach. */

@@ -4,12 +4,18 @@ import { Figure, Section } from '../../../components/ui/Layout';
 import { Notice } from '../../../components/ui/Notice';
 import { GddSummary } from '../../../components/weather/GddSummary';
 import { orUnknown } from '../../../components/weather/skyWords';
-import { rangeWord } from '../../../components/weather/sprayWords';
+import { besideLimit, rangeWord } from '../../../components/weather/sprayWords';
 import type { Weather } from '../../../types/weather';
 import { comingDays, lawnTime } from '../../../utils/lawn/weather/lawnTime';
 import { known } from '../../../utils/lawn/weather/readings';
-import { SOIL_RANGES_F, soilOf, type SoilTask } from '../../../utils/lawn/weather/soil';
+import {
+  SOIL_RANGES_F,
+  soilOf,
+  type SoilHint,
+  type SoilTask,
+} from '../../../utils/lawn/weather/soil';
 import { useFormat } from '../../../utils/store/records/profile';
+import type { Format } from '../../../utils/units/format';
 import { ForecastRow } from './ForecastRow';
 
 const TASKS: Record<SoilTask, string> = {
@@ -18,13 +24,24 @@ const TASKS: Record<SoilTask, string> = {
 };
 const HINTS = { tooCold: 'Too cold for', inRange: 'Right for', tooWarm: 'Too warm for' };
 
+function hintSentence(task: SoilTask, hint: SoilHint, format: Format): string {
+  switch (hint) {
+    case 'sprouting':
+      return 'Late for spring pre-emergent: crabgrass is already germinating. Put down now, it stops only the seeds that have yet to sprout.';
+    case 'sprouted':
+      return 'Too late for spring pre-emergent: this year’s crabgrass has sprouted.';
+    default:
+      return `${HINTS[hint]} ${TASKS[task]}, which wants an average of ${rangeWord(SOIL_RANGES_F[task], format.temperature)}.`;
+  }
+}
+
 export function ForecastView({ weather, now }: { weather: Weather; now: number }): ReactElement {
   const format = useFormat();
   const days = comingDays(weather, now);
   const today = lawnTime(weather, now).date;
   const temperatures = known(days.flatMap(({ tminF, tmaxF }) => [tminF, tmaxF]));
   const scaleF = [Math.min(...temperatures), Math.max(...temperatures)] as const;
-  const { nowF, meanF, hints } = soilOf(weather, now);
+  const { nowF, meanF, hints, missedF } = soilOf(weather, now);
   return (
     <>
       <Section title={`${days.length}-day forecast`}>
@@ -35,14 +52,20 @@ export function ForecastView({ weather, now }: { weather: Weather; now: number }
         </View>
       </Section>
       <Section title="Soil temperature">
-        <Figure label="Now, modelled for the topsoil" value={orUnknown(nowF, format.temperature)} />
-        <Figure label="5-day mean" value={orUnknown(meanF, format.temperature)} />
+        <Figure
+          label="Now, estimated for the topsoil"
+          value={orUnknown(nowF, format.temperature)}
+        />
+        <Figure
+          label="5-day average"
+          value={orUnknown(meanF, mean => besideLimit(mean, missedF ?? mean, format.temperature))}
+        />
         {hints &&
           (Object.keys(TASKS) as SoilTask[]).map(task => (
             <Notice
               key={task}
               tone={hints[task] === 'inRange' ? 'good' : 'water'}
-              text={`${HINTS[hints[task]]} ${TASKS[task]}, which wants a mean of ${rangeWord(SOIL_RANGES_F[task], format.temperature)}.`}
+              text={hintSentence(task, hints[task], format)}
             />
           ))}
         {hints?.preEmergent === 'inRange' && (

@@ -1,4 +1,4 @@
-import React, { useRef, type ComponentRef, type ReactElement } from 'react';
+import React, { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Icon } from '../../../components/ui/Icon';
 import { Tappable } from '../../../components/ui/Tappable';
@@ -22,15 +22,14 @@ export function HourPicker({ hours, chosen, onChoose }: Props): ReactElement {
   const colors = useColors();
   const format = useFormat();
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
-  const openedAt = useRef(chosen.at).current;
+  const [openedAt] = useState(chosen.at);
   return (
     <ScrollView horizontal ref={scroller}>
       <View role="radiogroup" aria-label="Hour by hour" style={styles.hours}>
         {hours.map(hour => {
           const { word, icon, tone, ground } = RATING_LOOKS[hour.verdict.rating];
           const wind = hour.windMph === null ? '?' : format.wind(hour.windMph);
-          const chance = hour.conditions.rainProb24h.value;
-          const rain = chance === null ? '?' : percent(chance);
+          const rain = hour.rainChance === null ? '?' : percent(hour.rainChance);
           const temperature = degrees(hour.tempF, format);
           return (
             <Tappable

@@ -6,12 +6,12 @@ import { Text } from '../../../components/ui/Text';
 import { space, themedStyles } from '../../../components/ui/theme';
 import { RatingBadge } from '../../../components/weather/RatingBadge';
 import { degrees, skyOf } from '../../../components/weather/skyWords';
-import { verdictSentences, windowFigures } from '../../../components/weather/sprayWords';
-import { dayWord, hoursWord, unbroken } from '../../../components/weather/timeWords';
+import { daySentences, windowFigures } from '../../../components/weather/sprayWords';
+import { dayWord, hoursWord } from '../../../components/weather/timeWords';
 import type { Day } from '../../../types/records/fields';
+import { capital } from '../../../utils/base/text';
 import type { SprayDay } from '../../../utils/lawn/spray/sprayDays';
 import { useFormat } from '../../../utils/store/records/profile';
-import { capital } from '../../../utils/base/text';
 import { HourStrip } from './HourStrip';
 
 interface Props {
@@ -57,7 +57,7 @@ export function SprayDayRow(props: Props): ReactElement {
     ...(best ? ['Best of the week'] : []),
     ...(usable && window.hours ? [hoursWord(window.hours)] : []),
   ].join(': ');
-  const reason = verdictSentences(window.verdict, format).join(' ');
+  const reason = daySentences(window, format).join(' ');
   return (
     <View testID="spray-day" style={styles.row}>
       <Tappable aria-expanded={open} onPress={onToggle} style={styles.summary}>
@@ -70,9 +70,11 @@ export function SprayDayRow(props: Props): ReactElement {
         <Text variant="small">
           {lead ? <Text variant="label">{capital(lead)}. </Text> : null}
           {reason && `${reason} `}
-          <Text variant="small" tone="muted">
-            {unbroken(windowFigures(window, format))}
-          </Text>
+          {rating !== 'poor' && (
+            <Text variant="small" tone="muted">
+              {windowFigures(window, format)}
+            </Text>
+          )}
         </Text>
       </Tappable>
       {open && children}

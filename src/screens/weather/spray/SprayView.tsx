@@ -1,32 +1,29 @@
 import React, { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { CheckField } from '../../../components/fields/CheckField';
-import { OneOf } from '../../../components/fields/Choices';
 import { Section } from '../../../components/ui/Layout';
 import { Text } from '../../../components/ui/Text';
-import { JOB_NAMES } from '../../../components/weather/sprayWords';
+import { NewGrassNotice } from '../../../components/weather/NewGrassNotice';
 import type { Job } from '../../../types/job';
 import type { Day } from '../../../types/records/fields';
-import { capital, listOf } from '../../../utils/base/text';
+import type { Weather } from '../../../types/weather';
+import { upcomingSprays } from '../../../utils/lawn/spray/plannedSprays';
 import { bestWindow, type SprayDay } from '../../../utils/lawn/spray/sprayDays';
 import type { WateringPlan } from '../../../utils/lawn/watering/planWatering';
-import { EntryRow } from '../EntryRow';
+import { JobPicker } from './JobPicker';
+import { PlannedSprays } from './PlannedSprays';
 import { SprayDayDetail } from './SprayDayDetail';
 import { SprayDayRow } from './SprayDayRow';
 
-const OPTIONS = (['anySpray', 'weedKiller', 'preEmergent', 'granularFertilizer'] as const).map(
-  job => ({ value: job, label: capital(JOB_NAMES[job]) }),
-);
-
 interface Props {
+  weather: Weather;
+  now: number;
   days: readonly SprayDay[];
   jobs: readonly [Job, ...Job[]];
   plan: WateringPlan;
-  onJob(job: Job): void;
+  onJobs(jobs: readonly Job[]): void;
 }
 
-export function SprayView({ days, jobs, plan, onJob }: Props): ReactElement {
-  const [job, ...others] = jobs;
+export function SprayView({ weather, now, days, jobs, plan, onJobs }: Props): ReactElement {
   const best = bestWindow(days);
   const bestDate = best?.verdict.rating === 'good' ? best.date : null;
   /** Undefined until the user opens or closes a day; the best one is open until then. */
@@ -34,41 +31,14 @@ export function SprayView({ days, jobs, plan, onJob }: Props): ReactElement {
   const openDate = opened === undefined ? bestDate : opened;
   const clockHours = days.flatMap(({ hours }) => hours.map(({ hour }) => hour));
   const axis = [Math.min(...clockHours), Math.max(...clockHours)] as const;
-  const chosen = job === 'preEmergentSpray' ? 'preEmergent' : job;
-  const planned = plan.entries.filter(
-    ({ kind, date }) => kind === 'plannedSpray' && date >= plan.today,
-  );
+  const planned = upcomingSprays(weather, now, plan.entries);
   return (
     <>
-      <View>
-        <OneOf<Job>
-          label="What is going on the lawn?"
-          hint={
-            others.length > 0
-              ? `The ratings also hold for the mix’s ${listOf(others.map(other => JOB_NAMES[other]))}.`
-              : undefined
-          }
-          options={OPTIONS}
-          value={chosen}
-          onChange={onJob}
-        />
-        {chosen === 'preEmergent' && (
-          <CheckField
-            label="It is sprayed, not spread"
-            value={job === 'preEmergentSpray'}
-            onChange={sprayed => onJob(sprayed ? 'preEmergentSpray' : 'preEmergent')}
-          />
-        )}
-      </View>
       {planned.length > 0 && (
-        <Section title="Planned">
-          <View>
-            {planned.map(entry => (
-              <EntryRow key={entry.id} entry={entry} plan={plan} />
-            ))}
-          </View>
-        </Section>
+        <PlannedSprays sprays={planned} today={plan.today} shownJobs={jobs} onJobs={onJobs} />
       )}
+      <JobPicker jobs={jobs} onJob={job => onJobs([job])} />
+      <NewGrassNotice zoneIds={[]} jobs={jobs} date={openDate ?? plan.today} />
       <Section title="Day by day">
         <View>
           {days.map(day => {
@@ -83,7 +53,7 @@ export function SprayView({ days, jobs, plan, onJob }: Props): ReactElement {
                 open={date === openDate}
                 onToggle={() => setOpened(date === openDate ? null : date)}
               >
-                <SprayDayDetail key={jobs.join()} day={day} jobs={jobs} plan={plan} />
+                <SprayDayDetail key={jobs.join()} {...{ weather, now, day, jobs, planned }} />
               </SprayDayRow>
             );
           })}

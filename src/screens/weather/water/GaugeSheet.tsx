@@ -1,34 +1,51 @@
-import React, { type ReactElement } from 'react';
+import React, { useState, type ReactElement } from 'react';
 import { FormQuantity, FormSelect } from '../../../components/form/FormFields';
 import { useRecordForm } from '../../../components/form/useRecordForm';
 import { Text } from '../../../components/ui/Text';
-import type { Day } from '../../../types/records/fields';
 import { gaugeSchema } from '../../../types/records/watering';
-import { addDays } from '../../../utils/base/dates';
 import { newId } from '../../../utils/base/ids';
+import { nextGaugeFrom } from '../../../utils/lawn/watering/entries';
+import type { WateringPlan } from '../../../utils/lawn/watering/planWatering';
 import { entryOf, storedOf } from '../../../utils/units/entries';
 import { DEPTH_UNITS } from '../../../utils/units/units';
-import { EntrySheet, recentDayOptions } from './EntrySheet';
+import { useWateringEntries } from '../WateringEntries';
+import { FormSheet, recentDayOptions } from './FormSheet';
 
-export function GaugeSheet({ today, onClose }: { today: Day; onClose(): void }): ReactElement {
+export function GaugeSheet({
+  plan,
+  onClose,
+}: {
+  plan: WateringPlan;
+  onClose(): void;
+}): ReactElement {
+  const { edit } = useWateringEntries();
+  const [id] = useState(newId);
   const form = useRecordForm(
     gaugeSchema,
-    { inches: entryOf(null, 'in'), from: addDays(today, -1), date: today },
+    { inches: entryOf(null, 'in'), from: nextGaugeFrom(plan), date: plan.today },
     values => ({
       ...values,
-      id: newId(),
+      id,
       kind: 'gauge',
       inches: storedOf(values.inches),
       readAt: new Date().toISOString(),
     }),
   );
-  const days = recentDayOptions(today);
+  const days = recentDayOptions(plan.today);
   return (
-    <EntrySheet title="Rain gauge" form={form} entriesOf={gauge => [gauge]} onClose={onClose}>
-      <Text>Your reading replaces the modelled rain of the days that it covers.</Text>
+    <FormSheet
+      title="Rain gauge"
+      form={form}
+      onSave={gauge => edit({ add: [gauge] }, 'Got it. Now empty the gauge.')}
+      onClose={onClose}
+    >
+      <Text>
+        Enter the rain since you last emptied it. It replaces our estimate for that time, and adds
+        to your earlier readings.
+      </Text>
       <FormQuantity name="inches" label="Rain in the gauge" units={DEPTH_UNITS} fractions />
       <FormSelect name="from" label="First day" options={days} />
       <FormSelect name="date" label="Last day" options={days} />
-    </EntrySheet>
+    </FormSheet>
   );
 }

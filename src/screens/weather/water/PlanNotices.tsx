@@ -1,77 +1,61 @@
 import React, { type ReactElement } from 'react';
-import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
-import { useNavigate } from '../../../components/useNavigate';
-import { dayWord } from '../../../components/weather/timeWords';
-import { WEEKLY_TARGET_IN, type MethodName } from '../../../utils/lawn/watering/methods';
-import { WHOLE_LAWN, type WateringPlan } from '../../../utils/lawn/watering/planWatering';
+import { Alerts } from '../../../components/weather/Alerts';
+import { riskOfPlanting } from '../../../components/weather/newGrassWords';
+import { shortfallSentence } from '../../../components/weather/reasonWords';
+import { plural } from '../../../utils/base/text';
+import { lingeringRisk } from '../../../utils/lawn/watering/newGrassRisks';
+import type { WateringPlan } from '../../../utils/lawn/watering/planWatering';
 import type { ZonePlan } from '../../../utils/lawn/watering/planZone';
-import { WATER_IN_LEAST_IN } from '../../../utils/lawn/watering/treatments';
+import { useAppSelector } from '../../../utils/store/hooks';
 import { useFormat } from '../../../utils/store/records/profile';
-import { listOf, plural } from '../../../utils/base/text';
+import { selectLawnRecords } from '../../../utils/store/weather/watering';
 
-/** What the plan doesn't know or can't do, in any zone. */
-export function PlanNotices({ plan }: { plan: WateringPlan }): ReactElement[] {
-  const { depth } = useFormat();
-  const { zones, unknownDays, resting, today } = plan;
-  const deadlines = [...new Set(zones.flatMap(zone => zone.unmetWaterIns))].sort();
-  const texts = [
-    ...deadlines.map(date => {
-      const names = zones
-        .filter(zone => zone.unmetWaterIns.includes(date))
-        .map(({ zone }) => zone.name);
-      return `A product on ${listOf(names)} needs ${depth(WATER_IN_LEAST_IN)} of water by ${dayWord(date, today)}, and neither rain nor the plan brings it.`;
-    }),
-    unknownDays.rain > 0 &&
-      !resting &&
-      `The rain of ${plural(unknownDays.rain, 'day')} is not fully known, so the lawn may need less than this. A gauge reading fills the gap.`,
-    unknownDays.use > 0 &&
-      !resting &&
-      `The grass’s use is unknown on ${plural(unknownDays.use, 'day')}, which count at ${depth(WEEKLY_TARGET_IN)} a week.`,
-  ];
-  return texts.flatMap(text => (text ? [<Notice key={text} tone="caution" text={text} />] : []));
+function cautions(texts: readonly (string | false | undefined)[]): ReactElement {
+  return <Alerts alerts={texts.flatMap(text => (text ? [{ tone: 'caution', text }] : []))} />;
 }
 
+/** What the plan doesn't know of the weather. */
+export function WeatherGaps({ plan }: { plan: WateringPlan }): ReactElement {
+  const { depthInWords } = useFormat();
+  const { unknownDays, unconfirmedRainIn } = plan;
+  return cautions([
+    unconfirmedRainIn > 0 &&
+      `The plan counts ${depthInWords(unconfirmedRainIn)} of rain that was forecast for hours now past. If it didn’t come, add a gauge reading of 0.`,
+    unknownDays.rain > 0 &&
+      `Rain figures are missing for ${plural(unknownDays.rain, 'day')}, so the lawn may need less than this. A gauge reading fills the gap.`,
+    unknownDays.use > 0 &&
+      `The grass’s water use is missing for ${plural(unknownDays.use, 'day')}, so a usual day stands in.`,
+  ]);
+}
+
+/** What the plan can't do for one zone, and what its owner might do. */
 export function ZoneNotices({
-  zonePlan: { zone, rateInPerHr, shortfallIn, unusualUse },
-  method,
+  zonePlan,
+  plan,
 }: {
   zonePlan: ZonePlan;
-  method: MethodName;
+  plan: WateringPlan;
 }): ReactElement {
-  const { depth } = useFormat();
-  const navigation = useNavigate();
-  const untested = zone.timer
-    ? 'The timer’s water isn’t counted until a catch-can test says how fast it falls.'
-    : 'A catch-can test turns these depths into sprinkler minutes.';
+  const format = useFormat();
+  const { applications, products } = useAppSelector(selectLawnRecords);
+  const { zone, shortfall, newGrass, thirst, weeklyUseIn } = zonePlan;
+  const upcoming = zone.planting !== undefined && zone.planting.date > plan.today;
+  const risk = (newGrass || upcoming) && lingeringRisk(zone, applications, products);
   return (
     <>
-      {shortfallIn > 0 && (
-        <Notice
-          tone="caution"
-          text={`${zone.timer ? 'The timer’s runs' : 'The days open for watering'} leave the week ${depth(shortfallIn)} short.`}
-        />
-      )}
-      {unusualUse && method === 'weeklyInch' && (
+      {cautions([
+        risk && riskOfPlanting(risk),
+        newGrass &&
+          zone.timer &&
+          'While the grass is new, these runs replace the timer’s usual ones.',
+        shortfall && shortfallSentence(zonePlan, plan, format),
+      ])}
+      {thirst === 'low' && plan.method === 'weeklyInch' && !newGrass && (
         <Notice
           tone="water"
-          text={`In this weather the grass uses about ${depth(unusualUse.weeklyIn)} a week, far ${unusualUse.kind} than ${depth(WEEKLY_TARGET_IN)}. “Follow the weather”, in the settings below, plans for that.`}
+          text={`In this weather the grass uses only about ${format.depthInWords(weeklyUseIn)} a week. “Follow the weather”, in the settings below, would save water.`}
         />
-      )}
-      {zone === WHOLE_LAWN ? (
-        <Notice tone="water" text="Add a zone and test its sprinkler to get minutes as well.">
-          <Button kind="plain" label="Add a zone" onPress={() => navigation.navigate('ZoneEdit')} />
-        </Notice>
-      ) : (
-        rateInPerHr === null && (
-          <Notice tone={zone.timer ? 'caution' : 'water'} text={untested}>
-            <Button
-              kind="plain"
-              label="Calibrate the sprinkler"
-              onPress={() => navigation.navigate('CatchCan', { zoneId: zone.id })}
-            />
-          </Notice>
-        )
       )}
     </>
   );

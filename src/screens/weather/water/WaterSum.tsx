@@ -3,47 +3,49 @@ import { View } from 'react-native';
 import { Figure } from '../../../components/ui/Layout';
 import { Text } from '../../../components/ui/Text';
 import { shape, space, themedStyles } from '../../../components/ui/theme';
-import {
-  ROOT_ZONE_IN,
-  SESSION_IN,
-  SMALLEST_SESSION_IN,
-  type Balance,
-  type MethodName,
-} from '../../../utils/lawn/watering/methods';
+import { SESSION_IN } from '../../../utils/lawn/watering/need';
+import type { WateringPlan } from '../../../utils/lawn/watering/planWatering';
+import type { ZonePlan } from '../../../utils/lawn/watering/planZone';
+import { inSteps } from '../../../utils/lawn/watering/weeklySum';
 import { useFormat } from '../../../utils/store/records/profile';
 
+/** The finest step that each system prints: a hundredth of an inch, or a tenth of a millimeter. */
+const PRINTED = {
+  imperial: { unit: 'in', stepsPerInch: 100 },
+  metric: { unit: 'mm', stepsPerInch: 254 },
+} as const;
+
 export function WaterSum({
-  balance,
-  method,
+  zonePlan,
+  plan,
 }: {
-  balance: Balance;
-  method: MethodName;
+  zonePlan: ZonePlan;
+  plan: WateringPlan;
 }): ReactElement {
   const styles = useStyles();
-  const { depth } = useFormat();
-  const weekly = method === 'weeklyInch';
-  const period = weekly ? 'last 7 days' : 'last 14 days';
+  const format = useFormat();
+  const { unit, stepsPerInch } = PRINTED[format.system];
+  const depth = (inches: number): string => format.inUnit(inches, unit, 4);
+  const { wantedIn, rainIn, wateredIn, forecastIn, needIn } = inSteps(zonePlan.sum, stepsPerInch);
+  const weekly = plan.method === 'weeklyInch';
+  const less = weekly ? '− ' : '';
   return (
     <View testID="water-sum" style={styles.sum}>
-      <Figure
-        label={weekly ? 'Wanted each week' : `Used by the grass, ${period}`}
-        value={depth(balance.wantedIn)}
-      />
-      <Figure label={`Rain, ${period}`} value={`− ${depth(balance.rainIn)}`} />
-      <Figure label={`Watering, ${period}`} value={`− ${depth(balance.wateredIn)}`} />
-      {!weekly && (
-        <View style={styles.total}>
-          <Figure label="The soil is short" value={depth(balance.shortIn)} />
-        </View>
-      )}
-      <Figure label="Rain likely by tomorrow night" value={`− ${depth(balance.forecastIn)}`} />
+      {weekly && <Figure label="Wanted each week" value={depth(wantedIn)} />}
+      <Figure label="Rain, last 7 days" value={`${less}${depth(rainIn)}`} />
+      <Figure label="Watering, last 7 days" value={`${less}${depth(wateredIn)}`} />
+      <Figure label="Rain forecast through tomorrow" value={`${less}${depth(forecastIn)}`} />
       <View style={styles.total}>
-        <Figure label="Still needed" value={depth(balance.needIn)} />
+        {weekly ? (
+          <Figure label="Still needed" value={depth(needIn)} />
+        ) : (
+          <Figure label="The grass uses each week" value={format.depth(zonePlan.weeklyUseIn)} />
+        )}
       </View>
       <Text variant="small" tone="muted">
         {weekly
-          ? `It is given about ${depth(SESSION_IN)} at a time, 3–4 days apart, best from 6 to 10 in the morning. Less than ${depth(SMALLEST_SESSION_IN)} waits.`
-          : `The shortfall is worked out day by day: a full soil drains, and roots can’t lack more than ${depth(ROOT_ZONE_IN)}. Watering is due at ${depth(SESSION_IN)}.`}
+          ? `It goes on about ${format.depthInWords(SESSION_IN)} at a time, 3–4 days apart, best at 6–10 am. Whatever this says, the plan waters before the soil is half dry.`
+          : 'The plan refills the soil just before it is half dry, best at 6–10 am.'}
       </Text>
     </View>
   );

@@ -1,18 +1,24 @@
 import React, { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../components/ui/Button';
 import { OneOf } from '../../../components/fields/Choices';
 import { namedOptions } from '../../../components/fields/options';
 import { SelectField } from '../../../components/fields/SelectField';
-import { Card, Columns, Section } from '../../../components/ui/Layout';
+import { Button } from '../../../components/ui/Button';
+import { Columns, Section } from '../../../components/ui/Layout';
 import { Text } from '../../../components/ui/Text';
-import { useWateringEntries } from '../../../components/weather/useWatering';
-import { entryId, nextSteps } from '../../../utils/lawn/watering/nextSteps';
+import { Alerts, useWateringAlerts } from '../../../components/weather/Alerts';
+import { levelWord } from '../../../components/weather/reasonWords';
+import { gallonsWord } from '../../../components/weather/stepWords';
+import { nextSteps } from '../../../utils/lawn/watering/nextSteps';
 import { WHOLE_LAWN, type WateringPlan } from '../../../utils/lawn/watering/planWatering';
+import { useFormat } from '../../../utils/store/records/profile';
 import { EntryRow } from '../EntryRow';
+import { AwaySheet } from './AwaySheet';
 import { GaugeSheet } from './GaugeSheet';
-import { PlanNotices, ZoneNotices } from './PlanNotices';
-import { WaterChart } from './WaterChart';
+import { WeatherGaps, ZoneNotices } from './PlanNotices';
+import { Questions } from './Questions';
+import { SoilChart } from './SoilChart';
+import { SprinklerNotice } from './SprinklerNotice';
 import { WateredSheet } from './WateredSheet';
 import { WaterSettings } from './WaterSettings';
 import { WaterSum } from './WaterSum';
@@ -21,61 +27,63 @@ import { WeekPlan } from './WeekPlan';
 const MOST_ZONE_KEYS = 4;
 
 export function WaterView({ plan }: { plan: WateringPlan }): ReactElement {
-  const entries = useWateringEntries();
-  const [sheet, setSheet] = useState<'watered' | 'gauge'>();
+  const format = useFormat();
+  const alerts = useWateringAlerts(plan);
+  const [sheet, setSheet] = useState<'watered' | 'gauge' | 'away'>();
   const [pickedId, setZoneId] = useState<string>();
   // Until one is picked, the zone shown is the one that the answer is about.
   const zoneId = pickedId ?? nextSteps(plan)[0]?.plan.zone.id;
   const zonePlan = plan.zones.find(({ zone }) => zone.id === zoneId) ?? plan.zones[0]!;
-  const ZonePicker = plan.zones.length > MOST_ZONE_KEYS ? SelectField<string> : OneOf<string>;
+  const { zone } = zonePlan;
+  const ZonePicker = plan.zones.length > MOST_ZONE_KEYS ? SelectField : OneOf;
   const listed = plan.entries.filter(
     entry =>
-      entry.kind !== 'notWatered' &&
-      [undefined, WHOLE_LAWN.id, zonePlan.zone.id].includes(entry.zoneId),
+      entry.kind !== 'notWatered' && [undefined, WHOLE_LAWN.id, zone.id].includes(entry.zoneId),
   );
-  const sayNotWatered = (): unknown =>
-    entries.add(
-      [
-        {
-          id: entryId('notWatered', plan.today, WHOLE_LAWN.id),
-          kind: 'notWatered',
-          date: plan.today,
-        },
-      ],
-      'The plan starts from rain alone.',
-    );
+  const gallons = gallonsWord(
+    zonePlan.days.map(day => ({ plan: zonePlan, day })),
+    format,
+  );
+  const sheetProps = { plan, onClose: () => setSheet(undefined) };
   return (
     <>
-      {plan.askIfWatered && (
-        <Card>
-          <Text variant="heading">Was the lawn watered this week?</Text>
-          <Text>The plan knows the rain, but not your sprinkler.</Text>
-          <Columns minWidth={100}>
-            <Button label="Yes" onPress={() => setSheet('watered')} />
-            <Button label="No" onPress={sayNotWatered} />
-          </Columns>
-        </Card>
-      )}
-      <PlanNotices plan={plan} />
+      <Alerts alerts={alerts} />
       {plan.zones.length > 1 && (
         <ZonePicker
           label="Zone"
-          options={namedOptions(plan.zones.map(({ zone }) => zone))}
-          value={zonePlan.zone.id}
+          options={namedOptions(plan.zones.map(other => other.zone))}
+          value={zone.id}
           onChange={setZoneId}
         />
       )}
-      <Section title="Last week and the next">
-        <WaterChart days={zonePlan.chart} today={plan.today} />
-      </Section>
+      {(!plan.resting || zonePlan.waterIns.length > 0) && (
+        <Section
+          title="The week’s plan"
+          action={
+            gallons && (
+              <Text variant="small" tone="muted">
+                {gallons} in all
+              </Text>
+            )
+          }
+        >
+          <WeekPlan zonePlan={zonePlan} plan={plan} />
+        </Section>
+      )}
+      <Questions plan={plan} onWatered={() => setSheet('watered')} />
       {!plan.resting && (
         <>
-          <Section title={`The week’s plan for ${zonePlan.zone.name}`}>
-            <WeekPlan zonePlan={zonePlan} today={plan.today} />
-            <ZoneNotices zonePlan={zonePlan} method={plan.method} />
+          <ZoneNotices zonePlan={zonePlan} plan={plan} />
+          <Section
+            title="Water in the soil"
+            action={<Text variant="strong">{levelWord(zonePlan.soil.level)} now</Text>}
+          >
+            <SoilChart zonePlan={zonePlan} today={plan.today} />
           </Section>
-          <Section title="Today’s sum">
-            <WaterSum balance={zonePlan.balance} method={plan.method} />
+          <SprinklerNotice zonePlan={zonePlan} />
+          <Section title="Today’s numbers">
+            <WaterSum zonePlan={zonePlan} plan={plan} />
+            <WeatherGaps plan={plan} />
           </Section>
         </>
       )}
@@ -83,7 +91,7 @@ export function WaterView({ plan }: { plan: WateringPlan }): ReactElement {
         {listed.length > 0 && (
           <View>
             {listed.map(entry => (
-              <EntryRow key={entry.id} entry={entry} plan={plan} />
+              <EntryRow key={entry.id} entry={entry} today={plan.today} />
             ))}
           </View>
         )}
@@ -96,11 +104,10 @@ export function WaterView({ plan }: { plan: WateringPlan }): ReactElement {
           <Button icon="cup-water" label="Add a gauge reading" onPress={() => setSheet('gauge')} />
         </Columns>
       </Section>
-      <WaterSettings zone={zonePlan.zone} />
-      {sheet === 'watered' && (
-        <WateredSheet plan={plan} zoneId={zonePlan.zone.id} onClose={() => setSheet(undefined)} />
-      )}
-      {sheet === 'gauge' && <GaugeSheet today={plan.today} onClose={() => setSheet(undefined)} />}
+      <WaterSettings zone={zone} plan={plan} onAway={() => setSheet('away')} />
+      {sheet === 'watered' && <WateredSheet zoneId={zone.id} {...sheetProps} />}
+      {sheet === 'gauge' && <GaugeSheet {...sheetProps} />}
+      {sheet === 'away' && <AwaySheet {...sheetProps} />}
     </>
   );
 }

@@ -3,70 +3,114 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { space, themedStyles } from '../../../components/ui/theme';
-import { ConfirmSteps } from '../../../components/weather/ConfirmSteps';
-import { amountWord, cyclesSentence, PAUSE_WORDS } from '../../../components/weather/wateringWords';
-import type { Day } from '../../../types/records/fields';
+import { JOB_NAMES } from '../../../components/weather/sprayWords';
+import {
+  amountWord,
+  cyclesSentence,
+  minutesWord,
+  PAUSE_WORDS,
+  timesWord,
+} from '../../../components/weather/stepWords';
 import { formatDay } from '../../../utils/base/dates';
-import type { PlanDay } from '../../../utils/lawn/watering/planDay';
+import { dotted } from '../../../utils/base/text';
+import { addedMinutes, nextSteps, type ZoneStep } from '../../../utils/lawn/watering/nextSteps';
+import type { WateringPlan } from '../../../utils/lawn/watering/planWatering';
 import type { ZonePlan } from '../../../utils/lawn/watering/planZone';
+import { isTimerStep, type Pause } from '../../../utils/lawn/watering/step';
 import { useFormat } from '../../../utils/store/records/profile';
 import type { Format } from '../../../utils/units/format';
+import { ConfirmSteps } from './ConfirmSteps';
 
-function describe(day: PlanDay, format: Format): { icon?: IconName; title: string; note?: string } {
+interface Row {
+  icon?: IconName;
+  title: string;
+  note?: string;
+}
+
+const PAUSE_ICONS: Partial<Record<Pause, IconName>> = {
+  held: 'water-off',
+  freeze: 'snowflake',
+  rain: 'weather-rainy',
+  away: 'bag-suitcase-outline',
+  done: 'check',
+};
+
+function describe(step: ZoneStep, format: Format): Row {
+  const { day } = step;
   const amount = amountWord(day, format);
-  const note = cyclesSentence(day);
+  const minutes = day.run && minutesWord(day.run);
+  const note = day.afterRain ? 'Once the rain stops.' : cyclesSentence(day);
   switch (day.action) {
     case 'water':
       return { icon: 'water', title: `Water ${amount}`, note };
     case 'waterIn': {
       const instead = day.onTimer ? ', in place of the timer’s run' : '';
-      return { icon: 'water', title: `Water in the product, ${amount}${instead}`, note };
-    }
-    case 'timerRun':
       return {
-        icon: 'timer-outline',
-        title: day.run ? `Timer runs, ${amount}` : 'Timer runs',
+        icon: 'water',
+        title: `Water in the ${JOB_NAMES[day.job]}: ${amount}${instead}`,
         note,
       };
+    }
+    case 'newGrass':
+      return { icon: 'sprout', title: `Water ${timesWord(day.times)}: ${amount}`, note };
+    case 'timerRun':
+      return { icon: 'timer-outline', title: `Timer runs ${minutes}` };
     case 'timerCut':
+      return { icon: 'timer-edit-outline', title: `Cut the timer to ${minutes}`, note };
+    case 'timerAdd':
       return {
-        icon: 'timer-edit-outline',
-        title: `Cut the timer to ${day.run?.minutes} min`,
+        icon: 'timer-plus-outline',
+        title: `Add ${addedMinutes(step)} min, for ${minutes} in all`,
         note,
       };
     case 'timerSet':
-      return { icon: 'check', title: day.run ? `Timer set to ${amount}` : 'Timer skipped' };
+      return { icon: 'check', title: minutes ? `Timer set to ${minutes}` : 'Timer skipped' };
     case 'timerSkip':
       return { icon: 'timer-off-outline', title: 'Skip the timer', note: PAUSE_WORDS[day.why] };
     case 'none':
-      return { icon: day.why === 'held' ? 'water-off' : undefined, title: PAUSE_WORDS[day.why] };
+      return { icon: PAUSE_ICONS[day.why], title: PAUSE_WORDS[day.why] };
   }
 }
 
-export function WeekPlan({ zonePlan, today }: { zonePlan: ZonePlan; today: Day }): ReactElement {
+export function WeekPlan({
+  zonePlan,
+  plan,
+}: {
+  zonePlan: ZonePlan;
+  plan: WateringPlan;
+}): ReactElement {
   const styles = useStyles();
   const format = useFormat();
+  const answered = nextSteps(plan);
   return (
     <View testID="week-plan">
       {zonePlan.days.map(day => {
-        const { icon, title, note } = describe(day, format);
+        const step = { plan: zonePlan, day };
+        const { icon, title, note } = describe(step, format);
+        const idle = day.action === 'none';
+        const { forecastIn } = zonePlan.chart.find(({ date }) => date === day.date)!;
+        const rain = forecastIn > 0 && `${format.depthInWords(forecastIn)} of rain likely`;
+        const notes = dotted([day.changed && 'Changed since you set it', note, rain]);
+        const hasMainButton = answered.length === 1 && answered[0]!.day === day;
         return (
           <View key={day.date} style={styles.row}>
-            <Text variant="strong" tone={icon ? 'text' : 'muted'} style={styles.day}>
-              {day.date === today ? 'Today' : formatDay(day.date, 'ddd')}
+            <Text variant="strong" tone={idle ? 'muted' : 'text'} style={styles.day}>
+              {day.date === plan.today ? 'Today' : formatDay(day.date, 'ddd')}
             </Text>
-            <View style={styles.icon}>{icon && <Icon name={icon} tone="water" />}</View>
+            <View style={styles.icon}>
+              {icon && <Icon name={icon} tone={idle ? 'muted' : 'water'} />}
+            </View>
             <View style={styles.words}>
-              <Text variant={icon ? 'strong' : 'body'} tone={icon ? 'text' : 'muted'}>
+              <Text variant={idle ? 'body' : 'strong'} tone={idle ? 'muted' : 'text'}>
                 {title}
               </Text>
-              {note && (
+              {notes ? (
                 <Text variant="small" tone="muted">
-                  {note}
+                  {notes}
                 </Text>
-              )}
-              {day.onTimer && day.action !== 'waterIn' && (
-                <ConfirmSteps steps={[{ plan: zonePlan, day }]} today={today} kind="plain" />
+              ) : null}
+              {isTimerStep(day) && !hasMainButton && (
+                <ConfirmSteps steps={[step]} plan={plan} kind="plain" />
               )}
             </View>
           </View>

@@ -15,6 +15,7 @@ export interface Conditions {
   tempF: Measure;
   soilTempF: Measure;
   rainIn: Measure;
+  rainProb6h: Measure;
   rainProb24h: Measure;
   highF24h: Measure;
   rainIn48h: Measure;
@@ -44,6 +45,7 @@ export function hourConditions(hourly: readonly WeatherHour[], index: number): C
     tempF: single(hour.tempF),
     soilTempF: single(hour.soilTempF),
     rainIn: single(hour.rainIn),
+    rainProb6h: over(ahead, 6, ({ rainProb }) => rainProb, highest),
     rainProb24h: over(ahead, 24, ({ rainProb }) => rainProb, highest),
     // The 24 hours run to the instant at which the 25th begins.
     highF24h: over(ahead, 25, ({ tempF }) => tempF, highest),
@@ -61,6 +63,7 @@ export function dayConditions(ahead: readonly ForecastDay[], soilTempF: Reading)
     tempF: single(day.tmaxF),
     soilTempF: single(soilTempF),
     rainIn: single(day.rainIn),
+    rainProb6h: single(day.rainProb),
     rainProb24h: single(day.rainProb),
     highF24h: single(day.tmaxF),
     rainIn48h: over(ahead, 2, ({ rainIn }) => rainIn, total),

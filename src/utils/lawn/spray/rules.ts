@@ -21,6 +21,7 @@ export type Factor =
   | 'wind'
   | 'gusts'
   | 'rainChance'
+  | 'rainSoon'
   | 'cold'
   | 'hot'
   | 'hotLater'
@@ -56,6 +57,7 @@ const WIND_AND_TEMPERATURE: Rule[] = [
 ];
 const ANY_SPRAY = [...WIND_AND_TEMPERATURE, poor('rainChance', 'rainProb24h', '>=', rainPct, 25)];
 const DRIFT = poor('drift', 'windMph', '>=', breezeMph, 5);
+const HOT_LATER = poor('hotLater', 'highF24h', '>', hotF, 10);
 const WATERED_IN = [
   ...WIND_AND_TEMPERATURE,
   poor('washout', 'rainIn48h', '>=', washoutIn, 0.25),
@@ -64,16 +66,14 @@ const WATERED_IN = [
 
 /** Strictest first. docs/weather.md gives each rule's source. */
 export const JOB_RULES: Record<Job, readonly Rule[]> = {
-  weedKiller: [
-    ...ANY_SPRAY,
-    DRIFT,
-    poor('gusts', 'gustMph', '>', gustMph, 10),
-    poor('hotLater', 'highF24h', '>', hotF, 10),
-  ],
+  weedKiller: [...ANY_SPRAY, DRIFT, poor('gusts', 'gustMph', '>', gustMph, 10), HOT_LATER],
   anySpray: ANY_SPRAY,
+  leafFeed: [...WIND_AND_TEMPERATURE, poor('rainSoon', 'rainProb6h', '>=', rainPct, 25), HOT_LATER],
   preEmergentSpray: [...WATERED_IN, DRIFT, poor('raining', 'rainIn', '>', 0, 0.05)],
   preEmergent: WATERED_IN,
   granularFertilizer: WATERED_IN,
+  granularPestControl: WATERED_IN,
+  otherGranules: WATERED_IN,
 };
 
 /** Without repeats, strictest first. No job at all is any spray. */
@@ -84,6 +84,15 @@ export function byStrictness(jobs: readonly Job[]): [Job, ...Job[]] {
   return [strictest, ...others];
 }
 
-export function isSpread(job: Job): boolean {
-  return job === 'preEmergent' || job === 'granularFertilizer';
+/** A leaf feed needs 6 dry hours. Any other job, or a mix with one, is told of the next 24. */
+export function rainChanceRead(jobs: readonly Job[]): 'rainProb6h' | 'rainProb24h' {
+  const reads = jobs.flatMap(job => JOB_RULES[job]).map(rule => rule.reads);
+  return reads.includes('rainProb6h') && !reads.includes('rainProb24h')
+    ? 'rainProb6h'
+    : 'rainProb24h';
+}
+
+/** A season that is closed to fertilizer is closed to these. */
+export function isFeeding(job: Job): boolean {
+  return job === 'granularFertilizer' || job === 'leafFeed';
 }

@@ -34,8 +34,8 @@ describe('any spray', () => {
   });
 
   test('the reason is the worst factor, not a lesser one', () => {
-    const { limits } = verdictAt({ windMph: 12, rainProb: 100, tempF: 86 });
-    expect(limits.map(({ factor }) => factor)).toEqual(['rainChance', 'hot']);
+    const { breaches } = verdictAt({ windMph: 12, rainProb: 100, tempF: 86 });
+    expect(breaches.map(({ factor }) => factor)).toEqual(['rainChance', 'hot']);
   });
 
   test('rain counts against the 24 hours before it, and no more', () => {
@@ -70,7 +70,7 @@ describe('any spray', () => {
     expect(bestWindow(sprayDays(weather, MONDAY, ['anySpray']))).toMatchObject({
       date: '2027-06-17',
       hours: { from: 8, to: 10 },
-      verdict: { rating: 'poor', limits: [{ factor: 'wind', value: 16 }] },
+      verdict: { rating: 'poor', breaches: [{ factor: 'wind', value: 16 }] },
     });
   });
 
@@ -95,6 +95,8 @@ describe('jobs', () => {
     ['granularFertilizer', { rainProb: 100 }, 'good'],
     ['granularFertilizer', { windMph: 12 }, 'marginal'],
     ['granularFertilizer', { soilTempF: 32 }, 'poor'],
+    ['granularPestControl', { rainProb: 100 }, 'good'],
+    ['leafFeed', { windMph: 12 }, 'marginal'],
     ['preEmergent', { soilTempF: 33, rainIn: 0.01 }, 'good'],
     ['preEmergentSpray', { rainIn: 0.01 }, 'poor'],
     ['preEmergentSpray', { windMph: 10 }, 'poor'],
@@ -105,7 +107,7 @@ describe('jobs', () => {
   test('a cool morning before a hot afternoon suits any spray, but not weed killer', () => {
     const weather = weatherWith({ every: { tmaxF: 90 } });
     expect(today(weather).verdict.rating).toBe('good');
-    expect(today(weather, ['weedKiller']).verdict.limits).toMatchObject([{ factor: 'hotLater' }]);
+    expect(today(weather, ['weedKiller']).verdict.breaches).toMatchObject([{ factor: 'hotLater' }]);
   });
 
   test.each([
@@ -117,6 +119,24 @@ describe('jobs', () => {
   ])('granules before %d in of rain are %s (watered in: %s)', (inches, rating, rainWatersIn) => {
     const { verdict } = today(weatherWith({ days: { 1: rain(inches) } }), ['preEmergent']);
     expect(verdict).toMatchObject({ rating, rainWatersIn });
+  });
+
+  test('a leaf feed needs 6 dry hours and no heat within 24', () => {
+    const showers = withHours(MILD, { rainProb: 60 }, at('2027-06-14', 16));
+    expect(today(showers, ['leafFeed'])).toMatchObject({
+      hours: { from: 7, to: 11 },
+      verdict: { rating: 'good' },
+      rainProb: [5, 5],
+    });
+    expect(today(weatherWith({ every: { tmaxF: 90 } }), ['leafFeed']).verdict.rating).toBe('poor');
+  });
+
+  test('a season that is closed to fertilizer makes feeding poor, and nothing else', () => {
+    const now = Date.parse('2027-11-15T06:00-05:00');
+    const verdictFor = job => today(weatherWith({ now }), [job], now).verdict;
+    expect(verdictFor('granularFertilizer').closure).toMatchObject({ place: 'Suffolk County' });
+    const jobs = ['granularFertilizer', 'leafFeed', 'otherGranules', 'anySpray'];
+    expect(jobs.map(job => verdictFor(job).rating)).toEqual(['poor', 'poor', 'good', 'good']);
   });
 
   test('a mix must suit each of its jobs, and takes the strictest one’s name', () => {

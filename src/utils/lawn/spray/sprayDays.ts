@@ -2,13 +2,18 @@ import type { Job } from '../../../types/job';
 import type { Day } from '../../../types/records/fields';
 import type { ForecastDay, Weather, WeatherHour } from '../../../types/weather';
 import { HOUR_MS } from '../../base/dates';
+import { groupBy } from '../../base/lists';
+import { closureOn } from '../localRules/closures';
 import { comingDays } from '../weather/lawnTime';
-import { known } from '../weather/readings';
+import { known, type Reading } from '../weather/readings';
 import { dayConditions, hourConditions, type Conditions } from './conditions';
-import { verdictOn, type Verdict } from './verdict';
+import { isFeeding, rainChanceRead } from './rules';
+import { verdictOn, type Breach, type Verdict } from './verdict';
 
 export interface SprayHour extends WeatherHour {
   conditions: Conditions;
+  /** The highest chance of rain in the hours that the job needs dry. */
+  rainChance: Reading;
   verdict: Verdict;
 }
 
@@ -20,9 +25,17 @@ export interface SprayWindow {
   hours: { from: number; to: number; begun: boolean } | null;
   /** That of its worst hour. */
   verdict: Verdict;
+  /** What is wrong with the whole of its day, in the order that each begins. */
+  spoilers: Spoiler[];
   windMph: Range | null;
   tempF: Range | null;
   rainProb: Range | null;
+}
+
+/** One thing that makes some of a day's hours poor, at its worst. */
+export interface Spoiler extends Breach {
+  /** From the first of those hours to the end of the last. Null where it spoils them all. */
+  hours: { from: number; to: number } | null;
 }
 
 export interface SprayDay {
@@ -33,11 +46,27 @@ export interface SprayDay {
   window: SprayWindow | null;
 }
 
-type Rated = Pick<SprayHour, 'conditions' | 'verdict'>;
+type Rated = Pick<SprayHour, 'conditions' | 'rainChance' | 'verdict'>;
 
-function windowOf(date: Day, run: readonly Rated[], hours: SprayWindow['hours']): SprayWindow {
-  const range = (of: 'windMph' | 'tempF' | 'rainProb24h'): Range | null => {
-    const values = known(run.map(({ conditions }) => conditions[of].value));
+function spoilersOf(day: readonly SprayHour[]): Spoiler[] {
+  const broken = day
+    .filter(({ verdict }) => verdict.rating === 'poor')
+    .flatMap(({ hour, verdict }) => verdict.breaches.map(breach => ({ hour, breach })));
+  const excess = ({ value, limit }: Breach): number => Math.abs(value - limit);
+  return [...groupBy(broken, ({ breach }) => breach.factor).values()].map(alike => ({
+    ...alike.map(({ breach }) => breach).reduce((a, b) => (excess(b) > excess(a) ? b : a)),
+    hours: alike.length < day.length ? { from: alike[0]!.hour, to: alike.at(-1)!.hour + 1 } : null,
+  }));
+}
+
+function windowOf(
+  date: Day,
+  run: readonly Rated[],
+  hours: SprayWindow['hours'],
+  spoilers: Spoiler[],
+): SprayWindow {
+  const range = (read: (hour: Rated) => Reading): Range | null => {
+    const values = known(run.map(read));
     return values.length > 0 ? [Math.min(...values), Math.max(...values)] : null;
   };
   const { verdict } = run.reduce((a, b) => (b.verdict.score > a.verdict.score ? b : a));
@@ -45,9 +74,10 @@ function windowOf(date: Day, run: readonly Rated[], hours: SprayWindow['hours'])
     date,
     hours,
     verdict,
-    windMph: range('windMph'),
-    tempF: range('tempF'),
-    rainProb: range('rainProb24h'),
+    spoilers,
+    windMph: range(({ conditions }) => conditions.windMph.value),
+    tempF: range(({ conditions }) => conditions.tempF.value),
+    rainProb: range(({ rainChance }) => rainChance),
   };
 }
 
@@ -70,17 +100,21 @@ function bestRun(hours: readonly SprayHour[]): SprayHour[] {
 
 /** Each day from today, rated by its best run of two or more daylight hours still to come. */
 export function sprayDays(weather: Weather, now: number, jobs: readonly Job[]): SprayDay[] {
-  const rate = (conditions: Conditions): Rated => ({
-    conditions,
-    verdict: verdictOn(conditions, jobs),
-  });
+  const chanceRead = rainChanceRead(jobs);
   const days = comingDays(weather, now);
   const hasHours = new Set(weather.hourly.map(({ date }) => date));
   return days.map((forecast, dayIndex) => {
     const { date } = forecast;
+    const closure = jobs.some(isFeeding) ? closureOn(weather.zip, date) : null;
+    const rate = (conditions: Conditions): Rated => ({
+      conditions,
+      rainChance: conditions[chanceRead].value,
+      verdict: verdictOn(conditions, jobs, closure),
+    });
     if (!hasHours.has(date)) {
       const rated = rate(dayConditions(days.slice(dayIndex), weather.soilTempF));
-      return { forecast, hours: [], window: windowOf(date, [rated], null) };
+      const spoilers = rated.verdict.breaches.map(breach => ({ ...breach, hours: null }));
+      return { forecast, hours: [], window: windowOf(date, [rated], null, spoilers) };
     }
     const hours = weather.hourly.flatMap((hour, index) =>
       // The hour under way counts while most of it is left.
@@ -91,7 +125,7 @@ export function sprayDays(weather: Weather, now: number, jobs: readonly Job[]): 
     const run = bestRun(hours);
     const [first, last] = [run[0], run.at(-1)];
     const span = first && last && { from: first.hour, to: last.hour + 1, begun: first.at < now };
-    return { forecast, hours, window: span ? windowOf(date, run, span) : null };
+    return { forecast, hours, window: span ? windowOf(date, run, span, spoilersOf(hours)) : null };
   });
 }
 

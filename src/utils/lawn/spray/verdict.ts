@@ -1,14 +1,15 @@
 import type { Job } from '../../../types/job';
 import { exceeds, sum } from '../../base/numbers';
-import { aftercareOfJob } from '../jobs';
+import { aftercareOfJob, isSpread } from '../jobs';
+import type { Closure } from '../localRules/closures';
 import type { Conditions } from './conditions';
-import { isSpread, JOB_RULES, SPRAY_LIMITS, type Factor, type Rule } from './rules';
+import { JOB_RULES, SPRAY_LIMITS, type Factor, type Rule } from './rules';
 
 /** Best first. */
 const RATINGS = ['good', 'marginal', 'unknown', 'poor'] as const;
 export type Rating = (typeof RATINGS)[number];
 
-export interface Limit {
+export interface Breach {
   factor: Factor;
   value: number;
   limit: number;
@@ -17,10 +18,12 @@ export interface Limit {
 export interface Verdict {
   rating: Rating;
   /** The rules that gave the rating, the worst first. */
-  limits: Limit[];
+  breaches: Breach[];
   missing: Rule['reads'][];
   cautions: ('calm' | 'gusty')[];
   rainWatersIn: boolean;
+  /** A local rule bars fertilizer on that day, which makes it poor in any weather. */
+  closure: Closure | null;
   /** Lower is better. It orders hours within a rating too. */
   score: number;
 }
@@ -42,7 +45,11 @@ function cautionsOf({ windMph, gustMph }: Conditions, jobs: readonly Job[]): Ver
 }
 
 /** Rates one hour for every job at once: the worst factor wins. */
-export function verdictOn(conditions: Conditions, jobs: readonly Job[]): Verdict {
+export function verdictOn(
+  conditions: Conditions,
+  jobs: readonly Job[],
+  closure: Closure | null,
+): Verdict {
   const rules = [...new Set(jobs.flatMap(job => JOB_RULES[job]))];
   const broken = rules
     .flatMap(rule => {
@@ -60,7 +67,7 @@ export function verdictOn(conditions: Conditions, jobs: readonly Job[]): Verdict
   );
 
   let rating: Rating = 'good';
-  if (poor.length > 0) {
+  if (poor.length > 0 || closure) {
     rating = 'poor';
   } else if (missing.length > 0) {
     rating = 'unknown';
@@ -79,7 +86,7 @@ export function verdictOn(conditions: Conditions, jobs: readonly Job[]): Verdict
       : 2 * cautions.length + (rainWatersIn ? 0 : 1);
   return {
     rating,
-    limits: (rating === 'poor' ? poor : broken).map(({ factor, value, limit }) => ({
+    breaches: (rating === 'poor' ? poor : broken).map(({ factor, value, limit }) => ({
       factor,
       value,
       limit,
@@ -87,6 +94,7 @@ export function verdictOn(conditions: Conditions, jobs: readonly Job[]): Verdict
     missing,
     cautions,
     rainWatersIn,
-    score: RATINGS.indexOf(rating) * RATING_STEP + withinRating,
+    closure,
+    score: (closure ? RATINGS.length : RATINGS.indexOf(rating)) * RATING_STEP + withinRating,
   };
 }

@@ -1,69 +1,78 @@
 import type { Day } from '../../../types/records/fields';
-import type { Watering } from '../../../types/records/watering';
-import { daysBetween } from '../../base/dates';
 import { compareDays } from '../../base/lists';
-import type { Pause, PlanDay } from './planDay';
+import { sum } from '../../base/numbers';
+import type { PlanDay } from './planDay';
 import type { WateringPlan } from './planWatering';
 import type { ZonePlan } from './planZone';
+import { gallonsOf } from './runTime';
+import { isTimerStep, type Pause } from './step';
 
 export interface ZoneStep {
   plan: ZonePlan;
   day: PlanDay;
 }
 
-/** The steps that ask something of the user, the most pressing first. */
-const ASKS: readonly PlanDay['action'][] = ['waterIn', 'water', 'timerSkip', 'timerCut'];
+/** The most pressing first. A standing run asks something only where a change must be undone. */
+const ASKS: readonly PlanDay['action'][] = [
+  'waterIn',
+  'newGrass',
+  'water',
+  'timerAdd',
+  'timerSkip',
+  'timerCut',
+  'timerRun',
+];
 
-function asksAction(day: PlanDay): boolean {
-  return ASKS.includes(day.action);
+export function asksAction({ action, changed }: PlanDay): boolean {
+  return action === 'timerRun' ? changed : ASKS.includes(action);
 }
 
-/** The first thing to do, in every zone that has the same to do that day. */
-export function nextSteps({ zones }: WateringPlan): ZoneStep[] {
-  const steps = zones
+/** Everything that the week asks of the user, the soonest first. */
+export function allSteps({ zones }: WateringPlan): ZoneStep[] {
+  return zones
     .flatMap(plan => plan.days.filter(asksAction).map(day => ({ plan, day })))
     .sort(
       (a, b) =>
         compareDays(a.day.date, b.day.date) ||
         ASKS.indexOf(a.day.action) - ASKS.indexOf(b.day.action),
     );
+}
+
+/** The first thing to do, in every zone that has the same to do that day. */
+export function nextSteps(plan: WateringPlan): ZoneStep[] {
+  const steps = allSteps(plan);
   const first = steps[0]?.day;
   return steps.filter(({ day }) => day.date === first?.date && day.action === first.action);
 }
 
-/** Why nothing is asked sooner than `step`. A hold is named whenever one comes before it. */
-export function pauseBefore({
-  plan,
-  day: step,
-}: ZoneStep): { why: Pause; day: PlanDay } | undefined {
-  const pauses = plan.days.flatMap(day =>
-    day.date < step.date && day.action === 'none' && day.why !== 'morningOver'
-      ? [{ why: day.why, day }]
-      : [],
-  );
-  return pauses.filter(({ why }) => why === 'held').at(-1) ?? pauses[0];
-}
+const TELLING: readonly Pause[] = ['held', 'freeze', 'rain', 'away'];
 
-/** The same for a double tap or a second phone, so that neither counts twice. */
-export function entryId(kind: Watering['kind'], date: Day, about: string): string {
-  return `${kind}.${date}.${about}`.slice(0, 128);
+/** Why nothing is asked sooner than `step`: the last day of a telling reason, or else today's. */
+export function pauseBefore({ plan, day: step }: ZoneStep): { why: Pause; date: Day } | undefined {
+  const pauses = plan.days.flatMap(day =>
+    day.date < step.date && day.action === 'none' ? [{ why: day.why, date: day.date }] : [],
+  );
+  const telling = TELLING.find(reason => pauses.some(({ why }) => why === reason));
+  return pauses.filter(({ why }) => why === telling).at(-1) ?? pauses[0];
 }
 
 /** A change to the timer can be told ahead. A watering can be told only once it might be done. */
 export function canConfirm({ plan, day }: ZoneStep, today: Day): boolean {
-  if (day.action === 'water') {
-    const [first] = plan.days;
-    const closed = first?.action === 'none' && (first.why === 'held' || first.why === 'done');
-    return daysBetween(today, day.date) <= 1 && !closed;
+  if (isTimerStep(day)) {
+    return asksAction(day);
   }
-  return day.action === 'waterIn' ? day.date === today : asksAction(day);
+  const [first] = plan.days;
+  const missedMorning = first?.action === 'none' && first.why === 'morningOver';
+  return asksAction(day) && (day.date === today || (missedMorning && day.action !== 'waterIn'));
 }
 
-/** The entry that says a step was followed: a watering today, or a change to the timer's run. */
-export function entryFor({ plan, day }: ZoneStep, today: Day): Watering {
-  const [kind, date] = day.onTimer
-    ? (['timerRun', day.date] as const)
-    : (['watered', today] as const);
-  const zoneId = plan.zone.id;
-  return { id: entryId(kind, date, zoneId), kind, zoneId, date, inches: day.inches };
+/** How much longer the step is than the timer's standing run. */
+export function addedMinutes({ plan, day }: ZoneStep): number {
+  return day.run!.minutes - plan.zone.timer!.minutes;
+}
+
+/** To three figures, since an area and a depth are seldom known better. */
+export function gallonsFor(steps: readonly ZoneStep[]): number {
+  const gallons = sum(steps.map(({ plan, day }) => gallonsOf(day.inches, plan.zone.areaSqFt ?? 0)));
+  return Number(gallons.toPrecision(3));
 }

@@ -5,16 +5,17 @@ import type { Product } from '../../../types/records/product';
 import type { Profile } from '../../../types/records/profile';
 import type { Watering } from '../../../types/records/watering';
 import type { Weather } from '../../../types/weather';
-import { addDays } from '../../base/dates';
 import { latestBy, newestFirst } from '../../base/lists';
 import { exceeds } from '../../base/numbers';
-import { lawnTime } from '../weather/lawnTime';
+import { clamp, hundredths } from '../weather/readings';
 import { fiveDayMean } from '../weather/soil';
-import { METHODS, RUNNING_DAYS, type MethodName } from './methods';
-import { outlookOf, TODAY, WEEK, type Outlook } from './outlook';
+import { calendarOf, TODAY, WEEK, type Calendar } from './calendar';
+import { outlookOf, type Outlook, type WateringRules } from './outlook';
 import { planZone, type ZonePlan } from './planZone';
+import { inchesIn } from './rain';
+import { sprinklerRate } from './sprinklers';
 import { loggedTreatments, plannedTreatments } from './treatments';
-import type { PlanZone } from './zoneLedger';
+import type { PlanZone, WateringMethod } from './zoneWater';
 
 export const RESTING_BELOW_F = 45;
 
@@ -22,7 +23,7 @@ export const RESTING_BELOW_F = 45;
 export const WHOLE_LAWN: PlanZone = { id: 'lawn', name: 'the lawn', grassType: null };
 
 export interface LawnRecords {
-  profile: Pick<Profile, 'wateringDays' | 'wateringMethod'>;
+  profile: WateringRules & Pick<Profile, 'wateringMethod'>;
   zones: readonly PlanZone[];
   calibrations: readonly Calibration[];
   waterings: readonly Watering[];
@@ -32,15 +33,19 @@ export interface LawnRecords {
 
 export interface WateringPlan {
   today: Day;
-  method: MethodName;
+  method: WateringMethod;
   outlook: Outlook;
   /** The 5-day mean that says so: the soil's, or where that is unknown, the air's. */
   resting: { of: 'soil' | 'air'; meanF: number } | null;
+  /** A trip that is not yet over. */
+  away?: Profile['away'];
   zones: ZonePlan[];
   /** The user's entries that still count, latest first. */
   entries: Watering[];
-  /** Days in the sum with gaps in their rain, and days whose ET0 the method needs and lacks. */
+  /** Days of the last week with gaps in their rain, and with no figure for the grass's use. */
   unknownDays: { rain: number; use: number };
+  /** Rain that an old forecast gave for hours now past. It counts, though nobody saw it fall. */
+  unconfirmedRainIn: number;
   askIfWatered: boolean;
 }
 
@@ -52,53 +57,72 @@ function restingOf(weather: Weather, now: number): WateringPlan['resting'] {
     : null;
 }
 
+/**
+ * The first day whose watering the user has told of, or undefined if they have told of none.
+ * Nothing is known of the days before it, and unknown watering must not count as none.
+ */
+function firstDayToldOf(waterings: readonly Watering[], calendar: Calendar): number | undefined {
+  const earliest = (kind: Watering['kind']): number => {
+    const dates = waterings.filter(entry => entry.kind === kind).map(({ date }) => date);
+    return dates.length > 0 ? calendar.dayOf(dates.reduce((a, b) => (b < a ? b : a))) : Infinity;
+  };
+  const day = Math.min(earliest('watered'), earliest('notWatered') - (WEEK - 1));
+  return day === Infinity ? undefined : day;
+}
+
 export function planWatering(weather: Weather, now: number, records: LawnRecords): WateringPlan {
   const { profile, waterings } = records;
-  const today = lawnTime(weather, now).date;
+  const calendar = calendarOf(weather, now);
   const method = profile.wateringMethod ?? 'weeklyInch';
-  const daysBack = method === 'weeklyInch' ? WEEK - 1 : RUNNING_DAYS;
-  const since = addDays(today, -daysBack);
-  const entries = waterings.filter(({ date }) => date >= since);
+  const entries = waterings.filter(({ date }) => date >= calendar.dates[0]!);
 
   const gauges = entries.filter(entry => entry.kind === 'gauge');
-  const outlook = outlookOf(weather, now, profile.wateringDays, gauges);
+  const outlook = outlookOf(weather, calendar, profile, gauges);
   const treatments = [
-    ...loggedTreatments(outlook, records.applications, records.products),
     ...entries
       .filter(entry => entry.kind === 'plannedSpray')
-      .flatMap(spray => plannedTreatments(outlook, spray)),
+      .flatMap(spray => plannedTreatments(calendar, spray)),
+    ...loggedTreatments(calendar, records.applications, records.products),
   ];
-  const given = entries.filter(entry => entry.kind === 'watered' || entry.kind === 'timerRun');
   const tests = latestBy(records.calibrations, test => test.zoneId);
   const resting = restingOf(weather, now);
+
+  const weekStart = TODAY - (WEEK - 1);
+  const firstTold = firstDayToldOf(waterings, calendar);
+  // With no sum to fall back on, a soil that began full a week ago might never come due.
+  const firstDay = clamp(firstTold ?? (method === 'followWeather' ? 0 : weekStart), 0, weekStart);
 
   const zones = records.zones.length > 0 ? records.zones : [WHOLE_LAWN];
   const plans = zones.map(zone => {
     // What was said of the whole lawn, before it had zones, holds for each of them.
     const isHere = ({ zoneId = WHOLE_LAWN.id }: { zoneId?: string }): boolean =>
       zoneId === zone.id || zoneId === WHOLE_LAWN.id;
-    const facts = {
+    return planZone(outlook, {
       zone,
-      rateInPerHr: tests.get(zone.id)?.rateInPerHr ?? null,
-      entries: given.filter(isHere),
+      method,
+      resting: resting !== null,
+      rate: sprinklerRate(tests.get(zone.id)?.rateInPerHr, zone.sprinkler),
+      firstDay: zone.timer ? 0 : firstDay,
+      entries: entries.filter(isHere),
       treatments: treatments.filter(isHere),
-    };
-    return planZone(outlook, facts, METHODS[method], resting !== null);
+    });
   });
 
-  const summed = outlook.days.slice(TODAY - daysBack, TODAY + 2);
-  const answered = waterings.some(({ kind }) => kind === 'watered' || kind === 'notWatered');
+  const summed = outlook.days.slice(weekStart, TODAY + 2);
+  const unconfirmed = outlook.wetHours.filter(({ fallen, time }) => !fallen && time < calendar.now);
   return {
-    today,
+    today: calendar.today,
     method,
     outlook,
     resting,
+    away: profile.away && profile.away.to >= calendar.today ? profile.away : undefined,
     zones: plans,
     entries: newestFirst(entries),
     unknownDays: {
       rain: summed.filter(day => day.rainUnknown).length,
-      use: method === 'weeklyInch' ? 0 : summed.filter(day => day.et0In === null).length,
+      use: summed.filter(day => day.et0Unknown).length,
     },
-    askIfWatered: !answered && !resting && zones.some(zone => !zone.timer),
+    unconfirmedRainIn: hundredths(inchesIn(unconfirmed)),
+    askIfWatered: firstTold === undefined && !resting && zones.some(zone => !zone.timer),
   };
 }

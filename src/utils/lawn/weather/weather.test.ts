@@ -62,8 +62,20 @@ describe('soil', () => {
     [65, 'tooWarm', 'inRange'],
     [65.1, 'tooWarm', 'tooWarm'],
   ])('at %d °F it is %s for pre-emergent and %s for seed', (soilTempF, preEmergent, seeding) => {
-    const { hints } = soilOf(withHours(weatherWith(), { soilTempF }), MONDAY);
+    const { hints } = soilOf(
+      withHours(weatherWith({ every: { tminF: 40 } }), { soilTempF }),
+      MONDAY,
+    );
     expect(hints).toEqual({ preEmergent, seeding });
+  });
+
+  test.each([
+    [19, 'inRange'],
+    [20, 'sprouting'],
+    [36, 'sprouted'],
+  ])('after %i days of 10 GDD, soil at 52 °F is %s for pre-emergent', (days, hint) => {
+    const [weather, now] = tenADay(addDays('2027-01-01', days));
+    expect(soilOf(withHours(weather, { soilTempF: 52 }), now).hints.preEmergent).toBe(hint);
   });
 
   test('the mean is of the last 120 hours', () => {

@@ -1,19 +1,18 @@
 import React, { useState, type ReactElement, type ReactNode } from 'react';
-import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
 import { Sheet } from '../../../components/ui/Sheet';
 import { dayWord } from '../../../components/weather/timeWords';
-import { useWateringEntries } from '../../../components/weather/useWatering';
 import type { Day } from '../../../types/records/fields';
-import type { Watering } from '../../../types/records/watering';
 import { addDays, daysFrom } from '../../../utils/base/dates';
-import type { Option } from '../../../utils/device/OptionPicker';
 import { capital } from '../../../utils/base/text';
+import type { Option } from '../../../utils/device/OptionPicker';
+import { WEEK } from '../../../utils/lawn/watering/calendar';
 
 /** The days that the weekly sum covers, latest first. */
 export function recentDayOptions(today: Day): Option<Day>[] {
-  return daysFrom(addDays(today, -6), today)
+  return daysFrom(addDays(today, 1 - WEEK), today)
     .reverse()
     .map(date => ({ value: date, label: capital(dayWord(date, today)) }));
 }
@@ -21,20 +20,21 @@ export function recentDayOptions(today: Day): Option<Day>[] {
 interface Props<Values extends FieldValues, Saved> {
   title: string;
   form: UseFormReturn<Values, unknown, Saved>;
-  entriesOf(saved: Saved): Watering[];
+  /** Resolves to whether it worked. */
+  onSave(saved: Saved): Promise<boolean>;
   onClose(): void;
   children: ReactNode;
 }
 
-/** A short form that adds to the plan's entries. It stays open if they can't be saved. */
-export function EntrySheet<Values extends FieldValues, Saved>(
+/** A short form that tells the plan something. It stays open if that can't be saved. */
+export function FormSheet<Values extends FieldValues, Saved>(
   props: Props<Values, Saved>,
 ): ReactElement {
-  const { title, form, entriesOf, onClose, children } = props;
-  const entries = useWateringEntries();
+  const { title, form, onSave, onClose, children } = props;
+  const { isSubmitting } = useFormState({ control: form.control });
   const [failed, setFailed] = useState(false);
   const save = form.handleSubmit(async saved =>
-    (await entries.add(entriesOf(saved), 'The plan now counts it.')) ? onClose() : setFailed(true),
+    (await onSave(saved)) ? onClose() : setFailed(true),
   );
   return (
     <Sheet
@@ -43,7 +43,7 @@ export function EntrySheet<Values extends FieldValues, Saved>(
       buttons={
         <>
           <Button label="Cancel" onPress={onClose} />
-          <Button kind="main" label="Save" busy={form.formState.isSubmitting} onPress={save} />
+          <Button kind="main" label="Save" busy={isSubmitting} onPress={save} />
         </>
       }
     >
