@@ -1,19 +1,8 @@
-import React, { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import React, { type ReactElement } from 'react';
 import type { Zone } from '../../types/records/zone';
-import { plural } from '../../utils/base/text';
 import { useToday } from '../../utils/device/useNow';
 import { conflictsOf, type Applied } from '../../utils/lawn/localRules/conflicts';
-import { useFormat } from '../../utils/store/records/profile';
-import { Button } from '../ui/Button';
-import { Icon } from '../ui/Icon';
-import { Sheet } from '../ui/Sheet';
-import { Tappable } from '../ui/Tappable';
-import { Text } from '../ui/Text';
-import { shape, space, themedStyles } from '../ui/theme';
-import { useToast } from '../ui/Toast';
-import { RuleList } from './RuleList';
-import { ANSWERS, ruleWords } from './ruleWords';
+import { RuleLine } from './RuleLine';
 import { useLocalRules } from './useLocalRules';
 
 interface Props {
@@ -21,67 +10,8 @@ interface Props {
   zones: readonly Zone[];
 }
 
-const ICON_SIZE = 20;
-
 /** One calm line when an application, made today, runs into a local rule. Nothing otherwise. */
-export function LocalRuleLine({ applied, zones }: Props): ReactElement {
-  const styles = useStyles();
-  const format = useFormat();
-  const toast = useToast();
-  const [reading, setReading] = useState(false);
-  const { rules, exceptionTo, answer } = useLocalRules(zones);
-  const conflicts = conflictsOf(applied, rules, useToday());
-  const [rule, ...others] = conflicts.filter(conflict => !exceptionTo(conflict));
-  const answerLabel = rule && ANSWERS[rule.kind];
-  const close = (): void => setReading(false);
-  return (
-    <>
-      {rule && (
-        <View style={styles.box}>
-          <Tappable onPress={() => setReading(true)} style={styles.line}>
-            <Icon name="scale-balance" tone="water" size={ICON_SIZE} />
-            <Text variant="small" style={styles.words}>
-              {`${ruleWords(rule, format)} `}
-              <Text variant="label" tone="water">
-                {others.length > 0 ? `See ${plural(others.length, 'more rule')}` : 'See the rule'}
-              </Text>
-            </Text>
-            <Icon name="chevron-right" tone="water" />
-          </Tappable>
-          {answerLabel && (
-            <View style={styles.answer}>
-              <Button
-                kind="plain"
-                label={answerLabel}
-                onPress={() => {
-                  answer(rule, true);
-                  toast('Got it.', { label: 'Undo', onPress: () => answer(rule, false) });
-                }}
-              />
-            </View>
-          )}
-        </View>
-      )}
-      {reading && (
-        <Sheet
-          title="Local rules"
-          onDismiss={close}
-          buttons={<Button label="Close" onPress={close} />}
-        >
-          <RuleList rules={conflicts} zones={zones} />
-        </Sheet>
-      )}
-    </>
-  );
+export function LocalRuleLine({ applied, zones }: Props): ReactElement | null {
+  const conflicts = conflictsOf(applied, useLocalRules(zones).rules, useToday());
+  return conflicts.length > 0 ? <RuleLine conflicts={conflicts} zones={zones} /> : null;
 }
-
-const useStyles = themedStyles(colors => ({
-  box: {
-    paddingHorizontal: space.s + 2,
-    borderRadius: shape.radius,
-    backgroundColor: colors.waterGround,
-  },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingVertical: space.s },
-  words: { flex: 1 },
-  answer: { marginLeft: ICON_SIZE + space.s },
-}));

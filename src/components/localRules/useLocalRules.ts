@@ -1,4 +1,3 @@
-import type { Day } from '../../types/records/fields';
 import type { Zone } from '../../types/records/zone';
 import { useToday } from '../../utils/device/useNow';
 import { exceptionTo, type Exception } from '../../utils/lawn/localRules/exceptions';
@@ -15,7 +14,7 @@ interface LocalRules {
   answer(rule: LocalRule, setAside: boolean): void;
 }
 
-export function useLocalRules(zones: readonly (Zone & { planting?: { date: Day } })[]): LocalRules {
+export function useLocalRules(zones: readonly Zone[]): LocalRules {
   const today = useToday();
   const zip = useProfile()?.zip ?? '';
   const [answers, update] = usePersisted(persistedRuleAnswers);
