@@ -1,16 +1,17 @@
-import React, { memo } from 'react';
+import React, { type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Day } from '../../types/records/fields';
 import { jobOf } from '../../utils/lawn/jobs';
-import { dismissalOf, stateOf, type Due } from '../../utils/lawn/log/reminders';
+import { dismissalsOf, productsDue, stateOf, type Due } from '../../utils/lawn/log/reminders';
 import { useWrite } from '../../utils/store/records/write';
+import { useReopen } from '../calculator/useReopen';
 import { IconButton } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { useAttempt, useToast } from '../ui/Toast';
 import { useNavigate } from '../useNavigate';
 import { SprayWindowLine } from '../weather/SprayWindowLine';
-import { dueTitle, dueWhen } from './reminderWords';
+import { dueTitleOn, dueWhen, waitingLines } from './reminderWords';
 
 const LOOKS = {
   scheduled: { icon: 'calendar-clock', tone: 'muted' },
@@ -18,40 +19,58 @@ const LOOKS = {
   overdue: { icon: 'bell-alert', tone: 'danger' },
 } as const;
 
-/** A tap logs the job. */
-export const ReminderRow = memo(({ due, today }: { due: Due; today: Day }) => {
+/** A tap logs the job, or opens a mix to be made again. */
+export function ReminderRow({ due, today }: { due: Due; today: Day }): ReactElement {
   const navigation = useNavigate();
+  const reopen = useReopen();
   const write = useWrite();
   const attempt = useAttempt();
   const toast = useToast();
   const state = stateOf(due, today);
-  const title = dueTitle(due);
-  const save = (deleted: boolean): Promise<boolean> =>
-    attempt(() => write({ type: 'reminder', data: dismissalOf(due), deleted }));
+  const title = dueTitleOn(due, today);
+
+  const saveDismissals = (deleted: boolean): Promise<boolean> =>
+    attempt(() =>
+      write(
+        ...dismissalsOf(due, today).map(data => ({ type: 'reminder' as const, data, deleted })),
+      ),
+    );
   const dismiss = async (): Promise<void> => {
-    if (await save(false)) {
-      toast('Dismissed.', { label: 'Undo', onPress: () => save(true) });
+    if (await saveDismissals(false)) {
+      toast('Dismissed.', { label: 'Undo', onPress: () => saveDismissals(true) });
     }
   };
-  const log = (): void =>
-    due.targetType === 'tree'
-      ? navigation.navigate('CareEdit', { treeId: due.tree.id, type: due.care })
-      : navigation.navigate('LogApplication', { productId: due.product.id, zoneId: due.zone.id });
+  const open = (): void => {
+    if (due.targetType === 'tree') {
+      navigation.navigate('CareEdit', { treeId: due.tree.id, type: due.care });
+    } else if (due.logs.length > 1) {
+      reopen(due.logs);
+    } else {
+      const { productId, zoneId } = due.logs[0]!;
+      navigation.navigate('LogApplication', { productId, zoneId });
+    }
+  };
+
   return (
     <View>
       <ListRow
         title={title}
         icon={LOOKS[state].icon}
-        onPress={log}
+        onPress={open}
         trailing={<IconButton icon="close" label={`Dismiss ${title}`} onPress={dismiss} />}
       >
         <Text variant="small" tone={LOOKS[state].tone}>
           {dueWhen(due, today)}
         </Text>
+        {waitingLines(due, today).map(line => (
+          <Text key={line} variant="small" tone="muted">
+            {line}
+          </Text>
+        ))}
       </ListRow>
       {state !== 'scheduled' && due.targetType === 'application' && (
-        <SprayWindowLine jobs={[jobOf(due.product)]} />
+        <SprayWindowLine jobs={productsDue(due, today).map(jobOf)} />
       )}
     </View>
   );
-});
+}

@@ -1,8 +1,9 @@
 import type { Day } from '../../types/records/fields';
 import type { CareType, Tree } from '../../types/records/tree';
 import { daysBetween, formatDay } from '../../utils/base/dates';
-import { stateOf, type Due } from '../../utils/lawn/log/reminders';
-import { plural } from '../../utils/base/text';
+import { unique } from '../../utils/base/lists';
+import { listOf, plural } from '../../utils/base/text';
+import { productsDue, stateOf, waitingParts, type Due } from '../../utils/lawn/log/reminders';
 
 const CARE_VERBS: Record<CareType, string> = {
   water: 'Water',
@@ -15,10 +16,29 @@ export function treeName({ nickname, commonName }: Tree): string {
   return nickname || commonName;
 }
 
-export function dueTitle(due: Due): string {
+const namesOf = (records: readonly { name: string }[]): string =>
+  listOf(records.map(({ name }) => name));
+
+/** More of a mix falls due as the days pass. */
+export function dueTitleOn(due: Due, day: Day): string {
   return due.targetType === 'tree'
     ? `${CARE_VERBS[due.care]} ${treeName(due.tree)}`
-    : `${due.product.name} on ${due.zone.name}`;
+    : `${namesOf(productsDue(due, day))} on ${namesOf(due.zones)}`;
+}
+
+export function dueTitle(due: Due): string {
+  return dueTitleOn(due, due.dueDate);
+}
+
+export function waitingLines(due: Due, today: Day): string[] {
+  return due.targetType === 'tree'
+    ? []
+    : unique(
+        waitingParts(due, today).map(
+          ({ product, dueDate }) =>
+            `Leave ${product.name} out of the mix until ${formatDay(dueDate)}.`,
+        ),
+      );
 }
 
 export function dueWhen(due: Due, today: Day): string {

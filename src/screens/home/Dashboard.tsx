@@ -1,4 +1,4 @@
-import React, { useMemo, type ReactElement } from 'react';
+import React, { type ReactElement } from 'react';
 import { View } from 'react-native';
 import { loggedAmount } from '../../components/product/productWords';
 import { NotificationsOff } from '../../components/reminders/NotificationsOff';
@@ -60,7 +60,7 @@ export function LastApplications(): ReactElement {
   const zones = useActiveZones();
   const logs = useRecords('application');
   const products = useAppSelector(selectProductsById);
-  const latest = useMemo(() => lastApplications(logs), [logs]);
+  const latest = lastApplications(logs);
   const nameOf = (log: Application): string =>
     products.get(log.productId)?.name ?? 'Unknown product';
   return (

@@ -4,53 +4,41 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { useNavigate } from '../../components/useNavigate';
 import type { ScreenProps } from '../../types/routes';
-import { useToday } from '../../utils/device/useNow';
+import { blankLogValues, valuesOfDraft } from '../../utils/drafts/log/logValues';
 import { useAppSelector } from '../../utils/store/hooks';
 import { persistedLogDraft } from '../../utils/store/log/logDraft';
-import { selectProducts, useActiveZones } from '../../utils/store/records/productsAndZones';
-import { blankRow, rowsOfDraft, treatedEntry } from './logForm';
 import { LogFormScreen } from './LogFormScreen';
+import { useLogContext } from './useLogContext';
 
 const TITLE = 'Log Application';
 
 export function LogApplicationScreen({
-  route: { params },
+  route: { params = {} },
 }: ScreenProps<'LogApplication'>): ReactElement {
   const navigation = useNavigate();
-  const today = useToday();
-  const products = useAppSelector(selectProducts);
-  const allZones = useActiveZones();
+  const context = useLogContext();
   const draft = useAppSelector(state =>
-    params?.from === 'calculator' ? persistedLogDraft.select(state) : null,
+    params.from === 'calculator' ? persistedLogDraft.select(state) : null,
   );
-  if (!draft && products.every(product => product.archived)) {
-    return (
-      <Screen title={TITLE}>
-        <EmptyState
-          icon="sack"
-          title="No products yet"
-          text="Add the product first, or tap “Log this” in the calculator."
-        >
-          <Button
-            kind="main"
-            label="Add a product"
-            onPress={() => navigation.navigate('ProductEdit')}
-          />
-        </EmptyState>
-      </Screen>
-    );
+  if (draft) {
+    return <LogFormScreen title={TITLE} start={valuesOfDraft(draft, context)} draft={draft} />;
   }
-  const wanted = draft?.zoneIds ?? [params?.zoneId];
-  const zones =
-    allZones.length === 1 ? allZones : allZones.filter(zone => wanted.includes(zone.id));
-  const start = {
-    rows: draft
-      ? rowsOfDraft(draft, products)
-      : [blankRow(products.find(product => product.id === params?.productId))],
-    zoneIds: zones.map(zone => zone.id),
-    areaSqFt: treatedEntry(draft?.areaSqFt, zones),
-    date: today,
-    notes: '',
-  };
-  return <LogFormScreen title={TITLE} start={start} />;
+  if ([...context.products.values()].some(product => !product.archived)) {
+    return <LogFormScreen title={TITLE} start={blankLogValues(params, context)} />;
+  }
+  return (
+    <Screen title={TITLE}>
+      <EmptyState
+        icon="sack"
+        title="No products yet"
+        text="Add the product first, or tap “Log this” in the calculator."
+      >
+        <Button
+          kind="main"
+          label="Add a product"
+          onPress={() => navigation.navigate('ProductEdit')}
+        />
+      </EmptyState>
+    </Screen>
+  );
 }

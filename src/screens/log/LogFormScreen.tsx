@@ -1,119 +1,63 @@
-import React, { useMemo, type ReactElement, type ReactNode } from 'react';
+import React, { type ReactElement, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { overLimitWords } from '../../components/calculator/problemWords';
 import { namedOptions } from '../../components/fields/options';
-import { FormAnyOf, FormDay, FormQuantity, FormText } from '../../components/form/FormFields';
+import { FormAnyOf, FormDay, FormText } from '../../components/form/FormFields';
 import { FormScreen } from '../../components/form/FormScreen';
+import { FormArea } from '../../components/form/PlaceFields';
 import { useRecordForm } from '../../components/form/useRecordForm';
-import { useConfirm } from '../../components/ui/Confirm';
 import { Notice } from '../../components/ui/Notice';
-import { useToast } from '../../components/ui/Toast';
-import type { RecordChange } from '../../types/records';
-import type { Application } from '../../types/records/application';
-import { formatDay } from '../../utils/base/dates';
-import { tooCloseTo } from '../../utils/lawn/log/applications';
-import { isOverNitrogenLimit } from '../../utils/lawn/nutrients';
-import { seasonIdOf } from '../../utils/lawn/seasons';
-import { useAppSelector } from '../../utils/store/hooks';
-import { selectActiveSeasonYear, selectClosedSeason } from '../../utils/store/log/seasons';
-import { selectProductsById, selectZonesById } from '../../utils/store/records/productsAndZones';
-import { useFormat } from '../../utils/store/records/profile';
-import { useRecords, useRefusal } from '../../utils/store/records/selectors';
-import { useWrite } from '../../utils/store/records/write';
-import { AREA_UNITS } from '../../utils/units/units';
-import { changesOf, previewOf, type Context } from './logEntries';
-import { loggedOf, logSchema, type Logged, type LogValues } from './logForm';
+import { NewGrassNotice } from '../../components/weather/NewGrassNotice';
+import type { LogDraft } from '../../types/logDraft';
+import { yearOf } from '../../utils/base/dates';
+import { logSchema, logToCheck } from '../../utils/drafts/log/checkLog';
+import type { LogValues } from '../../utils/drafts/log/logValues';
+import { productWarnings } from '../../utils/drafts/log/logWarnings';
+import { productOfRow, readLog } from '../../utils/drafts/log/readLog';
+import { jobOf } from '../../utils/lawn/jobs';
+import { closedSeasonOf, firstOpenYear } from '../../utils/lawn/seasons';
+import { useRefusal } from '../../utils/store/records/selectors';
 import { LogRowFields } from './LogRowFields';
+import { OverdoseNotices } from './OverdoseNotices';
+import { useLogContext } from './useLogContext';
+import { useSaveLog } from './useSaveLog';
 
 interface Props {
   title: string;
   start: LogValues;
-  editing?: Application;
+  /** The calculation that `start` was made from. */
+  draft?: LogDraft;
   onDelete?(): Promise<boolean>;
   children?: ReactNode;
 }
 
-/** A sentence for each entry that the double-apply guard stops. */
-function guardLines(
-  changes: RecordChange[],
-  logs: readonly Application[],
-  { products, zones, editing }: Context,
-): string[] {
-  return changes.flatMap(({ type, data }) => {
-    const product = type === 'application' && products.get(data.productId);
-    // Mending a note or an amount is no second application.
-    const unmoved =
-      product &&
-      editing?.date === data.date &&
-      editing.productId === data.productId &&
-      editing.zoneId === data.zoneId;
-    const other =
-      product &&
-      !unmoved &&
-      tooCloseTo({ ...data, id: editing?.id ?? data.id }, product.reapplyDays, logs);
-    if (!other) {
-      return [];
-    }
-    const interval = product.reapplyDays ? ` Its interval is ${product.reapplyDays} days.` : '';
-    return `${product.name} was also logged on ${zones.get(other.zoneId)?.name} on ${formatDay(other.date)}.${interval}`;
-  });
-}
+export function LogFormScreen({ title, start, draft, onDelete, children }: Props): ReactElement {
+  const context = useLogContext();
+  const save = useSaveLog(context, draft);
+  const form = useRecordForm(logSchema, start, typed => logToCheck(typed, context));
+  const values = useWatch({ control: form.control }) as LogValues;
+  const reading = readLog(values, context);
+  const warnings = productWarnings(reading, context);
+  const products = values.rows
+    .filter(row => !row.leftOut)
+    .flatMap(row => productOfRow(row, context.products) ?? []);
 
-export function LogFormScreen({ title, start, editing, onDelete, children }: Props): ReactElement {
-  const format = useFormat();
-  const write = useWrite();
-  const confirm = useConfirm();
-  const toast = useToast();
-  const logs = useRecords('application');
-  const products = useAppSelector(selectProductsById);
-  const zones = useAppSelector(selectZonesById);
-  const closed = useAppSelector(state => selectClosedSeason(state, editing?.seasonId));
-  const context = {
-    products,
-    zones,
-    editing,
-    seasonId: seasonIdOf(useAppSelector(selectActiveSeasonYear)),
-  };
-  const form = useRecordForm(logSchema, start, values => loggedOf(values, products));
-  const [rows, zoneIds, areaSqFt] = useWatch({
-    control: form.control,
-    name: ['rows', 'zoneIds', 'areaSqFt'],
-  });
-  const preview = previewOf({ ...start, rows, zoneIds, areaSqFt }, context);
-  const zoneOptions = useMemo(
-    () =>
-      namedOptions(
-        [...zones.values()].filter(zone => !zone.archived || zone.id === editing?.zoneId),
-      ),
-    [editing, zones],
+  const opened = values.rows[0]!.saved;
+  const refusal = useRefusal('application', opened?.id);
+  const closed = opened && closedSeasonOf(opened, context.closed);
+  const year = yearOf(values.date);
+  const seasonYear = firstOpenYear(year, context.closed);
+  const zoneOptions = namedOptions(
+    [...context.zones.values()].filter(zone => !zone.archived || zone.id === opened?.zoneId),
   );
-
-  const save = async (logged: Logged): Promise<boolean> => {
-    const changes = changesOf(logged, preview, context);
-    const lines = guardLines(changes, logs, context);
-    if (
-      lines.length > 0 &&
-      !(await confirm({
-        title: 'Apply it twice?',
-        text: lines.join('\n\n'),
-        confirm: 'Log anyway',
-      }))
-    ) {
-      return false;
-    }
-    await write(...changes);
-    toast(editing ? 'Saved.' : 'Logged.');
-    return true;
-  };
 
   return (
     <FormScreen
       title={title}
       form={form}
-      onSave={save}
+      onSave={() => save(form.getValues())}
       onDelete={onDelete}
-      refusal={useRefusal('application', editing?.id)}
-      readOnly={closed !== undefined}
+      refusal={refusal}
+      readOnly={Boolean(closed)}
     >
       {closed && (
         <Notice
@@ -122,14 +66,14 @@ export function LogFormScreen({ title, start, editing, onDelete, children }: Pro
         />
       )}
       {children}
-      {rows.map((row, index) => (
+      {values.rows.map((row, index) => (
         <LogRowFields
           key={index}
           index={index}
           row={row}
-          numbered={rows.length > 1}
-          products={products}
-          dose={preview.doses[index] ?? null}
+          inMix={values.rows.length > 1}
+          products={context.products}
+          warnings={warnings.filter(warning => warning.index === index)}
         />
       ))}
       <FormAnyOf
@@ -138,14 +82,24 @@ export function LogFormScreen({ title, start, editing, onDelete, children }: Pro
         options={zoneOptions}
         hint={zoneOptions.length === 0 ? 'Add a zone first, under More.' : undefined}
       />
-      {isOverNitrogenLimit(preview.nLbPer1k) && (
-        <Notice tone="danger" text={overLimitWords(preview.nLbPer1k, format)} />
+      <OverdoseNotices rows={reading.rows} warnings={warnings} />
+      {values.zoneIds.length > 0 && (
+        <NewGrassNotice zoneIds={values.zoneIds} jobs={products.map(jobOf)} date={values.date} />
       )}
-      <FormDay name="date" label="Date" />
-      <FormQuantity
+      <FormDay
+        name="date"
+        label="Date"
+        hint={opened?.mixId ? 'A new date moves the whole mix, on all of its zones.' : undefined}
+      />
+      {!closed && seasonYear > year && (
+        <Notice
+          tone="water"
+          text={`The ${year} season is closed, so this entry goes in ${seasonYear}’s.`}
+        />
+      )}
+      <FormArea
         name="areaSqFt"
         label="Area treated"
-        units={AREA_UNITS}
         hint="Leave it blank for all of the zones picked."
       />
       <FormText name="notes" label="Notes" multiline />

@@ -1,76 +1,100 @@
-import React, { useEffect, useMemo, type ReactElement } from 'react';
+import React, { useEffect, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { warningWords } from '../../components/calculator/problemWords';
 import { namedOptions } from '../../components/fields/options';
-import { FormNumber, FormQuantity, FormSelect, FormText } from '../../components/form/FormFields';
+import {
+  FormCheck,
+  FormNumber,
+  FormQuantity,
+  FormSelect,
+  FormText,
+} from '../../components/form/FormFields';
 import { Card, Stack } from '../../components/ui/Layout';
 import { Notice } from '../../components/ui/Notice';
 import type { Product } from '../../types/records/product';
-import { materialOfProduct } from '../../utils/lawn/productRecord';
-import { amountUnits, hasUnitIn } from '../../utils/product/fieldUnits';
+import {
+  blankAmount,
+  NEW_PRODUCT,
+  type LogRowValues,
+  type LogValues,
+} from '../../utils/drafts/log/logValues';
+import type { ProductWarning } from '../../utils/drafts/log/logWarnings';
+import { unitsOfRow } from '../../utils/drafts/log/readLog';
+import { lookalikes } from '../../utils/lawn/log/identity';
 import { useFormat } from '../../utils/store/records/profile';
-import { entryOf } from '../../utils/units/entries';
-import { WEIGHT_UNITS } from '../../utils/units/units';
-import type { CheckedRow } from './logEntries';
-import { labelOf, NEW_PRODUCT, type LogValues, type RowValues } from './logForm';
+import { productWarningWords } from './logFormWords';
 
 interface Props {
   index: number;
-  row: RowValues;
-  /** Numbers the labels in a mix. */
-  numbered: boolean;
+  row: LogRowValues;
+  /** In a mix the labels are numbered, and a row can be left out. */
+  inMix: boolean;
   products: ReadonlyMap<string, Product>;
-  dose: CheckedRow | null;
+  warnings: readonly ProductWarning[];
 }
 
-export function LogRowFields({ index, row, numbered, products, dose }: Props): ReactElement {
+function whichProductHint(
+  { productId, calculated }: LogRowValues,
+  library: readonly Product[],
+): string | undefined {
+  const alike = productId === null && calculated ? lookalikes(calculated.product, library) : [];
+  return alike.length > 0
+    ? `This looks like ${alike[0]!.name}, but many products share an N-P-K. Pick the one you used, or save it as a new product.`
+    : undefined;
+}
+
+export function LogRowFields({ index, row, inMix, products, warnings }: Props): ReactElement {
   const format = useFormat();
   const { setValue } = useFormContext<LogValues>();
-  const label = labelOf(row, products);
-  const units = label ? amountUnits(label) : WEIGHT_UNITS;
-  const number = numbered ? ` ${index + 1}` : '';
-  const typed = row.calculated !== null;
-  const options = useMemo(
-    () => [
-      ...(typed ? [{ value: NEW_PRODUCT, label: 'Save as a new product' }] : []),
-      ...namedOptions(
-        [...products.values()].filter(({ id, archived }) => !archived || id === row.productId),
-      ),
-    ],
-    [products, row.productId, typed],
-  );
+  const path = `rows.${index}` as const;
+  const number = inMix ? ` ${index + 1}` : '';
+  const library = [...products.values()];
+  const options = [
+    ...(row.calculated ? [{ value: NEW_PRODUCT, label: 'Save as a new product' }] : []),
+    ...namedOptions(library.filter(({ id, archived }) => !archived || id === row.productId)),
+  ];
+
   // Picking a liquid turns an empty "lb" into "fl oz". A typed amount keeps asking for its unit.
-  const needsUnit = row.amount.typed === '' && !hasUnitIn(row.amount, units);
+  const units = unitsOfRow(row, products);
+  const needsUnit = row.amount.typed === '' && !units.some(unit => unit === row.amount.unit);
+  const weighed = units.includes('lb');
   useEffect(() => {
     if (needsUnit) {
-      setValue(`rows.${index}.amount`, entryOf(null, units === WEIGHT_UNITS ? 'lb' : 'floz'));
+      setValue(`${path}.amount`, blankAmount(weighed));
     }
-  }, [index, needsUnit, setValue, units]);
+  }, [needsUnit, path, setValue, weighed]);
 
-  const Group = numbered ? Card : Stack;
+  const Group = inMix ? Card : Stack;
   return (
     <Group>
-      <FormSelect name={`rows.${index}.productId`} label={`Product${number}`} options={options} />
-      {row.productId === NEW_PRODUCT && (
+      <FormSelect
+        name={`${path}.productId`}
+        label={`Product${number}`}
+        options={options}
+        hint={whichProductHint(row, library)}
+      />
+      {!row.leftOut && row.productId === NEW_PRODUCT && (
         <>
-          <FormText name={`rows.${index}.name`} label={`Name${number}`} />
+          <FormText name={`${path}.name`} label={`Name${number}`} />
           <FormNumber
-            name={`rows.${index}.reapplyDays`}
+            name={`${path}.reapplyDays`}
             label={`Reapply${number} every`}
             suffix="days"
             hint="Leave it blank for no reminder."
           />
         </>
       )}
-      <FormQuantity
-        name={`rows.${index}.amount`}
-        label={`Amount${number} used`}
-        fractions
-        units={units}
-      />
-      {dose?.aboveLabel && (
-        <Notice {...warningWords(dose.aboveLabel, materialOfProduct(dose.label), format)} />
+      {!row.leftOut && (
+        <FormQuantity
+          name={`${path}.amount`}
+          label={`Amount${number} used`}
+          fractions
+          units={units}
+        />
       )}
+      {warnings.map((warning, at) => (
+        <Notice key={at} {...productWarningWords(warning, format)} />
+      ))}
+      {inMix && <FormCheck name={`${path}.leftOut`} label={`Leave out product${number}`} />}
     </Group>
   );
 }

@@ -1,11 +1,12 @@
 import { unparse } from 'papaparse';
+import { NUTRIENT_NAMES } from '../../components/product/nutrientWords';
 import { CATEGORY_LABELS } from '../../components/product/productWords';
-import type { Application } from '../../types/records/application';
-import type { Product } from '../../types/records/product';
+import { MINOR_NUTRIENTS, NPK, type Nutrient } from '../../types/nutrients';
+import { deliveredField, type Application } from '../../types/records/application';
 import type { UnitSystem } from '../../types/records/profile';
-import type { Zone } from '../../types/records/zone';
 import { newestFirst } from '../../utils/base/lists';
 import { isWeight, storedAmount } from '../../utils/lawn/log/amounts';
+import type { Names } from '../../utils/lawn/log/seasonNames';
 import { fromStored, UNITS, type UnitId } from '../../utils/units/units';
 
 const UNITS_BY_SYSTEM = {
@@ -18,48 +19,48 @@ const BYTE_ORDER_MARK = '\ufeff';
 // The library's own pattern misses a formula that runs over several lines.
 const FORMULA = /^\s*[=+\-@]|^[\t\r]/;
 
-const figure = (stored: number, unit: UnitId): number =>
-  Number(fromStored(stored, unit).toPrecision(6));
+type Column = [title: string, cellOf: (log: Application) => string | number];
+
+const figure = (stored: number | undefined, unit: UnitId): number | '' =>
+  stored === undefined ? '' : Number(fromStored(stored, unit).toPrecision(6));
 /** A spreadsheet would turn a product named 10-10-10 into a date. */
-const productName = (name: string): string => name.replace(/^[\d.]+-[\d.]+-[\d.]+$/, 'NPK $&');
+const notADate = (name: string): string => name.replace(/^[\d.]+-[\d.]+-[\d.]+$/, 'NPK $&');
 
 export function seasonCsv(
   logs: readonly Application[],
-  products: ReadonlyMap<string, Product>,
-  zones: ReadonlyMap<string, Zone>,
+  { products, zones }: Names,
   system: UnitSystem,
 ): string {
   const units = UNITS_BY_SYSTEM[system];
-  const nutrients = ['N', 'P2O5', 'K2O'].map(name => `${name} (${UNITS[units.nutrient].label})`);
-  const header = [
-    'Date',
-    'Product',
-    'Category',
-    'Zone',
-    `Area (${UNITS[units.area].label})`,
-    'Amount',
-    'Amount unit',
-    ...nutrients,
-    'Notes',
+  const amountUnit = (log: Application): UnitId =>
+    isWeight(log.amountUnit) ? units.weight : units.volume;
+  const nutrientColumn = (nutrient: Nutrient): Column => [
+    // With plain digits for the subscripts.
+    `${NUTRIENT_NAMES[nutrient].normalize('NFKD')} (${UNITS[units.nutrient].label})`,
+    log => {
+      const lbPer1k = log[deliveredField(nutrient)];
+      return lbPer1k === null ? 'unknown' : figure(lbPer1k, units.nutrient);
+    },
   ];
+  const given = MINOR_NUTRIENTS.filter(nutrient =>
+    logs.some(log => log[deliveredField(nutrient)] !== undefined),
+  );
+  const columns: Column[] = [
+    ['Date', log => log.date],
+    ['Product', log => notADate(products.get(log.productId)?.name ?? 'Unknown')],
+    ['Category', log => CATEGORY_LABELS[products.get(log.productId)?.category ?? 'other']],
+    ['Zone', log => zones.get(log.zoneId)?.name ?? 'Unknown'],
+    [`Area (${UNITS[units.area].label})`, log => figure(log.areaSqFt, units.area)],
+    ['Amount', log => figure(storedAmount(log), amountUnit(log))],
+    ['Amount unit', log => UNITS[amountUnit(log)].label],
+    ...NPK.map(nutrientColumn),
+    ['Notes', log => log.notes],
+    // Last, so that the other columns are in the same places in every file.
+    ...given.map(nutrientColumn),
+  ];
+  const header = columns.map(([title]) => title);
   const rows = newestFirst(logs)
     .reverse()
-    .map(log => {
-      const product = products.get(log.productId);
-      const unit = isWeight(log.amountUnit) ? units.weight : units.volume;
-      return [
-        log.date,
-        productName(product?.name ?? 'Unknown'),
-        product ? CATEGORY_LABELS[product.category] : '',
-        zones.get(log.zoneId)?.name ?? 'Unknown',
-        log.areaSqFt === undefined ? '' : figure(log.areaSqFt, units.area),
-        figure(storedAmount(log), unit),
-        UNITS[unit].label,
-        ...[log.nDelivered, log.pDelivered, log.kDelivered].map(lbPer1k =>
-          figure(lbPer1k, units.nutrient),
-        ),
-        log.notes,
-      ];
-    });
+    .map(log => columns.map(([, cellOf]) => cellOf(log)));
   return BYTE_ORDER_MARK + unparse([header, ...rows], { escapeFormulae: FORMULA });
 }

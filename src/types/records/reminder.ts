@@ -6,6 +6,8 @@ export const reminderSchema = z.object({
   id,
   targetType: z.enum(['application', 'tree']),
   targetId: id,
+  /** The log that it was counted from. */
+  logId: id.optional(),
   dueDate: day,
   state: z.enum(['scheduled', 'due', 'done', 'dismissed']),
 });

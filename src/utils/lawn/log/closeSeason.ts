@@ -1,72 +1,39 @@
 import type { RecordChange } from '../../../types/records';
-import type { Application } from '../../../types/records/application';
 import type { Day } from '../../../types/records/fields';
 import type { Snapshot } from '../../../types/records/season';
 import { yearOf } from '../../base/dates';
-import { sum } from '../../base/numbers';
-import { groupBy } from '../../base/lists';
-import { seasonIdOf } from '../seasons';
+import { unique } from '../../base/lists';
+import type { SeasonLogs } from '../seasons';
+import type { Names } from './seasonNames';
 
-type Names = ReadonlyMap<string, { name: string }>;
+/** Their ids leave room in one record for the names. */
+const MOST_LISTED_LOGS = 4000;
 
 export function hasBegun(year: number, today: Day): boolean {
   return year <= yearOf(today);
 }
 
-/** The season's logs, parted into those that it keeps and those dated after its year, which move on. */
-export function partedAtClose(
-  year: number,
-  logs: readonly Application[],
-): { staying: Application[]; moving: Application[] } {
-  const own = logs.filter(log => log.seasonId === seasonIdOf(year));
+function snapshotOf({ logs }: SeasonLogs, { zones, products }: Names): Snapshot {
   return {
-    staying: own.filter(log => yearOf(log.date) <= year),
-    moving: own.filter(log => yearOf(log.date) > year),
-  };
-}
-
-function groupsOf(
-  logs: readonly Application[],
-  key: 'zoneId' | 'productId',
-  names: Names,
-): { name: string; logs: Application[] }[] {
-  return [...groupBy(logs, log => log[key])].map(([id, own]) => ({
-    name: names.get(id)?.name ?? 'Unknown',
-    logs: own,
-  }));
-}
-
-export function snapshotOf(logs: readonly Application[], zones: Names, products: Names): Snapshot {
-  return {
-    logs: logs.length,
-    zones: groupsOf(logs, 'zoneId', zones).map(({ name, logs: own }) => ({
+    logIds: logs.length <= MOST_LISTED_LOGS ? logs.map(log => log.id) : null,
+    zones: unique(logs.flatMap(log => zones.get(log.zoneId) ?? [])).map(({ id, name }) => ({
+      id,
       name,
-      n: sum(own.map(log => log.nDelivered)),
-      p: sum(own.map(log => log.pDelivered)),
-      k: sum(own.map(log => log.kDelivered)),
     })),
-    products: groupsOf(logs, 'productId', products).map(({ name, logs: own }) => ({
-      name,
-      logs: own.length,
-    })),
+    products: unique(logs.flatMap(log => products.get(log.productId) ?? [])).map(
+      ({ id, name, category }) => ({ id, name, category }),
+    ),
   };
 }
 
 /** One write, so that an interruption leaves the season either open or closed. */
-export function closing(
-  year: number,
-  snapshotJson: Snapshot,
-  moving: readonly Application[],
-  closedAt: string,
-): RecordChange[] {
+export function closing(season: SeasonLogs, names: Names, closedAt: string): RecordChange[] {
+  const { id, year, logs } = season;
+  const snapshotJson = snapshotOf(season, names);
   return [
-    ...moving.map((log): RecordChange => ({
-      type: 'application',
-      data: { ...log, seasonId: seasonIdOf(year + 1) },
-    })),
-    {
-      type: 'season',
-      data: { id: seasonIdOf(year), year, state: 'archived', snapshotJson, closedAt },
-    },
+    ...logs
+      .filter(log => log.seasonId !== id)
+      .map((log): RecordChange => ({ type: 'application', data: { ...log, seasonId: id } })),
+    { type: 'season', data: { id, year, state: 'archived', snapshotJson, closedAt } },
   ];
 }

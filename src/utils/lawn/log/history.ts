@@ -14,6 +14,13 @@ export function groupedByProduct(logs: readonly Application[]): HistoryItem[] {
   );
 }
 
+/** Every log of the mix that this one is part of, on all zones. A log that wasn't mixed stands alone. */
+export function mixOf(log: Application, logs: readonly Application[]): Application[] {
+  return log.mixId
+    ? logs.filter(other => other.mixId === log.mixId && other.date === log.date)
+    : [log];
+}
+
 /** By zone, its latest entry and any that were mixed with it. */
 export function lastApplications(logs: readonly Application[]): Map<string, Application[]> {
   const latest = latestBy(logs, log => log.zoneId);

@@ -1,26 +1,37 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { Season } from '../../../types/records/season';
-import { deviceDay, yearOf } from '../../base/dates';
-import { activeSeasonYear } from '../../lawn/seasons';
-import { selectProfile } from '../records/profile';
+import type { Application } from '../../../types/records/application';
+import type { Names } from '../../lawn/log/seasonNames';
+import { closedSeasonOf, closedSeasonsOf, seasonsOf, type ClosedSeason } from '../../lawn/seasons';
+import { selectProductsById, selectZonesById } from '../records/productsAndZones';
 import { selectRecords } from '../records/selectors';
 import type { AppState } from '../store';
 
-/** The latest first. */
 export const selectClosedSeasons = createSelector(
   [(state: AppState) => selectRecords(state, 'season')],
-  seasons => seasons.filter(season => season.state === 'archived').sort((a, b) => b.year - a.year),
+  closedSeasonsOf,
 );
 
-export function selectClosedSeason(state: AppState, id: string | undefined): Season | undefined {
+export function selectClosedSeason(
+  state: AppState,
+  id: string | undefined,
+): ClosedSeason | undefined {
   return selectClosedSeasons(state).find(season => season.id === id);
 }
 
-export const selectActiveSeasonYear = createSelector(
-  [selectClosedSeasons, selectProfile],
-  (closed, profile) =>
-    activeSeasonYear(
-      closed,
-      yearOf(deviceDay(profile ? Date.parse(profile.createdAt) : Date.now())),
-    ),
+export function selectClosedSeasonOf(state: AppState, log: Application): ClosedSeason | undefined {
+  return closedSeasonOf(log, selectClosedSeasons(state));
+}
+
+export const selectSeasons = createSelector(
+  [
+    (state: AppState) => selectRecords(state, 'application'),
+    selectClosedSeasons,
+    (_: AppState, thisYear: number) => thisYear,
+  ],
+  seasonsOf,
+);
+
+export const selectCurrentNames = createSelector(
+  [selectZonesById, selectProductsById],
+  (zones, products): Names => ({ zones, products }),
 );

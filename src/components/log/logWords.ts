@@ -1,0 +1,46 @@
+import type { LoggedProduct } from '../../types/logDraft';
+import { NUTRIENTS } from '../../types/nutrients';
+import { exceeds } from '../../utils/base/numbers';
+import type { TotalDelivered } from '../../utils/lawn/log/delivered';
+import type { Allowance } from '../../utils/lawn/log/yearly';
+import { materialOfProduct } from '../../utils/lawn/productRecord';
+import type { Format } from '../../utils/units/format';
+import { digitsToDiffer } from '../../utils/units/formatNumber';
+import { formatPer, rateUnitFor } from '../../utils/units/measures';
+import { fromStored } from '../../utils/units/units';
+import { NUTRIENT_NAMES } from '../product/nutrientWords';
+
+/** "0.6 lb N, 0.15 lb K₂O per 1,000 sq ft". Empty where nothing is known to have been delivered. */
+export function deliveredLine(lbPer1k: TotalDelivered['lbPer1k'], format: Format): string {
+  const each = NUTRIENTS.filter(nutrient => lbPer1k[nutrient] > 0).map(
+    nutrient => `${format.nutrient(lbPer1k[nutrient])} ${NUTRIENT_NAMES[nutrient]}`,
+  );
+  return each.length > 0 ? `${each.join(', ')} per ${format.nutrientBasis}` : '';
+}
+
+export function productName({ name }: LoggedProduct): string {
+  return name || 'this product';
+}
+
+/** A rate and the label's limit on it, in one unit and with enough digits to differ. */
+export function rateAndLimit(
+  per1k: number,
+  limitPer1k: number,
+  product: LoggedProduct,
+  format: Format,
+): [rate: string, limit: string] {
+  const unit = rateUnitFor(limitPer1k, materialOfProduct(product), format);
+  const digits = exceeds(per1k, limitPer1k)
+    ? digitsToDiffer(fromStored(per1k, unit), fromStored(limitPer1k, unit))
+    : undefined;
+  return [formatPer(per1k, unit, format, digits), formatPer(limitPer1k, unit, format, digits)];
+}
+
+export function overYearlyMaxWords(
+  { total, max }: Allowance,
+  product: LoggedProduct,
+  format: Format,
+): string {
+  const [rate, limit] = rateAndLimit(total, max, product, format);
+  return `This brings ${productName(product)} to ${rate} for the year, over the label’s yearly maximum of ${limit}.`;
+}
