@@ -1,14 +1,18 @@
 import React, {
   createContext,
-  useCallback,
   useContext,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { shape } from './theme';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from '../../utils/device/AboveKeyboard';
+import { announce } from '../../utils/device/announce';
+import { shape, themedStyles } from './theme';
+
+const TAB_BAR_HEIGHT = 56;
+const FOOTER_HEIGHT = 68;
 
 interface Action {
   label: string;
@@ -16,29 +20,51 @@ interface Action {
 }
 type Toast = (text: string, action?: Action) => void;
 
+interface Message {
+  text: string;
+  action?: Action;
+}
+
 const ToastContext = createContext<Toast>(() => {});
 
-export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
-  const [shown, setShown] = useState<{ text: string; action?: Action; key: number }>();
-  const toast = useCallback<Toast>(
-    (text, action) => setShown(last => ({ text, action, key: (last?.key ?? 0) + 1 })),
-    [],
+function ToastBar({ text, action, onDismiss }: Message & { onDismiss(): void }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Snackbar
+      visible
+      elevation={0}
+      duration={action ? Snackbar.DURATION_LONG : Snackbar.DURATION_SHORT}
+      action={action && { ...action, contentStyle: styles.action, labelStyle: styles.actionLabel }}
+      onDismiss={onDismiss}
+      wrapperStyle={styles.place}
+      style={styles.bar}
+    >
+      {text}
+    </Snackbar>
   );
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [shown, setShown] = useState<Message & { count: number }>();
+  const toast: Toast = (text, action) => {
+    setShown(last => ({ text, action, count: (last?.count ?? 0) + 1 }));
+    announce(action ? `${text} ${action.label} is available.` : text);
+  };
   return (
     <ToastContext value={toast}>
       {children}
-      {shown && (
-        <Snackbar
-          key={shown.key}
-          visible
-          duration={shown.action ? 7000 : 4000}
-          action={shown.action}
-          onDismiss={() => setShown(undefined)}
-          wrapperStyle={styles.clearOfBars}
-        >
-          {shown.text}
-        </Snackbar>
-      )}
+      <AboveKeyboard bottom={insets.bottom + TAB_BAR_HEIGHT}>
+        {shown && (
+          <ToastBar
+            key={shown.count}
+            text={shown.text}
+            action={shown.action}
+            // Its action may already have raised the next toast, which stays.
+            onDismiss={() => setShown(latest => (latest === shown ? undefined : latest))}
+          />
+        )}
+      </AboveKeyboard>
     </ToastContext>
   );
 }
@@ -50,21 +76,26 @@ export function useToast(): Toast {
 /** Runs a one-tap job, such as a write, and shows why if it fails. Resolves to whether it worked. */
 export function useAttempt(): (job: () => Promise<unknown>) => Promise<boolean> {
   const toast = useToast();
-  return useCallback(
-    async job => {
-      try {
-        await job();
-        return true;
-      } catch (error) {
-        toast((error as Error).message);
-        return false;
-      }
-    },
-    [toast],
-  );
+  return async job => {
+    try {
+      await job();
+      return true;
+    } catch (error) {
+      toast((error as Error).message);
+      return false;
+    }
+  };
 }
 
-const styles = StyleSheet.create({
-  // Above the tab bar and a screen's main button, which is often what is tapped next.
-  clearOfBars: { bottom: 124, maxWidth: shape.column, alignSelf: 'center' },
-});
+const useStyles = themedStyles(colors => ({
+  // Above a screen's main button, which is often what is tapped next.
+  place: {
+    position: 'relative',
+    maxWidth: shape.column,
+    alignSelf: 'center',
+    paddingBottom: FOOTER_HEIGHT,
+  },
+  bar: { borderRadius: shape.radius, borderWidth: shape.edge, borderColor: colors.edge },
+  action: { minHeight: shape.target },
+  actionLabel: { color: colors.onEnamel, fontSize: 16, fontWeight: '700' },
+}));
