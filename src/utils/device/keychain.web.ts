@@ -1,8 +1,9 @@
 import type * as Native from './keychain';
 
-const KEY = 'lawn.session';
+export const readSecret: typeof Native.readSecret = async (name = 'session') =>
+  localStorage.getItem(`lawn.${name}`);
 
-export const readSecret: typeof Native.readSecret = async () => localStorage.getItem(KEY);
-
-export const writeSecret: typeof Native.writeSecret = async secret =>
-  secret === null ? localStorage.removeItem(KEY) : localStorage.setItem(KEY, secret);
+export const writeSecret: typeof Native.writeSecret = async (secret, name = 'session') =>
+  secret === null
+    ? localStorage.removeItem(`lawn.${name}`)
+    : localStorage.setItem(`lawn.${name}`, secret);
