@@ -1,6 +1,6 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import type { RootRoutes } from '../types/routes';
-import { openedLink } from '../utils/device/links';
+import { EACH_LINK_ONCE, openedLink } from '../utils/device/links';
 import { serverUrl } from '../utils/device/serverUrl';
 import { linkTokenIn } from '../utils/api/auth';
 import { GUEST_ROUTES, STACKED_ROUTES, TAB_ROUTES } from './routes';
@@ -13,7 +13,6 @@ const pathsOf = (routes: Route[]): Record<string, string> =>
 function linkingFor(tabs: Route[], stacked: Route[]): LinkingOptions<RootRoutes> {
   return {
     prefixes: ['lawncalculator://', serverUrl],
-    getInitialURL: openedLink,
     filter: url => !linkTokenIn(url),
     config: {
       initialRouteName: 'Tabs',
@@ -30,5 +29,7 @@ function linkingFor(tabs: Route[], stacked: Route[]): LinkingOptions<RootRoutes>
   };
 }
 
-export const LINKING = linkingFor(TAB_ROUTES, STACKED_ROUTES);
-export const GUEST_LINKING = linkingFor([], GUEST_ROUTES);
+export const LINKING = { ...linkingFor(TAB_ROUTES, STACKED_ROUTES), ...EACH_LINK_ONCE };
+
+/** A guest's link goes on waiting, and opens again in the account that signs in. */
+export const GUEST_LINKING = { ...linkingFor([], GUEST_ROUTES), getInitialURL: openedLink };

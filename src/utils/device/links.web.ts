@@ -12,3 +12,6 @@ export const onLink: typeof Native.onLink = listener => {
   window.addEventListener('hashchange', heard);
   return () => window.removeEventListener('hashchange', heard);
 };
+
+/** React Navigation follows the address bar by itself. */
+export const EACH_LINK_ONCE: typeof Native.EACH_LINK_ONCE = {};
