@@ -1,4 +1,5 @@
 import notifee, {
+  AlarmType,
   AuthorizationStatus,
   TriggerType,
   type NotificationSettings,
@@ -32,7 +33,28 @@ export function openSystemSettings(): Promise<void> {
   return Linking.openSettings();
 }
 
-/** Makes these the only notifications that are waiting. */
+async function schedule({ id, at, title, body }: Scheduled, channelId: string): Promise<void> {
+  // One with the same id is replaced.
+  await notifee.createTriggerNotification(
+    {
+      id,
+      title,
+      body: escapeForAndroid(body),
+      android: { channelId, smallIcon: 'ic_grass', pressAction: { id: 'default' } },
+    },
+    {
+      type: TriggerType.TIMESTAMP,
+      timestamp: at,
+      // Doze defers the default, WorkManager, for hours. This alarm needs no permission.
+      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+    },
+  );
+}
+
+/**
+ * Makes these the only notifications that are waiting. One whose time has passed is left as it is,
+ * since Android may be late in showing it.
+ */
 export async function scheduleOnly(wanted: readonly Scheduled[]): Promise<void> {
   const stale = (await notifee.getTriggerNotificationIds()).filter(
     id => !wanted.some(one => one.id === id),
@@ -40,18 +62,11 @@ export async function scheduleOnly(wanted: readonly Scheduled[]): Promise<void> 
   if (stale.length > 0) {
     await notifee.cancelTriggerNotifications(stale);
   }
-  for (const { id, at, title, body } of wanted) {
-    const channelId = await notifee.createChannel({ id: 'reminders', name: 'Reminders' });
-    // One with the same id is replaced.
-    await notifee.createTriggerNotification(
-      {
-        id,
-        title,
-        body: escapeForAndroid(body),
-        android: { channelId, smallIcon: 'ic_grass', pressAction: { id: 'default' } },
-      },
-      { type: TriggerType.TIMESTAMP, timestamp: at },
-    );
+  const channelId = await notifee.createChannel({ id: 'reminders', name: 'Reminders' });
+  for (const notification of wanted) {
+    if (notification.at > Date.now()) {
+      await schedule(notification, channelId);
+    }
   }
 }
 

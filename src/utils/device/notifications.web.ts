@@ -18,7 +18,7 @@ export const openSystemSettings: typeof Native.openSystemSettings = async () => 
 export const scheduleOnly: typeof Native.scheduleOnly = async wanted => {
   timers.forEach(clearTimeout);
   timers = wanted
-    .filter(({ at }) => at - Date.now() < LONGEST_TIMER_MS)
+    .filter(({ at }) => at > Date.now() && at - Date.now() < LONGEST_TIMER_MS)
     .map(({ id, at, title, body }) =>
       window.setTimeout(
         async () =>

@@ -7,10 +7,15 @@ const permissionSchema = z.object({ asked: z.boolean(), allowed: z.boolean() });
 type Permission = z.infer<typeof permissionSchema>;
 
 /** `allowed` is what the system last said. Android can't tell "refused" from "never asked". */
-export const persistedPermission = definePersisted('notifications', permissionSchema, {
-  asked: false,
-  allowed: false,
-});
+export const persistedPermission = definePersisted(
+  'notifications',
+  permissionSchema,
+  {
+    asked: false,
+    allowed: false,
+  },
+  { cache: true },
+);
 
 export function checkPermission(): AppThunk<Promise<Permission>> {
   return async (dispatch, getState) => {

@@ -1,40 +1,44 @@
-import { deviceTime } from '../../base/dates';
-import { cancelEveryNotification, scheduleOnly, type Scheduled } from '../../device/notifications';
+import { deviceDay, deviceTime } from '../../base/dates';
 import { groupBy } from '../../base/lists';
-import type { Due } from '../../lawn/log/reminders';
 import { createQueue } from '../../base/queue';
+import { cancelEveryNotification, scheduleOnly, type Scheduled } from '../../device/notifications';
+import type { Due } from '../../lawn/log/reminders';
+import { selectReminders } from '../log/reminders';
+import type { AppThunk } from '../store';
+import { askToBeNotified, checkPermission } from './permission';
 
 const MORNING_HOUR = 8;
 /** iOS keeps 64 and Android 50. The rest are scheduled as these pass. */
 const MOST_SCHEDULED = 48;
-const MOST_NAMED = 4;
 
-/** One for each day on which something falls due. `due` is in date order. */
-export function notificationsFor(
-  due: readonly Due[],
-  titleOf: (due: Due) => string,
-  now: number,
-): Scheduled[] {
+export type WordsFor = (dueThatDay: readonly Due[]) => Pick<Scheduled, 'title' | 'body'>;
+
+/** One for each day, from today on, on which something falls due. `due` is in date order. */
+function notificationsFor(due: readonly Due[], wordsFor: WordsFor): Scheduled[] {
+  const today = deviceDay(Date.now());
   return [...groupBy(due, one => one.dueDate)]
-    .map(([day, jobs]) => ({ day, jobs, at: deviceTime(day, MORNING_HOUR).getTime() }))
-    .filter(({ at }) => at > now)
+    .filter(([day]) => day >= today)
     .slice(0, MOST_SCHEDULED)
-    .map(({ day, jobs, at }) => ({
+    .map(([day, dueThatDay]) => ({
       id: `due-${day}`,
-      at,
-      title: 'Due today',
-      body: [
-        ...jobs.slice(0, MOST_NAMED).map(titleOf),
-        ...(jobs.length > MOST_NAMED ? [`${jobs.length - MOST_NAMED} more`] : []),
-      ].join('; '),
+      at: deviceTime(day, MORNING_HOUR).getTime(),
+      ...wordsFor(dueThatDay),
     }));
 }
 
 // Or an earlier list could be scheduled over a later one.
 const enqueue = createQueue();
 
-export function reconcileNotifications(wanted: readonly Scheduled[]): Promise<void> {
-  return enqueue(() => scheduleOnly(wanted));
+/** Makes the waiting notifications match the reminders. It asks to notify once there are any. */
+export function reconcileNotifications(wordsFor: WordsFor): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { asked, allowed } = await dispatch(checkPermission());
+    if (allowed) {
+      await enqueue(() => scheduleOnly(notificationsFor(selectReminders(getState()), wordsFor)));
+    } else if (!asked && selectReminders(getState()).length > 0) {
+      await dispatch(askToBeNotified());
+    }
+  };
 }
 
 export function cancelNotifications(): Promise<void> {
