@@ -2,7 +2,7 @@ import React, { useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import DatePicker from 'react-native-date-picker';
 import type { Day } from '../../types/records/fields';
-import { deviceDay, deviceTime } from '../base/dates';
+import { deviceDay, deviceTime, NOON } from '../base/dates';
 
 export interface DayPickerProps {
   label: string;
@@ -31,19 +31,22 @@ export function DayPicker({
       >
         {children}
       </Pressable>
-      <DatePicker
-        modal
-        mode="date"
-        title={label}
-        open={open}
-        date={value ? deviceTime(value, 12) : new Date()}
-        maximumDate={latest ? deviceTime(latest, 23) : undefined}
-        onCancel={() => setOpen(false)}
-        onConfirm={date => {
-          setOpen(false);
-          onChange(deviceDay(date));
-        }}
-      />
+      {/* On Android a picker that renders takes away the listeners of every other mounted one. */}
+      {open && (
+        <DatePicker
+          modal
+          open
+          mode="date"
+          title={label}
+          date={value ? deviceTime(value, NOON) : new Date()}
+          maximumDate={latest ? deviceTime(latest, 23) : undefined}
+          onCancel={() => setOpen(false)}
+          onConfirm={date => {
+            setOpen(false);
+            onChange(deviceDay(date));
+          }}
+        />
+      )}
     </>
   );
 }

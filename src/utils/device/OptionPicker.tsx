@@ -1,4 +1,4 @@
-import React, { type ReactElement, type ReactNode } from 'react';
+import React, { useState, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import PickerSelect from 'react-native-picker-select';
 
@@ -27,20 +27,29 @@ export function OptionPicker({
   children,
 }: OptionPickerProps): ReactElement {
   const chosen = options.find(option => option.value === value);
+  // An iPhone's wheel reports each option that it rests on, and only the last one is a choice.
+  // Android's list reports once, and never calls `onOpen`.
+  const [restingOn, setRestingOn] = useState<string | null>(null);
+  const choose = (picked: string | null): void => {
+    // The library also reports a change when its own props change.
+    if (picked !== null && picked !== value && options.some(option => option.value === picked)) {
+      onChange(picked);
+    }
+  };
   return (
     <PickerSelect
-      value={value ?? ''}
-      items={[...options]}
+      value={restingOn ?? value ?? ''}
+      items={options.map(option => ({ ...option, key: option.value }))}
       placeholder={chosen ? {} : NOTHING_CHOSEN}
-      onValueChange={(picked: string) => {
-        // The library also calls this when its `value` prop changes.
-        if (picked !== value && options.some(option => option.value === picked)) {
-          onChange(picked);
-        }
+      onOpen={() => setRestingOn(value ?? '')}
+      onValueChange={restingOn === null ? choose : setRestingOn}
+      onClose={() => {
+        setRestingOn(null);
+        choose(restingOn);
       }}
       darkTheme={useColorScheme() === 'dark'}
       fixAndroidTouchableBug
-      pickerProps={{ accessibilityLabel: label }}
+      pickerProps={{ accessibilityLabel: label, prompt: label }}
       touchableWrapperProps={{
         accessibilityRole: 'combobox',
         accessibilityLabel: label,
