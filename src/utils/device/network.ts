@@ -1,13 +1,17 @@
 import NetInfo from '@react-native-community/netinfo';
-import { serverUrl } from './serverUrl';
 
-// By default it probes an address of Google's.
-NetInfo.configure({
-  reachabilityUrl: `${serverUrl}/health`,
-  reachabilityTest: async response => response.ok,
-});
+// Or it would probe an address of Google's every minute.
+NetInfo.configure({ reachabilityShouldRun: () => false });
 
-/** Returns the function that stops listening. */
+/** Calls `listener` when a network comes back or takes over. Returns the function that stops it. */
 export function onReconnect(listener: () => void): () => void {
-  return NetInfo.addEventListener(({ isConnected }) => isConnected && listener());
+  let last: string | undefined;
+  // The library also reports the present state at once, and each change of signal strength.
+  return NetInfo.addEventListener(({ type, isConnected, isInternetReachable }) => {
+    const network = [type, isConnected, isInternetReachable].join();
+    if (isConnected && last !== undefined && network !== last) {
+      listener();
+    }
+    last = network;
+  });
 }
