@@ -9,13 +9,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
-);
-jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 jest.mock('react-native-get-random-values', () => ({}));
-jest.mock('react-native-date-picker', () => 'DatePicker');
 
+// Each stands in for native code, so that its library's own JavaScript runs in the tests.
 for (const mock of require('fs').readdirSync(`${__dirname}/mocks`)) {
   require(`./mocks/${mock}`);
 }
