@@ -41,6 +41,10 @@ const STATEMENTS: Record<string, string[]> = {
       primary key (user_id, write_id))`,
     `create table batches (${OWNER}, batch text not null, primary key (user_id, batch))`,
   ],
+  '002-stamps': [
+    'alter table records add column stamps text',
+    'alter table writes add column stamp double precision',
+  ],
 };
 
 function migrationOf(statements: string[]): Migration {

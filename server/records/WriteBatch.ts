@@ -1,20 +1,18 @@
 import type { ErrorReply } from '../../src/types/api';
-import { ENTITLEMENT_ID, type Entitlement } from '../../src/types/records/entitlement';
-import type { Accepted, Data, Write } from '../../src/types/sync';
-import type { Tables } from '../database/tables';
-import { mergeEntitlements } from './entitlement';
+import { ENTITLEMENT_ID } from '../../src/types/records/entitlement';
+import { lastStampOf, stampsOf } from '../../src/types/records/stamps';
+import type { Accepted, Pulled, Write } from '../../src/types/sync';
+import { afterWrite } from './afterWrite';
+import { keyOf, recordOf, rowOf, type Row } from './rows';
 
 /** Deleted records count, since they keep their data. */
 export const MAX_RECORDS_PER_ACCOUNT = 500_000;
-
-export type Row = Omit<Tables['records'], 'user_id' | 'batch'>;
-
-export const keyOf = ({ type, id }: { type: string; id: string }): string => `${type}/${id}`;
 
 /** Works out what a list of writes does to an account. It touches no database. */
 export class WriteBatch {
   readonly changed = new Map<string, Row>();
   readonly taken = new Map<string, Accepted>();
+  private lastStamp = Date.now() * 1000;
 
   constructor(
     readonly account: { id: string; version: number; record_count: number },
@@ -27,60 +25,53 @@ export class WriteBatch {
     if (repeat) {
       return repeat;
     }
-    const held = this.rows.get(keyOf(write));
-    if (!held && this.account.record_count >= MAX_RECORDS_PER_ACCOUNT) {
+    if (!this.rows.has(keyOf(write)) && this.account.record_count >= MAX_RECORDS_PER_ACCOUNT) {
       return {
         error: 'accountFull',
         message: `An account holds at most ${MAX_RECORDS_PER_ACCOUNT} records.`,
       };
     }
-    const outdated = held && write.refill !== undefined && write.refill <= held.revision;
-    const { version, revision } = outdated ? held : this.put(write, held);
+    const accepted = this.put(write);
     if (write.type === 'entitlement') {
       this.mirrorToProfile();
     }
-    this.taken.set(write.writeId, { version, revision });
-    return { version, revision };
+    this.taken.set(write.writeId, accepted);
+    return accepted;
   }
 
-  private put(
-    { type, id, data, deleted = false, refill }: Omit<Write, 'writeId'>,
-    held: Row | undefined,
-  ): Row {
-    this.account.version += 1;
+  private held(type: string, id: string): Pulled | undefined {
+    const row = this.rows.get(keyOf({ type, id }));
+    return row && recordOf(row);
+  }
+
+  private put(write: Omit<Write, 'writeId'>): Accepted {
+    const { type, id, refill } = write;
+    const held = this.held(type, id);
     this.account.record_count += held ? 0 : 1;
-    const row = {
-      type,
-      id,
-      deleted,
-      version: this.account.version,
-      revision: refill ?? (held?.revision ?? 0) + 1,
-      data: data ? JSON.stringify(this.withServerFields(type, data)) : (held?.data ?? null),
-    };
+    const version = ++this.account.version;
+    const revision = refill ? Math.max(refill, held?.revision ?? 0) : (held?.revision ?? 0) + 1;
+    // A record's stamps keep rising even if the clock is set back.
+    const stamp = Math.max(++this.lastStamp, held ? lastStampOf(stampsOf(held)) + 1 : 0);
+
+    const record = { type, id, version, revision, ...afterWrite(held, write, stamp) };
+    if (type === 'profile') {
+      record.data = { ...record.data, proUntil: this.proUntil() };
+    }
+    const row = rowOf(record);
     this.rows.set(keyOf(row), row);
     this.changed.set(keyOf(row), row);
-    return row;
+    return { version, revision, stamp };
   }
 
-  private entitlement(): Entitlement | null {
-    return JSON.parse(
-      this.rows.get(keyOf({ type: 'entitlement', id: ENTITLEMENT_ID }))?.data ?? 'null',
-    );
-  }
-
-  private withServerFields(type: string, data: Data): Data {
-    if (type === 'profile') {
-      return { ...data, proUntil: this.entitlement()?.proUntil ?? null };
-    }
-    const held = type === 'entitlement' && this.entitlement();
-    return held ? mergeEntitlements(held, data as Entitlement) : data;
+  private proUntil(): unknown {
+    return this.held('entitlement', ENTITLEMENT_ID)?.data?.proUntil ?? null;
   }
 
   private mirrorToProfile(): void {
-    const profile = this.rows.get(keyOf({ type: 'profile', id: this.account.id }));
-    const data = JSON.parse(profile?.data ?? 'null');
-    if (profile && data.proUntil !== this.entitlement()?.proUntil) {
-      this.put({ ...profile, data }, profile);
+    const { id } = this.account;
+    const data = this.held('profile', id)?.data;
+    if (data && data.proUntil !== this.proUntil()) {
+      this.put({ type: 'profile', id, data, changed: ['proUntil'] });
     }
   }
 }

@@ -1,199 +1,182 @@
-// The app's own storage and sync, against the real routes.
-import fc from 'fast-check';
-import { afterEach, expect, test, vi } from 'vitest';
-import { DeviceRecords } from '../../src/utils/storage/DeviceRecords';
-import { editUpdates, restoreUpdates } from '../../src/utils/storage/updates';
-import { syncOnce } from '../../src/utils/api/sync/syncOnce';
-import { memoryStorage } from '../../test/memoryStorage';
-import { zone } from '../../test/records';
-import { dump, onEachDatabase, putBack } from '../testing/backend';
+import { describe, expect, test } from 'vitest';
+import { byCreation } from '../../src/utils/storage/storedRecord';
+import { restoreUpdates } from '../../src/utils/storage/updates';
+import { log, product, tree, zone } from '../../test/records';
+import { onEachDatabase } from '../testing/backend';
+import { accountOn, backUp, deviceOf, heldBy, settle } from '../testing/devices';
 
-afterEach(() => vi.useRealTimers());
+const PATCHOGUE = { zip: '11772', lat: 40.77, lon: -72.99 };
+const DENVER = { zip: '80202', lat: 39.75, lon: -104.99 };
+const profile = ({ userId }, place = PATCHOGUE) => ({
+  type: 'profile',
+  data: { id: userId, ...place, units: 'imperial', createdAt: '2027-01-01T00:00:00Z' },
+});
 
-async function deviceOf(user, accepted = []) {
-  const storage = memoryStorage();
-  const call = async (...request) => {
-    const { status, body } = await user.call(...request);
-    return status === 200
-      ? body
-      : Promise.reject(Object.assign(new Error(body.message), { status }));
-  };
-  const device = {
-    storage,
-    restart: async () => (device.deviceRecords = await DeviceRecords.open(storage, user.userId)),
-    edit: (id, name, deleted = false) =>
-      device.deviceRecords.update(() => editUpdates([{ ...zone(id, { name }), deleted }])),
-    held: () =>
-      Object.fromEntries(
-        [...(device.deviceRecords.tables.zone ?? [])].map(([id, { data, deleted, unsent }]) => [
-          id,
-          { name: data.name, deleted, unsent },
-        ]),
-      ),
-    /** `trouble` strikes between the server taking a push and the device hearing so. */
-    sync: (trouble = () => {}) =>
-      syncOnce(device.deviceRecords, {
-        pull: (since, head) => call('GET', `/sync?since=${since}${head ? `&head=${head}` : ''}`),
-        async push(writes) {
-          const send = () => call('PUT', '/records', { writes });
-          const reply = await send();
-          accepted.push(
-            ...writes.map(({ id, data, deleted }, index) => ({
-              id,
-              name: data.name,
-              deleted,
-              ...reply.results[index],
-            })),
-          );
-          await trouble(send);
-          return reply;
-        },
-      }),
-  };
-  await device.restart();
-  return device;
+/** Syncs them in this order, checks that all agree, and returns what they hold. */
+async function agreed(user, devices) {
+  await settle(devices);
+  const held = await heldBy(user);
+  devices.forEach(device => expect(device.held()).toEqual(held));
+  return held;
 }
 
-const heldBy = async user =>
-  Object.fromEntries(
-    (await user.records()).map(({ id, data, deleted }) => [id, { name: data.name, deleted }]),
-  );
-
-async function settle(devices) {
-  for (const device of [...devices, ...devices]) {
-    await device.sync();
-  }
-}
+const logOrder = device =>
+  [...device.records.tables.application.values()].sort(byCreation).map(({ data }) => data.id);
 
 onEachDatabase(backend => {
-  test('three devices end equal to the server, with no acknowledged write lost', async () => {
-    const step = fc.record({
-      on: fc.nat(2),
-      id: fc.constantFrom('a', 'b', 'c'),
-      skewDays: fc.integer({ min: -4000, max: 4000 }),
-      act: fc.constantFrom(
-        'edit',
-        'edit',
-        'delete',
-        'sync',
-        'loseReply',
-        'repeat',
-        'editDuringPush',
-        'otherSyncsDuringPush',
-        'dieWhileSaving',
-        'restart',
-      ),
-    });
-    await fc.assert(
-      fc.asyncProperty(
-        fc.array(step, { minLength: 10, maxLength: 40, size: 'max' }),
-        async steps => {
-          const user = await backend.signUp();
-          const accepted = [];
-          const devices = await Promise.all([0, 1, 2].map(() => deviceOf(user, accepted)));
-          const lastEdits = new Map();
-          for (const [count, { on, id, skewDays, act }] of steps.entries()) {
-            const device = devices[on];
-            const edit = async deleted => {
-              vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + skewDays * 86_400_000 });
-              await device.edit(id, `edit ${count}`, deleted);
-              vi.useRealTimers();
-              lastEdits.set(`${on}/${id}`, `edit ${count}`);
-            };
-            const acts = {
-              edit: () => edit(false),
-              delete: () => edit(true),
-              sync: () => device.sync(),
-              loseReply: () =>
-                device
-                  .sync(() => Promise.reject(new Error('lost')))
-                  .catch(error => expect(error.message).toBe('lost')),
-              repeat: () => device.sync(send => send()),
-              editDuringPush: () => device.sync(() => edit(false)),
-              otherSyncsDuringPush: () => device.sync(() => devices[(on + 1) % 3].sync()),
-              async dieWhileSaving() {
-                device.storage.failIn = Math.abs(skewDays) % 5;
-                await device.sync().catch(error => expect(error.message).toBe('The disk is full.'));
-                device.storage.failIn = Infinity;
-                await device.restart();
-              },
-              restart: () => device.restart(),
-            };
-            await acts[act]();
-          }
-          await settle(devices);
+  async function twoDevices(recordsOf) {
+    const { user, devices } = await accountOn(backend, 2, recordsOf);
+    return [user, ...devices];
+  }
 
-          const server = await heldBy(user);
-          devices.forEach(device => expect(device.held()).toEqual(server));
-          const lastToArrive = Object.fromEntries(
-            accepted
-              .sort((a, b) => a.version - b.version)
-              .map(({ id, name, deleted }) => [id, { name, deleted }]),
-          );
-          expect(server).toEqual(lastToArrive);
-          expect(accepted.map(({ name }) => name)).toEqual(
-            expect.arrayContaining([...lastEdits.values()]),
-          );
-        },
-      ),
-      { seed: 20270106, numRuns: 30 },
-    );
+  test('a device that was offline undoes none of another’s edits', async () => {
+    const [user, a, b] = await twoDevices(me => [
+      profile(me),
+      log('first', { amount: 10 }),
+      product('food'),
+    ]);
+    await a.edit('profile', user.userId, { units: 'metric' });
+    await a.edit('application', 'first', { notes: 'Windy' });
+    await a.edit('product', 'food', { price: 32 });
+    await b.edit('profile', user.userId, DENVER);
+    await b.edit('application', 'first', { amount: 12 });
+    await b.edit('product', 'food', { reapplyDays: 30 });
+    expect(await agreed(user, [b, a])).toMatchObject({
+      [user.userId]: { units: 'metric', ...DENVER },
+      first: { notes: 'Windy', amount: 12 },
+      food: { price: 32, reapplyDays: 30 },
+    });
   });
 
-  test('a database put back to an earlier state is refilled, and a stale device doesn’t win', async () => {
-    const user = await backend.signUp();
-    const [fresh, stale] = [await deviceOf(user), await deviceOf(user)];
-    await fresh.edit('a', 'old');
-    await fresh.edit('b', 'kept');
-    await settle([fresh, stale]);
-    const earlier = await dump(backend.db);
-    await fresh.edit('a', 'middle');
-    await settle([fresh, stale]);
-    await fresh.edit('a', 'newest');
-    await fresh.edit('b', 'kept', true);
-    await fresh.edit('c', 'added');
-    await fresh.sync();
-
-    await putBack(backend.db, earlier);
-    await settle([fresh, stale]);
-    const expected = {
-      a: { name: 'newest', deleted: false },
-      b: { name: 'kept', deleted: true },
-      c: { name: 'added', deleted: false },
+  test('fields that mean something only together never come from two devices', async () => {
+    const [user, a, b] = await twoDevices(() => [
+      log('first'),
+      product('food', { defaultRatePer1k: 3 }),
+    ]);
+    const liquid = {
+      form: 'liquid',
+      bagSize: 1,
+      bagUnit: 'gal',
+      defaultRatePer1k: 9,
+      rateUnit: 'fl oz',
     };
-    expect([await heldBy(user), fresh.held(), stale.held()]).toEqual([
-      expected,
-      expected,
-      expected,
+    await a.edit('application', 'first', { amount: 200, amountUnit: 'oz' });
+    await a.edit('product', 'food', { n: 60, ...liquid, notes: 'Smells' });
+    await b.edit('application', 'first', { amount: 25, nDelivered: 1.2 });
+    await b.edit('product', 'food', { k: 60, bagSize: 50 });
+    expect(await agreed(user, [a, b])).toMatchObject({
+      first: { amount: 25, amountUnit: 'lb', nDelivered: 1.2 },
+      food: product('food', { k: 60, bagSize: 50, defaultRatePer1k: 3, notes: 'Smells' }).data,
+    });
+  });
+
+  test('neither an open form nor an offline edit revives a deleted tree', async () => {
+    const [user, a, b] = await twoDevices(() => [tree('maple'), tree('oak')]);
+    const save = a.openForm('tree', 'maple');
+    await a.edit('tree', 'oak', { nickname: 'Old' });
+    await b.write({ ...tree('maple'), deleted: true }, { ...tree('oak'), deleted: true });
+    await settle([b, a]);
+    await expect(save({ nickname: 'Red' })).rejects.toThrow('This tree was deleted');
+    expect(await agreed(user, [a, b])).toMatchObject({
+      maple: { deleted: true },
+      oak: { deleted: true },
+    });
+  });
+
+  test('an edit whose reply was lost isn’t made again over a later one', async () => {
+    const [user, a, b] = await twoDevices(() => [zone('front')]);
+    await a.edit('zone', 'front', { name: 'First' });
+    await expect(a.sync(() => Promise.reject(new Error('lost')))).rejects.toThrow('lost');
+    await b.sync();
+    await b.edit('zone', 'front', { name: 'Second' });
+    await a.edit('zone', 'front', { areaSqFt: 900 });
+    expect((await agreed(user, [b, a])).front).toMatchObject({ name: 'Second', areaSqFt: 900 });
+  });
+
+  test('logs are listed in one order everywhere, and an edit doesn’t change it', async () => {
+    const [user, a, b] = await twoDevices();
+    await a.write(log('z'), log('m'));
+    await b.write(log('y'), log('k'));
+    await settle([b, a]);
+    await a.edit('application', 'y', { notes: 'Edited' });
+    const devices = [a, b, await deviceOf(user)];
+    await settle(devices);
+    expect(devices.map(logOrder)).toEqual(Array(3).fill(['y', 'k', 'z', 'm']));
+  });
+
+  test('of two devices that set an account up at once, the first stands', async () => {
+    const [user, a, b] = await twoDevices();
+    const ifAbsent = changes => changes.map(change => ({ ...change, ifAbsent: true }));
+    await a.write(...ifAbsent([profile(user), zone('lawn', { areaSqFt: 5000 })]));
+    await b.write(...ifAbsent([profile(user, DENVER), zone('lawn', { areaSqFt: 900 })]));
+    expect(Object.values(await agreed(user, [a, b]))).toMatchObject([
+      PATCHOGUE,
+      { areaSqFt: 5000 },
     ]);
   });
 
-  test('a lost write is noticed even when it was acknowledged but never pulled back', async () => {
-    const user = await backend.signUp();
-    const device = await deviceOf(user);
-    const earlier = await dump(backend.db);
-    await device.edit('a', 'only here');
-    await device.sync(() => putBack(backend.db, earlier));
-    await device.sync();
-    expect(await heldBy(user)).toEqual({ a: { name: 'only here', deleted: false } });
+  test('a restored backup reaches the other devices, and the next sync doesn’t undo it', async () => {
+    const [user, a, b] = await twoDevices(() => [
+      zone('a', { soil: 'clay' }),
+      zone('b'),
+      { ...zone('c'), deleted: true },
+    ]);
+    const file = [zone('a', { name: 'Restored' }), zone('c')];
+    await a.records.replace(tables => restoreUpdates(tables, file), true);
+    expect(await agreed(user, [a, b])).toEqual({
+      a: { ...file[0].data, deleted: false },
+      b: { ...zone('b').data, deleted: true },
+      c: { ...file[1].data, deleted: false },
+    });
   });
 
-  test('a restore reaches the other devices, and the next sync doesn’t undo it', async () => {
-    const user = await backend.signUp();
-    const devices = [await deviceOf(user), await deviceOf(user)];
-    await devices[1].edit('a', 'before');
-    await devices[1].edit('b', 'before');
-    await settle(devices);
-    await devices[0].deviceRecords.replace(
-      tables => restoreUpdates(tables, [zone('a', { name: 'restored' })]),
-      true,
-    );
-    await settle(devices);
-    devices.forEach(device =>
-      expect(device.held()).toEqual({
-        a: { name: 'restored', deleted: false },
-        b: { name: 'before', deleted: true },
-      }),
-    );
+  describe('after the server’s database is restored', () => {
+    test.each([
+      [0, 1],
+      [1, 0],
+    ])('it is refilled, and a stale device doesn’t win (%#)', async (...order) => {
+      const [user, fresh, stale] = await twoDevices(() => [zone('a'), zone('b')]);
+      const restoreServer = await backUp(backend, user);
+      await fresh.edit('zone', 'a', { name: 'Middle' });
+      await settle([fresh, stale]);
+      await fresh.edit('zone', 'a', { name: 'Front' });
+      await fresh.write({ ...zone('b'), deleted: true }, zone('c'));
+      await fresh.sync();
+
+      await restoreServer();
+      expect(
+        await agreed(
+          user,
+          order.map(index => [fresh, stale][index]),
+        ),
+      ).toMatchObject({
+        a: { name: 'Front' },
+        b: { deleted: true },
+        c: { deleted: false },
+      });
+    });
+
+    test('two old edits don’t beat one made since, and their other fields come back', async () => {
+      const [user, a, b] = await twoDevices(() => [zone('front')]);
+      const restoreServer = await backUp(backend, user);
+      for (const patch of [{ name: 'Old' }, { name: 'Older', areaSqFt: 900 }]) {
+        await a.edit('zone', 'front', patch);
+        await a.sync();
+      }
+      await restoreServer();
+      await b.edit('zone', 'front', { name: 'Since' });
+      expect((await agreed(user, [b, a])).front).toMatchObject({ name: 'Since', areaSqFt: 900 });
+    });
+
+    test('a lost write is noticed even when it was acknowledged but never pulled back', async () => {
+      const [user, a, b] = await twoDevices(() => [zone('front')]);
+      const restoreServer = await backUp(backend, user);
+      await a.write(zone('front', { name: 'Renamed' }), zone('back'));
+      await a.sync(() => restoreServer());
+      expect(await agreed(user, [a, b])).toMatchObject({
+        front: { name: 'Renamed' },
+        back: { deleted: false },
+      });
+    });
   });
 });

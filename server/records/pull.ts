@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { FIRST_CURSOR, type PullReply } from '../../src/types/sync';
 import type { Database, Tables } from '../database/tables';
 import { HttpError } from '../errors';
+import { recordOf } from './rows';
 
 const PAGE_RECORDS = 2500;
 const PAGE_BYTES = 2 * 2 ** 20;
@@ -37,11 +38,13 @@ export async function pull(
   await assertInHistory(db, userId, head);
   const page = sql<Tables['records'] & { bytes: number }>`
     select * from (
-      select *, (sum(coalesce(octet_length(data), 0)) over (order by version))::integer as bytes from (
-        select type, id, version, revision, deleted, data, batch from records
+      select *, (sum(size) over (order by version))::integer as bytes from (
+        select type, id, version, revision, deleted, data, stamps, batch,
+          coalesce(octet_length(data), 0) + coalesce(octet_length(stamps), 0) as size
+        from records
         where user_id = ${userId} and version > ${Number(version)}
         order by version limit ${PAGE_RECORDS}) as page) as sized
-    where bytes - coalesce(octet_length(data), 0) < ${PAGE_BYTES}
+    where bytes - size < ${PAGE_BYTES}
     order by version`;
   const { rows } = await db.transaction().execute(async tx => {
     // With statistics from before the account grew, the planner would sort all of it for each page.
@@ -50,14 +53,7 @@ export async function pull(
   });
   const last = rows.at(-1);
   return {
-    records: rows.map(row => ({
-      type: row.type,
-      id: row.id,
-      version: row.version,
-      revision: row.revision,
-      deleted: row.deleted,
-      data: JSON.parse(row.data ?? 'null'),
-    })),
+    records: rows.map(recordOf),
     cursor: last ? `${last.version}.${last.batch}` : since,
     more: rows.length === PAGE_RECORDS || (last?.bytes ?? 0) >= PAGE_BYTES,
   };

@@ -70,6 +70,34 @@ onEachDatabase(backend => {
     });
   });
 
+  test('JSON nested 6,000 deep fails only its own write', async () => {
+    const user = await backend.signUp();
+    const writes = [{ ...front('A'), extra: 'DEEP' }, front('B')].map(data =>
+      writeOf({ type: 'zone', data }),
+    );
+    const body = JSON.stringify({ writes }).replace('"DEEP"', '['.repeat(6000) + ']'.repeat(6000));
+    const headers = { authorization: `Bearer ${user.token}`, 'content-type': 'application/json' };
+    expect(await backend.call('PUT', '/records', body, user.token, { headers })).toMatchObject({
+      status: 200,
+      body: { results: [{ message: expect.stringContaining('nested') }, { version: 1 }] },
+    });
+  });
+
+  test('a write changes the fields that it names, and a plain one replaces the record', async () => {
+    const user = await backend.signUp();
+    await user.put('zone', 'front', { ...front('First'), soil: 'clay' });
+    const data = { ...front('Second'), areaSqFt: 900 };
+    await user.call('PUT', '/records/zone/front', { writeId: 'w', data, changed: ['areaSqFt'] });
+    expect((await user.records())[0].data).toEqual({
+      ...front('First'),
+      soil: 'clay',
+      areaSqFt: 900,
+    });
+    await user.call('PUT', '/records/zone/front', { writeId: 'gone', deleted: true });
+    expect((await user.put('zone', 'front', data)).body).toEqual({ version: 4, revision: 4 });
+    expect(await user.records()).toEqual([expect.objectContaining({ data, deleted: false })]);
+  });
+
   test('past a limit it refuses', async () => {
     const user = await backend.signUp();
     expect((await user.call('PUT', '/records', { writes: Array(501).fill({}) })).status).toBe(400);
@@ -121,6 +149,26 @@ onEachDatabase(backend => {
       planId: 'yearly',
     });
     expect((await held('profile')).proUntil).toBe('2028-02-01T00:00:00Z');
+  });
+
+  test.each([
+    ['03', '04'],
+    ['04', '03'],
+  ])('a second trial adds no time (%#)', async (...months) => {
+    const user = await backend.signUp();
+    const trial = month => ({
+      trialStartedAt: `2027-${month}-01T00:00:00Z`,
+      proUntil: `2027-${month}-15T00:00:00Z`,
+      planId: null,
+    });
+    for (const month of months) {
+      await user.put('entitlement', 'entitlement', trial(month));
+    }
+    expect(await user.records()).toMatchObject([{ data: trial('03') }]);
+
+    const purchase = { planId: 'monthly', proUntil: '2027-05-15T00:00:00Z' };
+    await user.put('entitlement', 'entitlement', { ...trial('04'), ...purchase });
+    expect(await user.records()).toMatchObject([{ data: { ...trial('03'), ...purchase } }]);
   });
 
   async function pullToEnd(user, seen, since = '0') {

@@ -43,6 +43,6 @@ export function recordRoutes(app: FastifyInstance, db: Database): void {
     if ('error' in result) {
       throw new HttpError(400, result.error, result.message, result.fields);
     }
-    return result;
+    return { version: result.version, revision: result.revision };
   });
 }

@@ -7,6 +7,7 @@ export const MAX_BODY_BYTES = 8 * 2 ** 20;
 /** As JSON. A closed season's snapshot is the largest record. */
 export const MAX_RECORD_CHARACTERS = 250_000;
 export const MAX_RECORD_DEPTH = 100;
+export const MAX_CHANGED_FIELDS = 200;
 export const FIRST_CURSOR = '0';
 
 export type Data = Record<string, unknown>;
@@ -17,6 +18,25 @@ const data = z.custom<Data>(
   'Send the record as an object.',
 );
 
+const field = z.string().max(200);
+const stamp = z
+  .int()
+  .nonnegative()
+  .max(2 ** 52);
+
+/** When the server took the writes that made a record. See records/stamps.ts. */
+const stampsSchema = z.object({
+  created: stamp,
+  /** The last write of the whole record, if there has been one since. */
+  replaced: stamp.optional(),
+  /** The fields that have been edited since then. */
+  fields: z
+    .record(field, stamp)
+    .refine(fields => Object.keys(fields).length <= MAX_CHANGED_FIELDS, 'Send fewer fields.')
+    .optional(),
+});
+export type Stamps = z.infer<typeof stampsSchema>;
+
 export const writeSchema = z.object({
   type: z.string().max(40),
   id,
@@ -25,12 +45,19 @@ export const writeSchema = z.object({
     .regex(/^[\w.:-]{1,128}$/, 'Send a writeId of up to 128 letters, digits and dashes.'),
   data: data.optional(),
   deleted: z.boolean().optional(),
-  /** Sends again a revision that the server has lost. It counts only over an older one. */
+  /** The fields of `data` that count, `deleted` among them. Without it the whole record does. */
+  changed: z.array(field).max(MAX_CHANGED_FIELDS).optional(),
+  /** Sends again a revision that the server has lost. A field counts only if its stamp is later. */
   refill: z.int32().positive().optional(),
+  stamps: stampsSchema.optional(),
 });
 export type Write = z.infer<typeof writeSchema>;
 
-const acceptedSchema = z.object({ version: z.number(), revision: z.number() });
+const acceptedSchema = z.object({
+  version: z.number(),
+  revision: z.number(),
+  stamp: z.number().optional(),
+});
 export type Accepted = z.infer<typeof acceptedSchema>;
 
 export const pushReplySchema = z.object({
@@ -49,6 +76,7 @@ const pulledSchema = z.object({
   revision: z.number(),
   deleted: z.boolean(),
   data: data.nullable(),
+  stamps: z.custom<Stamps>().optional(),
 });
 export type Pulled = z.infer<typeof pulledSchema>;
 

@@ -1,21 +1,23 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import React, { useContext, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
+import { ReadOnlyFields } from '../fields/ReadOnlyFields';
+import { LapsedContext } from '../ReadOnly';
 import { IconButton } from '../ui/Button';
 import { useConfirm } from '../ui/Confirm';
-import { Notice } from '../ui/Notice';
 import { NotFound } from '../ui/NotFound';
-import { LapsedContext } from '../ReadOnly';
+import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { SaveButton } from './SaveButton';
+import type { RecordForm } from './useRecordForm';
 
 /** Resolves to false to stay on the screen, as when the user cancels a question. */
 type Action<Given extends unknown[]> = (...given: Given) => Promise<boolean | void>;
 
 interface Props<Values extends FieldValues, Saved> {
   title: string;
-  form: UseFormReturn<Values, unknown, Saved>;
-  onSave: Action<[Saved]>;
+  form: RecordForm<Values, Saved>;
+  onSave: Action<[saved: Saved, untouched: Saved | undefined]>;
   /** Adds a Delete button. It asks its own question. */
   onDelete?: Action<[]>;
   /** Why the server refused this record: `useRefusal`. */
@@ -39,9 +41,10 @@ export function FormScreen<Values extends FieldValues, Saved>(
   const confirm = useConfirm();
   const [failure, setFailure] = useState<string>();
   const finished = useRef(false);
-  const readOnly = useContext(LapsedContext) || props.readOnly;
+  const readOnly = useContext(LapsedContext) || props.readOnly === true;
+  const { isDirty } = useFormState({ control: form.control });
 
-  usePreventRemove(form.formState.isDirty && !readOnly, async ({ data }) => {
+  usePreventRemove(isDirty && !readOnly, async ({ data }) => {
     const discard = {
       title: 'Discard changes?',
       text: 'What you typed has not been saved.',
@@ -65,10 +68,11 @@ export function FormScreen<Values extends FieldValues, Saved>(
       setFailure((error as Error).message);
     }
   };
-  const save = form.handleSubmit(
-    saved => run(() => onSave(saved)),
-    () => setFailure('Not saved yet. Check the marked fields.'),
-  );
+  const save = (): Promise<void> =>
+    form.handleSubmit(
+      saved => run(() => onSave(saved, form.untouched())),
+      () => setFailure('Not saved yet. Check the marked fields.'),
+    )();
 
   if (props.missing) {
     return <NotFound title={title} />;
@@ -98,7 +102,9 @@ export function FormScreen<Values extends FieldValues, Saved>(
       }
     >
       {refusal && <Notice tone="danger" text={`The server refused this: ${refusal}`} />}
-      <FormProvider {...form}>{children}</FormProvider>
+      <FormProvider {...form}>
+        <ReadOnlyFields value={readOnly}>{children}</ReadOnlyFields>
+      </FormProvider>
     </Screen>
   );
 }

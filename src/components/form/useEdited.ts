@@ -15,11 +15,11 @@ import { useRemove, useRemoveOrArchive } from './useRemove';
 
 interface Edited<T extends RecordType> {
   id: string;
-  /** Undefined for a new record. */
+  /** As it was when the form opened. Undefined for a new record. */
   record: RecordOf<T> | undefined;
   /** What FormScreen needs to save it, delete it and show its refusal. */
   screen: {
-    onSave(data: RecordOf<T>): Promise<void>;
+    onSave(data: RecordOf<T>, untouched?: RecordOf<T>): Promise<void>;
     onDelete?(): Promise<boolean>;
     refusal?: string;
     missing: boolean;
@@ -37,12 +37,16 @@ function useEditing<T extends RecordType>(
   const record = useOpened(held);
   // Decided once: a form that opened blank must not be saved over a record that syncs in later.
   const [missing] = useState(givenId !== undefined && !record);
+  // A deleted record that shows as archived is saved whole, which brings it back.
+  const [from] = useState(useRecord(type, id));
   return {
     id,
     record,
     screen: {
-      onSave: data => write({ type, data } as RecordChange),
-      onDelete: record && (() => remove({ type, data: record } as RecordChange & { type: T })),
+      onSave: (data, untouched = from) =>
+        write({ type, data, from: from && untouched } as RecordChange),
+      onDelete:
+        record && (() => remove({ type, data: record, from } as RecordChange & { type: T })),
       refusal: useRefusal(type, id),
       missing,
     },

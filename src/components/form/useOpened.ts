@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-/** The record that a form edits. It stays once seen, so that deleting it doesn't pull the form away. */
+/** The record as it was when the form opened, whatever becomes of it on another device. */
 export function useOpened<Held>(record: Held | undefined): Held | undefined {
-  const [last, setLast] = useState(record);
-  if (record !== undefined && record !== last) {
-    setLast(record);
+  const [opened, setOpened] = useState(record);
+  if (opened === undefined && record !== undefined) {
+    setOpened(record);
   }
-  return record ?? last;
+  return opened ?? record;
 }

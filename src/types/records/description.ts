@@ -22,6 +22,8 @@ export interface RecordDescription<Data> {
   together?: FieldOf<Data>[][] | 'all';
   /** Objects whose parts are edited one by one, as if each were a field. */
   nested?: FieldOf<Data>[];
+  /** Joins two copies, in place of the merge by field. */
+  merge?(held: Data, sent: Data): Data;
 }
 
 export function defineRecord<Schema extends z.ZodType>(

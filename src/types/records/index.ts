@@ -1,8 +1,9 @@
 import type * as z from 'zod';
+import { NUTRIENTS } from '../nutrients';
 import { applicationSchema } from './application';
 import { calibrationSchema } from './calibration';
 import { defineRecord, fieldsBut, type RecordDescription, type Referable } from './description';
-import { ENTITLEMENT_ID, entitlementSchema } from './entitlement';
+import { ENTITLEMENT_ID, entitlementSchema, mergeEntitlements } from './entitlement';
 import { phReadingSchema } from './phReading';
 import { productSchema } from './product';
 import { profileSchema } from './profile';
@@ -40,6 +41,7 @@ export const RECORDS = {
     pro: false,
     sinceBackup: null,
     onlyId: () => ENTITLEMENT_ID,
+    merge: mergeEntitlements,
   }),
   zone: defineRecord(zoneSchema, {
     label: { one: 'zone', many: 'zones' },
@@ -64,20 +66,27 @@ export const RECORDS = {
       n: 'N',
       p: 'P',
       k: 'K',
+      fe: 'Iron (Fe)',
+      s: 'Sulfur (S)',
+      ccePct: 'Lime’s CCE',
       slowNPct: 'Slow-release N',
       bagSize: 'Size',
       price: 'Price',
       densityLbPerGal: 'Density',
       defaultRatePer1k: 'Label rate',
+      ratePerGal: 'Label rate',
+      yearlyMaxPer1k: 'Most in a year',
+      coversSqFt: 'It covers',
       reapplyDays: 'Days between applications',
       notes: 'Notes',
     },
     pro: true,
     sinceBackup: 1,
     together: [
-      ['n', 'p', 'k', 'slowNPct'],
-      ['form', 'dry', 'bagSize', 'bagUnit'],
-      ['form', 'dry', 'defaultRatePer1k', 'rateUnit'],
+      [...NUTRIENTS, 'slowNPct'],
+      ['ingredients', 'holdsNone'],
+      ['form', 'dry', 'bagSize', 'bagUnit', 'coversSqFt'],
+      ['form', 'dry', 'defaultRatePer1k', 'ratePerGal', 'yearlyMaxPer1k', 'rateUnit'],
       ['form', 'dry', 'densityLbPerGal'],
     ],
   }),
@@ -214,6 +223,8 @@ export type RecordChange = {
     deleted?: boolean;
     /** What a form started from. Only the fields in which `data` differs from it are changed. */
     from?: RecordOf<T>;
+    /** It gives way to a record with the same id, here or from another device. */
+    ifAbsent?: true;
   };
 }[RecordType];
 

@@ -3,13 +3,14 @@ import { FIRST_CURSOR } from '../../types/sync';
 import { createQueue } from '../base/queue';
 import type { Storage } from '../device/storage';
 import { keysUnder, Pages } from './Pages';
-import type { Stored, Tables, Update } from './storedRecord';
-import { readable } from './updates';
+import { readable, type Stored, type Tables, type Update } from './storedRecord';
 
-const FORMAT = 1;
+const FORMAT = 2;
 
 const metaSchema = z.object({
-  format: z.literal(FORMAT, 'It was saved by a newer version of the app.'),
+  format: z
+    .literal([1, FORMAT], 'It was saved by a newer version of the app.')
+    .transform(() => FORMAT),
   /** The one pointer that a restore switches. */
   generation: z.number(),
   /** The generation before the last restore. */

@@ -1,4 +1,5 @@
 import type { Storage } from '../device/storage';
+import { migrateRecord } from './migrations';
 import type { Stored, Table, Tables } from './storedRecord';
 
 const PAGE_RECORDS = 500;
@@ -28,7 +29,7 @@ export class Pages {
       const table = (tables[type] ??= new Map());
       const pages = this.layout.get(type) ?? [];
       pages[Number(page)] = records.map(stored => {
-        table.set(stored.data.id as string, stored);
+        table.set(stored.data.id as string, migrateRecord(stored));
         return stored.data.id as string;
       });
       this.layout.set(type, pages);

@@ -1,57 +1,66 @@
-import { isRecordType, RECORDS, type RecordChange } from '../../types/records';
+import { RECORDS, type RecordChange } from '../../types/records';
 import { checkNewRecord, checkRecord, unknownFieldsOf } from '../../types/records/check';
-import type { Pulled } from '../../types/sync';
+import { changedFields, withEdit, type Contents } from '../../types/records/merge';
+import type { Data, Pulled } from '../../types/sync';
 import { newId } from '../base/ids';
 import {
+  afterEdit,
   afterPull,
-  edited,
-  isSameRecord,
-  type Copy,
+  readable,
+  type Stored,
   type Tables,
   type Update,
 } from './storedRecord';
 
-/** The copy checked against this release's schema, and marked if it doesn't fit. */
-export function readable<Held extends Copy>(type: string, copy: Held): Held {
-  const checked = isRecordType(type) ? checkRecord(type, copy.data) : null;
-  return checked && !checked.fields
-    ? { ...copy, data: checked.data, unreadable: undefined }
-    : { ...copy, unreadable: true };
-}
-
 export function pullUpdates(records: readonly Pulled[]): Update[] {
   // A record that was deleted before the server ever had its data is nothing to keep.
-  return records.flatMap(({ type, id, data, deleted, version, revision }) =>
+  return records.flatMap(({ type, id, data, ...rest }) =>
     data
-      ? {
-          type,
-          id,
-          change: old => afterPull(old, readable(type, { data, deleted, version, revision })),
-        }
+      ? { type, id, change: old => afterPull(type, old, readable(type, { data, ...rest })) }
       : [],
   );
 }
 
+/** The record as the change leaves it. What a newer app wrote in it stays. */
+function contentsAfter(old: Stored, { type, from, deleted }: RecordChange, data: Data): Contents {
+  const whole = (known: Data): Contents => ({
+    data: { ...unknownFieldsOf(type, old.data), ...known },
+    deleted: deleted ?? false,
+  });
+  if (deleted && !old.unreadable) {
+    return { data: old.data, deleted };
+  }
+  if (!from) {
+    return whole(data);
+  }
+  if (old.deleted) {
+    throw new Error(`This ${RECORDS[type].label.one} was deleted while you were editing it.`);
+  }
+  const edit = whole(data);
+  const merged = withEdit(type, old, edit, changedFields(type, whole(from), edit));
+  return checkRecord(type, merged.data).fields ? edit : merged;
+}
+
+function edited(old: Stored | undefined, change: RecordChange, data: Data): Stored {
+  if (!old) {
+    const { deleted = false, ifAbsent } = change;
+    return afterEdit(old, { data, deleted }, { writeId: newId(), changed: ifAbsent && [] });
+  }
+  const contents = change.ifAbsent ? old : contentsAfter(old, change, data);
+  const changed = changedFields(change.type, old, contents);
+  return changed.length > 0 || old.refusal
+    ? afterEdit(old, contents, { writeId: newId(), changed })
+    : old;
+}
+
 export function editUpdates(changes: readonly RecordChange[]): Update[] {
-  return changes.map(({ type, data, deleted = false }) => {
+  return changes.map(change => {
+    const { type, data } = change;
     const checked = checkNewRecord(type, data);
     if (checked.fields) {
       throw new Error(checked.message);
     }
-    return {
-      type,
-      id: data.id,
-      change(old) {
-        const record = {
-          data: { ...(old && unknownFieldsOf(type, old.data)), ...checked.data },
-          deleted,
-        };
-        // Saving a record as it stands must not overwrite another device's edit.
-        return old && !old.refusal && isSameRecord(old, record)
-          ? old
-          : edited(old, record.data, deleted, newId());
-      },
-    };
+    return { type, id: data.id, change: old => edited(old, change, checked.data) };
   });
 }
 

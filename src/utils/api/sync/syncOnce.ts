@@ -7,14 +7,16 @@ import {
   type Write,
 } from '../../../types/sync';
 import { newId } from '../../base/ids';
+import type { DeviceRecords } from '../../storage/DeviceRecords';
 import {
   afterLostHistory,
   afterReply,
+  serversOf,
   type Stored,
   type Tables,
+  type Unsent,
   type Update,
 } from '../../storage/storedRecord';
-import type { DeviceRecords } from '../../storage/DeviceRecords';
 import { pullUpdates } from '../../storage/updates';
 
 /** The backend, bound to one account's token. */
@@ -60,23 +62,37 @@ async function pullAll(deviceRecords: DeviceRecords, remote: Remote): Promise<vo
   }
 }
 
-function unsentBatches(tables: Tables): Write[][] {
+function writeOf(type: string, id: string, stored: Stored, unsent: Unsent): Write {
+  const { writeId, changed, refill } = unsent;
+  if (refill) {
+    const { data, deleted, revision, stamps } = serversOf(stored);
+    return { type, id, writeId, data, deleted, refill: revision, stamps };
+  }
+  return { type, id, writeId, data: stored.data, deleted: stored.deleted, changed };
+}
+
+function unsentWrites(tables: Tables): Write[] {
+  const writes: Write[] = [];
+  for (const [type, table] of Object.entries(tables)) {
+    table!.forEach((stored, id) => {
+      if (stored.unsent && !stored.refusal) {
+        writes.push(...stored.unsent.map(unsent => writeOf(type, id, stored, unsent)));
+      }
+    });
+  }
+  return writes;
+}
+
+function inBatches(writes: Write[]): Write[][] {
   const batches: Write[][] = [];
   let characters = Infinity;
-  for (const [type, table] of Object.entries(tables)) {
-    table!.forEach(({ unsent, refusal, data, deleted, refill, revision }, id) => {
-      if (!unsent || refusal) {
-        return;
-      }
-      if (characters > BATCH_CHARACTERS || batches.at(-1)!.length === MAX_WRITES_PER_BATCH) {
-        batches.push([]);
-        characters = 0;
-      }
-      characters += JSON.stringify(data).length;
-      batches
-        .at(-1)!
-        .push({ type, id, writeId: unsent, data, deleted, refill: refill ? revision : undefined });
-    });
+  for (const write of writes) {
+    if (characters > BATCH_CHARACTERS || batches.at(-1)!.length === MAX_WRITES_PER_BATCH) {
+      batches.push([]);
+      characters = 0;
+    }
+    characters += JSON.stringify(write).length;
+    batches.at(-1)!.push(write);
   }
   return batches;
 }
@@ -84,7 +100,7 @@ function unsentBatches(tables: Tables): Write[][] {
 /** Pulling first finds out about lost history before anything is written on top of it. */
 export async function syncOnce(deviceRecords: DeviceRecords, remote: Remote): Promise<void> {
   await pullAll(deviceRecords, remote);
-  const batches = unsentBatches(deviceRecords.tables);
+  const batches = inBatches(unsentWrites(deviceRecords.tables));
   for (const writes of batches) {
     const { results, head } = await remote.push(writes);
     await deviceRecords.setMeta({ head });
@@ -92,7 +108,7 @@ export async function syncOnce(deviceRecords: DeviceRecords, remote: Remote): Pr
       writes.map(({ type, id, writeId }, index) => ({
         type,
         id,
-        change: old => afterReply(old!, writeId, results[index]!),
+        change: old => afterReply(type, old!, writeId, results[index]!),
       })),
     );
   }

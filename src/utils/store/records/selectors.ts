@@ -1,6 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { RecordOf, RecordType } from '../../../types/records';
-import type { Stored, Table } from '../../storage/storedRecord';
+import { byCreation, type Stored, type Table } from '../../storage/storedRecord';
 import { useAppSelector } from '../hooks';
 import type { AppState } from '../store';
 
@@ -9,6 +9,7 @@ const EMPTY: Table = new Map();
 const dataOf = weakMapMemoize((table: Table, deleted: boolean): unknown[] =>
   [...table.values()]
     .filter(stored => stored.deleted === deleted && !stored.unreadable)
+    .sort(byCreation)
     .map(stored => stored.data),
 );
 
@@ -27,7 +28,7 @@ const steadyDataOf = weakMapMemoize(
   },
 );
 
-/** The same array until a record of that type changes. Deleted records are left out. */
+/** The oldest first, without deleted ones. It is the same array until a record of that type changes. */
 export function selectRecords<T extends RecordType>(
   state: AppState,
   type: T,
