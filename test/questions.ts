@@ -1,3 +1,5 @@
+import { questionOf } from '../src/utils/drafts/single/readSingle';
+import { FIRST_SPRAYER } from '../src/utils/drafts/sprayer';
 import { calculate } from '../src/utils/lawn/calculator/calculate';
 
 export function dry(n, p = 0, k = 0, { fe = null, s = null, ...rest } = {}) {
@@ -25,13 +27,13 @@ export const liquid = (n, p, k, densityLbPerGal, rest = {}) =>
   powder(n, p, k, { dry: false, densityLbPerGal, ...rest });
 
 export const target = (lbPer1k, nutrient = 'n') => ({ by: 'target', nutrient, lbPer1k });
+export const COVERS = { by: 'covers' };
 export const rate = (value, per = 'area') => ({ by: 'rate', value, per });
 
-export function ask(material, dose, rest = {}) {
+export function ask(material, start, rest = {}) {
   return calculate({
     material,
-    dose,
-    label: null,
+    start,
     areaSqFt: 1000,
     carrierGalPer1k: 1,
     tankGal: null,
@@ -46,9 +48,18 @@ export function rowsOf(...rows) {
     name: `row ${index + 1}`,
     material,
     rate: dose,
+    identity: null,
+    confirmed: true,
     locked: false,
     formulation: null,
     ingredients: [],
     ...rest,
   }));
+}
+
+/** A field as the user left it. */
+export const entry = (typed, unit, system = 'imperial') => ({ typed, unit, system });
+
+export function answerTo(draft, areaSqFt, sprayer = {}) {
+  return calculate(questionOf(draft, areaSqFt, { ...FIRST_SPRAYER, ...sprayer }));
 }

@@ -11,3 +11,7 @@ export type Nutrient = (typeof NUTRIENTS)[number];
 
 /** Percent by weight for a product, and lb per 1,000 sq ft for an application. */
 export type Nutrients = Record<Nutrient, number>;
+
+/** What a soil test can ask for. */
+export const TARGETS = [...NPK, 'lime'] as const;
+export type Target = (typeof TARGETS)[number];

@@ -1,4 +1,4 @@
-import React, { memo } from 'react';
+import React, { type ReactElement } from 'react';
 import type { Mode } from '../../types/calculatorDraft';
 import { optionsOf } from '../fields/options';
 import { PanelTabs } from '../ui/PanelTabs';
@@ -11,6 +11,6 @@ const MODES = optionsOf<Mode>({
   combined: 'Combined',
 });
 
-export const ModeSwitch = memo(({ mode }: { mode: Mode }) => (
-  <PanelTabs label="Mode" options={MODES} value={mode} onChange={useOpenMode()} />
-));
+export function ModeSwitch({ mode }: { mode: Mode }): ReactElement {
+  return <PanelTabs label="Mode" options={MODES} value={mode} onChange={useOpenMode()} />;
+}

@@ -1,47 +1,55 @@
 import React, { type ReactElement, type ReactNode } from 'react';
-import type { ProductDraft } from '../../types/calculatorDraft';
+import type { LogDraft } from '../../types/logDraft';
 import type { Zone } from '../../types/records/zone';
-import { logRowOf, type Applied } from '../../utils/drafts/toLog';
+import { useToday } from '../../utils/device/useNow';
 import { jobOf } from '../../utils/lawn/jobs';
+import type { Dose } from '../../utils/lawn/limits';
 import { useProfile } from '../../utils/store/records/profile';
-import { useRecords } from '../../utils/store/records/selectors';
+import { LocalRuleLine } from '../localRules/LocalRuleLine';
 import { useStartLog } from '../log/useStartLog';
 import { YearlyMaximum } from '../log/YearlyMaximum';
 import { YearlyNitrogen } from '../log/YearlyNitrogen';
 import { Button } from '../ui/Button';
 import { Columns, Stack } from '../ui/Layout';
+import { NewGrassNotice } from '../weather/NewGrassNotice';
 import { SprayWindowLine } from '../weather/SprayWindowLine';
 
 interface Props {
-  applied: (Applied & { draft: ProductDraft })[];
-  /** Null for a spot spray. */
-  areaSqFt: number | null;
+  draft: LogDraft;
+  doses: readonly Dose[];
   zones: readonly Zone[];
-  nLbPer1k: number;
   /** A button to stand beside "Log this". */
   children: ReactNode;
 }
 
-/** Joins a calculation to the weather and to the log. */
-export function NextSteps({ applied, areaSqFt, zones, children }: Props): ReactElement {
+/** Joins a calculation to the lawn's own state, its local rules, the weather and the log. */
+export function NextSteps({ draft, doses, zones, children }: Props): ReactElement {
   const startLog = useStartLog();
-  const library = useRecords('product');
+  const today = useToday();
   const signedIn = useProfile() !== undefined;
-  const jobs = applied.map(row => jobOf(row.draft));
-  const rows = applied.map(row => logRowOf(row.draft, row, library));
-  const zoneIds = areaSqFt === null ? [] : zones.map(zone => zone.id);
-  const draft = { zoneIds, areaSqFt, rows };
-  const log = (): void => startLog(draft);
+  const jobs = draft.rows.map(({ product }) => jobOf(product));
   return (
     <Stack>
+      <NewGrassNotice zoneIds={draft.zoneIds} jobs={jobs} date={today} />
+      <YearlyMaximum draft={draft} />
+      <LocalRuleLine
+        applied={doses.flatMap(({ material, nutrients }) =>
+          nutrients ? { material, nutrients } : [],
+        )}
+        zones={zones}
+      />
       <Columns>
         {signedIn && (
-          <Button kind="main" label="Log this" icon="clipboard-check-outline" onPress={log} />
+          <Button
+            kind="main"
+            label="Log this"
+            icon="clipboard-check-outline"
+            onPress={() => startLog(draft)}
+          />
         )}
         {children}
       </Columns>
       <SprayWindowLine jobs={jobs} />
-      <YearlyMaximum draft={draft} />
       <YearlyNitrogen draft={draft} />
     </Stack>
   );

@@ -6,51 +6,54 @@ import React, {
   type ReactElement,
   type ReactNode,
 } from 'react';
+import type { Worksheet } from '../../types/calculatorDraft';
 import type { LinkParams } from '../../types/routes/calculator';
 import { BadLink } from '../../utils/product/linkValues';
+import { openLink } from '../../utils/store/calculator/open';
 import { useAppDispatch } from '../../utils/store/hooks';
-import type { AppThunk } from '../../utils/store/store';
-import { useAfterPaint } from '../afterPaint';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
 interface Props {
-  params: LinkParams | undefined;
-  open(params: LinkParams): AppThunk<void>;
+  /** The route's query, if that is a calculation. */
+  link: LinkParams | null;
+  read(params: LinkParams, own: Omit<Worksheet, 'draft'>): Worksheet;
   children: ReactNode;
 }
 
-/** Moves a link's values into the fields, or says why it can't. */
-export function OpenLink({ params, open, children }: Props): ReactElement {
+function refusalOf(open: () => void): string | undefined {
+  try {
+    open();
+    return undefined;
+  } catch (error) {
+    if (error instanceof BadLink) {
+      return error.message;
+    }
+    throw error;
+  }
+}
+
+/** Puts a link's calculation in front of the user's own, or says why it can't. */
+export function OpenLink({ link, read, children }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [refusal, setRefusal] = useState<string>();
-  const link = params && Object.keys(params).length > 0 ? params : null;
 
   // The fields wait for it, so that the last calculation never flashes up as the link's answer.
   const [opening, setOpening] = useState(link !== null);
-  const opened = useAfterPaint(link, null);
   useLayoutEffect(() => {
-    try {
-      if (link) {
-        dispatch(open(link));
-      }
-    } catch (error) {
-      if (!(error instanceof BadLink)) {
-        throw error;
-      }
-      setRefusal(error.message);
+    if (link) {
+      setRefusal(refusalOf(() => dispatch(openLink(own => read(link, own)))));
     }
     setOpening(false);
-  }, [dispatch, link, open]);
+  }, [dispatch, link, read]);
 
-  // Or a reload would undo what the user has changed since.
+  // Or a reload would undo what the user has changed since. The navigator has to finish mounting first.
   useEffect(() => {
-    if (opened) {
-      navigation.replaceParams({} as never);
-    }
-  }, [opened, navigation]);
+    const timer = link && setTimeout(() => navigation.replaceParams({} as never));
+    return () => clearTimeout(timer ?? undefined);
+  }, [link, navigation]);
 
   const dismiss = (): void => setRefusal(undefined);
   return (

@@ -1,25 +1,18 @@
-import React, { memo, type ReactElement } from 'react';
+import React, { type ReactElement } from 'react';
+import type { Mode } from '../../types/calculatorDraft';
+import { startOver } from '../../utils/store/calculator/open';
 import { useAppDispatch } from '../../utils/store/hooks';
-import type { Persisted } from '../../utils/store/persisted';
 import { IconButton } from '../ui/Button';
 import { useToast } from '../ui/Toast';
 
-interface Props<Draft> {
-  persisted: Persisted<Draft>;
-  blank: Draft;
-}
-
-function StartOverButton<Draft>({ persisted, blank }: Props<Draft>): ReactElement {
+export function StartOver({ mode }: { mode: Mode }): ReactElement {
   const dispatch = useAppDispatch();
   const toast = useToast();
-  const clear = (): void =>
-    dispatch(
-      persisted.update(old => {
-        toast('Cleared.', { label: 'Undo', onPress: () => dispatch(persisted.update(() => old)) });
-        return blank;
-      }),
-    );
+  const clear = (): void => {
+    const undo = dispatch(startOver(mode));
+    if (undo) {
+      toast('Cleared.', { label: 'Undo', onPress: undo });
+    }
+  };
   return <IconButton icon="restart" label="Start over" tone="onEnamel" onPress={clear} />;
 }
-
-export const StartOver = memo(StartOverButton) as typeof StartOverButton;

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import type { Mode } from '../../types/calculatorDraft';
 import { persistedMode } from '../../utils/store/calculator/drafts';
 import { useSetPersisted } from '../../utils/store/persisted';
@@ -8,12 +7,9 @@ import { useNavigate } from '../useNavigate';
 export function useOpenMode(): (mode: Mode) => void {
   const navigation = useNavigate();
   const setMode = useSetPersisted(persistedMode);
-  return useCallback(
-    mode => {
-      setMode(mode);
-      const screen = mode === 'combined' ? 'Combined' : 'Single';
-      navigation.navigate('Tabs', { screen: 'Calculator', params: { screen } }, { pop: true });
-    },
-    [navigation, setMode],
-  );
+  return mode => {
+    setMode(mode);
+    const screen = mode === 'combined' ? 'Combined' : 'Single';
+    navigation.navigate('Tabs', { screen: 'Calculator', params: { screen } }, { pop: true });
+  };
 }

@@ -1,5 +1,5 @@
 import type { Application } from '../../types/records/application';
-import { openApplications } from '../../utils/store/calculator/openApplications';
+import { openApplications } from '../../utils/store/calculator/open';
 import { useAppDispatch } from '../../utils/store/hooks';
 import { useOpenMode } from './useOpenMode';
 

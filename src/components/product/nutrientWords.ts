@@ -1,7 +1,14 @@
-import { NPK, type MajorNutrient, type Nutrient } from '../../types/nutrients';
-import type { Npk } from '../../utils/lawn/nutrients';
+import {
+  MINOR_NUTRIENTS,
+  NPK,
+  NUTRIENTS,
+  type Nutrient,
+  type Nutrients,
+  type Target,
+} from '../../types/nutrients';
 import type { Format } from '../../utils/units/format';
 
+/** As they stand after a figure. */
 export const NUTRIENT_NAMES: Record<Nutrient, string> = {
   n: 'N',
   p: 'P₂O₅',
@@ -10,19 +17,33 @@ export const NUTRIENT_NAMES: Record<Nutrient, string> = {
   s: 'S',
 };
 
-/** "0.25 lb K₂O". */
-export function nutrientWords(lbPer1k: Npk, nutrient: MajorNutrient, format: Format): string {
-  return `${format.nutrient(lbPer1k[nutrient])} ${NUTRIENT_NAMES[nutrient]}`;
+/** As they stand over a field. */
+export const NUTRIENT_LABELS: Record<Nutrient, string> = {
+  n: 'N',
+  p: 'P',
+  k: 'K',
+  fe: 'Iron (Fe)',
+  s: 'Sulfur (S)',
+};
+
+export const TARGET_NAMES: Record<Target, string> = { ...NUTRIENT_NAMES, lime: 'Lime' };
+
+/** N, P₂O₅ and K₂O. Where there is iron or sulfur to show, those that are 0 make room. */
+export function shownNutrients(lbPer1k: Nutrients): readonly Nutrient[] {
+  return MINOR_NUTRIENTS.some(minor => lbPer1k[minor] > 0)
+    ? NUTRIENTS.filter(nutrient => lbPer1k[nutrient] > 0)
+    : NPK;
 }
 
-/** What is delivered, leaving out what the label doesn't state. Empty if that is all three. */
-export function nutrientsLine(
-  lbPer1k: Npk,
-  format: Format,
-  unstated: readonly MajorNutrient[] = [],
-): string {
-  const each = NPK.filter(nutrient => !unstated.includes(nutrient)).map(nutrient =>
-    nutrientWords(lbPer1k, nutrient, format),
+/** "0.7 lb N" and "0.25 lb K₂O": each nutrient that there is some of. */
+export function nutrientFigures(lbPer1k: Nutrients, format: Format): string[] {
+  return NUTRIENTS.filter(nutrient => lbPer1k[nutrient] > 0).map(
+    nutrient => `${format.nutrient(lbPer1k[nutrient])} ${NUTRIENT_NAMES[nutrient]}`,
   );
-  return each.length > 0 ? `Per ${format.nutrientBasis}: ${each.join(', ')}` : '';
+}
+
+/** Empty where nothing is delivered. */
+export function nutrientsLine(lbPer1k: Nutrients, format: Format): string {
+  const figures = nutrientFigures(lbPer1k, format);
+  return figures.length > 0 ? `Per ${format.nutrientBasis}: ${figures.join(', ')}` : '';
 }

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import React, { memo, useContext, type ReactElement, type ReactNode } from 'react';
+import React, { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFieldInView } from '../../utils/device/useFieldInView';
@@ -25,7 +25,10 @@ interface Props {
   children?: ReactNode;
 }
 
-const TitleBar = memo(({ title, actions }: Pick<Props, 'title' | 'actions'>) => {
+/** With less room than this, as under a keyboard, the title scrolls away and leaves the answer pinned alone. */
+const CRAMPED_HEIGHT = 440;
+
+function TitleBar({ title, actions }: Pick<Props, 'title' | 'actions'>): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const { key } = useRoute();
@@ -49,7 +52,7 @@ const TitleBar = memo(({ title, actions }: Pick<Props, 'title' | 'actions'>) => 
       {actions}
     </View>
   );
-});
+}
 
 /** The one wrapper of every screen. It owns the title, safe areas, keyboard and scrolling. */
 export function Screen({
@@ -65,6 +68,11 @@ export function Screen({
   const { top, bottom, left, right } = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const fieldInView = useFieldInView();
+  const [cramped, setCramped] = useState(false);
+  // A screen that is covered has no height, which says nothing of its room.
+  const measure = (height: number): void => setCramped(height > 0 && height < CRAMPED_HEIGHT);
+  const titleScrolls = cramped && scroll && Boolean(pinned);
+  const titleBar = <TitleBar title={title} actions={actions} />;
   const insets = {
     paddingBottom: aboveTabBar ? 0 : bottom,
     paddingLeft: left,
@@ -73,22 +81,18 @@ export function Screen({
   return (
     // Android draws edge to edge, so it no longer resizes for the keyboard by itself.
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View role="main" style={[styles.screen, insets]}>
-        <View style={[styles.enamel, styles.top, { paddingTop: top }]}>
-          <TitleBar title={title} actions={actions} />
-          {pinned && (
-            <ScrollView
-              tabIndex={0}
-              bounces={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.column, styles.panel]}
-            >
-              {pinned}
-            </ScrollView>
-          )}
+      <View
+        role="main"
+        style={[styles.screen, insets]}
+        onLayout={event => measure(event.nativeEvent.layout.height)}
+      >
+        <View style={[styles.enamel, { paddingTop: top }]}>
+          {!titleScrolls && titleBar}
+          {pinned && <View style={[styles.column, styles.pinned]}>{pinned}</View>}
         </View>
         {scroll ? (
           <ScrollView {...fieldInView} keyboardShouldPersistTaps="handled" tabIndex={0}>
+            {titleScrolls && <View style={styles.enamel}>{titleBar}</View>}
             {panel && (
               <View style={styles.enamel}>
                 <View style={[styles.column, styles.panel]}>{panel}</View>
@@ -116,8 +120,6 @@ export function Screen({
 const useStyles = themedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   enamel: { backgroundColor: colors.enamel },
-  // Many warnings, or an open keyboard, must still leave room for the field in use.
-  top: { maxHeight: '62%' },
   column: { width: '100%', maxWidth: shape.column, alignSelf: 'center' },
   titleBar: {
     flexDirection: 'row',
@@ -127,6 +129,7 @@ const useStyles = themedStyles(colors => ({
   },
   title: { flex: 1, paddingVertical: space.xs },
   indent: { marginLeft: space.m },
+  pinned: { paddingHorizontal: space.l, paddingBottom: space.s, gap: space.s },
   panel: { paddingHorizontal: space.l, paddingBottom: space.m, gap: space.s },
   page: { padding: space.l, paddingBottom: space.xl, gap: space.l },
   footer: { borderTopWidth: 1, borderColor: colors.rule, backgroundColor: colors.surface },

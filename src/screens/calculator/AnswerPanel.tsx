@@ -1,44 +1,42 @@
 import React, { type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { NutrientBars } from '../../components/calculator/NutrientBars';
-import { blockerHeadline, blockerReason } from '../../components/calculator/problemWords';
-import { Notice } from '../../components/ui/Notice';
-import { space } from '../../components/ui/theme';
-import { Verdict } from '../../components/ui/Verdict';
+import { blockerHeadline, blockerLine } from '../../components/calculator/blockerWords';
+import { Instruction } from '../../components/calculator/Instruction';
+import { PinnedAnswer } from '../../components/calculator/PinnedAnswer';
+import { productNotices } from '../../components/product/figureWords';
 import { unstatedNutrients } from '../../utils/lawn/calculator/material';
+import { useCalculation } from '../../utils/store/calculator/calculation';
 import { useFormat } from '../../utils/store/records/profile';
 import { answerWords } from './answerWords';
-import { useCalculation } from '../../utils/store/calculator/calculation';
+import { useAnswerNotices } from './useAnswerNotices';
+import { useProductEdit } from './useProductEdit';
 
 export function AnswerPanel(): ReactElement {
-  const { outcome, question } = useCalculation();
   const format = useFormat();
-  const words = outcome.kind === 'blocked' ? null : answerWords(outcome, question, format);
-  const nutrients = outcome.kind === 'answer' ? outcome.nutrients : null;
+  const { draft, outcome } = useCalculation();
+  const edit = useProductEdit(draft.form);
+  const notices = useAnswerNotices();
+  const delivered =
+    outcome.kind === 'answer' && outcome.nutrients
+      ? {
+          total: outcome.nutrients,
+          parts: [outcome.nutrients],
+          unstated: unstatedNutrients(outcome.material),
+        }
+      : null;
   return (
-    <View testID="result" style={styles.panel}>
-      {outcome.kind === 'blocked' && (
-        <Verdict
+    <PinnedAnswer
+      delivered={delivered}
+      notices={[...productNotices(draft, edit, format), ...notices]}
+    >
+      {outcome.kind === 'blocked' ? (
+        <Instruction
           answered={false}
           headline={blockerHeadline(outcome.blocker)}
-          detail={blockerReason(outcome.blocker, format) ?? 'The answer appears here as you type.'}
+          line={blockerLine(outcome.blocker, format)}
         />
+      ) : (
+        <Instruction answered {...answerWords(outcome, draft, format)} />
       )}
-      {words && <Verdict answered headline={words.headline} detail={words.lines.join('\n')} />}
-      {outcome.kind !== 'spot' && (
-        <NutrientBars
-          total={nutrients}
-          segments={nutrients ? [{ series: 0, nutrients }] : []}
-          unstated={unstatedNutrients(question.material)}
-        />
-      )}
-      {words?.warnings.map((warning, index) => (
-        <Notice key={index} {...warning} />
-      ))}
-    </View>
+    </PinnedAnswer>
   );
 }
-
-const styles = StyleSheet.create({
-  panel: { gap: space.s },
-});

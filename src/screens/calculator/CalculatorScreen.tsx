@@ -1,72 +1,75 @@
-import React, { memo, useMemo, type ReactElement } from 'react';
+import React, { type ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
 import { AreaField } from '../../components/calculator/AreaField';
+import { errorsOf } from '../../components/calculator/blockerWords';
 import { ModeSwitch } from '../../components/calculator/ModeSwitch';
+import { OpenedNotice } from '../../components/calculator/OpenedNotice';
 import { OpenLink } from '../../components/calculator/OpenLink';
-import { errorUnder } from '../../components/calculator/problemWords';
 import { SprayerFields } from '../../components/calculator/SprayerFields';
 import { StartOver } from '../../components/calculator/StartOver';
 import { Screen } from '../../components/ui/Screen';
 import type { Form } from '../../types/records/product';
 import type { ScreenProps } from '../../types/routes';
-import { blankSingle } from '../../utils/drafts/blankDrafts';
-import { startOf } from '../../utils/drafts/readSingle';
-import { selectForm, useBlocker } from '../../utils/store/calculator/calculation';
-import { persistedSingles, useDraft } from '../../utils/store/calculator/drafts';
-import { openSingleLink } from '../../utils/store/calculator/openSingleLink';
+import { startOf } from '../../utils/drafts/single/readSingle';
+import { isSingleLink, singleFromLink } from '../../utils/drafts/single/singleLink';
+import { sprayerKindOf } from '../../utils/drafts/sprayer';
+import { isPerGallon } from '../../utils/lawn/calculator/startingPoint';
+import {
+  selectBlocker,
+  selectCalculation,
+  selectForm,
+} from '../../utils/store/calculator/calculation';
 import { useAppSelector } from '../../utils/store/hooks';
 import { useFormat } from '../../utils/store/records/profile';
-import { Aftermath } from './Aftermath';
+import { AnswerDetails } from './AnswerDetails';
 import { AnswerPanel } from './AnswerPanel';
-import { BagFold } from './BagFold';
-import { DoseFields } from './DoseFields';
 import { ProductSection } from './ProductSection';
 
 function Fields({ form }: { form: Form }): ReactElement {
   const format = useFormat();
-  const [draft, change] = useDraft(persistedSingles[form]);
-  const blocker = useBlocker();
-  const spot = startOf(draft) === 'spot';
+  const errors = errorsOf(useAppSelector(selectBlocker, shallowEqual), format);
+  const waterSetsDose = useAppSelector(state =>
+    isPerGallon(selectCalculation(state).question.start),
+  );
+  const sprayerKind = useAppSelector(state => {
+    const { draft, sprayer } = selectCalculation(state);
+    return sprayerKindOf(sprayer, startOf(draft) === 'spot');
+  });
   return (
     <>
-      {!spot && <AreaField error={errorUnder('area', blocker, format)} />}
-      <ProductSection
-        draft={draft}
-        change={change}
-        error={errorUnder('analysis', blocker, format)}
-        densityError={errorUnder('density', blocker, format)}
-      />
-      <DoseFields draft={draft} change={change} blocker={blocker} />
+      {sprayerKind !== 'spot' && <AreaField mode={form} error={errors.area} />}
+      <ProductSection key={form} form={form} errors={errors} />
       {form === 'liquid' && (
         <SprayerFields
-          job={spot ? 'spot' : 'lawn'}
-          carrierError={errorUnder('carrier', blocker, format)}
-          tankError={errorUnder('tank', blocker, format)}
+          mode={form}
+          kind={sprayerKind}
+          waterSetsDose={waterSetsDose}
+          errors={errors}
         />
       )}
-      {!spot && <BagFold draft={draft} change={change} />}
     </>
   );
 }
 
-const Calculator = memo(() => {
+function Calculator(): ReactElement {
   const form = useAppSelector(selectForm);
-  const blank = useMemo(() => blankSingle(form), [form]);
   return (
     <Screen
       title="Calculator"
-      actions={<StartOver persisted={persistedSingles[form]} blank={blank} />}
+      actions={<StartOver mode={form} />}
       pinned={<AnswerPanel />}
       panel={<ModeSwitch mode={form} />}
     >
+      <OpenedNotice mode={form} />
       <Fields form={form} />
-      <Aftermath />
+      <AnswerDetails />
     </Screen>
   );
-});
+}
 
-export function CalculatorScreen({ route }: ScreenProps<'Single'>): ReactElement {
+export function CalculatorScreen({ route: { params } }: ScreenProps<'Single'>): ReactElement {
   return (
-    <OpenLink params={route.params} open={openSingleLink}>
+    <OpenLink link={params && isSingleLink(params) ? params : null} read={singleFromLink}>
       <Calculator />
     </OpenLink>
   );

@@ -1,53 +1,49 @@
-import React, { memo, useCallback } from 'react';
-import { AnalysisFields } from '../../components/calculator/AnalysisFields';
-import { ControlFields } from '../../components/calculator/ControlFields';
-import { DensityFields } from '../../components/calculator/DensityFields';
-import { ProductPicker } from '../../components/calculator/ProductPicker';
+import React, { type ReactElement } from 'react';
+import type { FieldErrors } from '../../components/calculator/blockerWords';
 import { OneOf } from '../../components/fields/Choices';
 import { optionsOf } from '../../components/fields/options';
+import { ControlFields } from '../../components/product/ControlFields';
+import { ProductFields } from '../../components/product/ProductFields';
+import { ProductPicker } from '../../components/product/ProductPicker';
 import { Section } from '../../components/ui/Layout';
-import type { ProductDraft, SingleDraft } from '../../types/calculatorDraft';
-import { singleWithDry, singleWithProduct } from '../../utils/drafts/editSingle';
-import type { Edit } from '../../utils/store/calculator/drafts';
-
-interface Props {
-  draft: SingleDraft;
-  change: Edit<SingleDraft>;
-  error?: string;
-  densityError?: string;
-}
+import type { Form } from '../../types/records/product';
+import { startFieldsOf } from '../../utils/drafts/single/readSingle';
+import { withForm } from '../../utils/product/editProduct';
+import { shownSingles } from '../../utils/store/calculator/worksheets';
+import { usePersisted } from '../../utils/store/persisted';
+import { StartFields } from './StartFields';
+import { useProductEdit } from './useProductEdit';
 
 const SOURCES = optionsOf({ concentrate: 'Concentrate', dry: 'Dry, to dissolve' });
 
-const SourceField = memo(({ dry, change }: { dry: boolean; change: Edit<SingleDraft> }) => (
-  <OneOf
-    label="It comes as"
-    options={SOURCES}
-    value={dry ? 'dry' : 'concentrate'}
-    onChange={source => change(old => singleWithDry(old, source === 'dry'))}
-  />
-));
-
-export const ProductSection = memo(({ draft, change, error, densityError }: Props) => {
-  const pick = useCallback(
-    (product: ProductDraft) => change(old => singleWithProduct(old, product)),
-    [change],
-  );
+export function ProductSection({
+  form,
+  errors,
+}: {
+  form: Form;
+  errors: FieldErrors;
+}): ReactElement {
+  const [draft, update] = usePersisted(shownSingles[form]);
+  const edit = useProductEdit(form);
   return (
-    <Section
-      title="Product"
-      action={
-        <ProductPicker
-          form={draft.form}
-          picked={draft.productId ?? draft.genericId}
-          onPick={pick}
+    <Section title="Product" action={<ProductPicker draft={draft} edit={edit} />}>
+      {form === 'liquid' && (
+        <OneOf
+          label="It comes as"
+          options={SOURCES}
+          value={draft.dry ? 'dry' : 'concentrate'}
+          onChange={source => edit(old => withForm(old, { form, dry: source === 'dry' }))}
         />
-      }
-    >
-      {draft.form === 'liquid' && <SourceField dry={draft.dry} change={change} />}
-      <AnalysisFields draft={draft} change={change} error={error} />
-      <DensityFields draft={draft} change={change} error={densityError} />
-      <ControlFields draft={draft} change={change} />
+      )}
+      <ProductFields
+        draft={draft}
+        edit={edit}
+        errors={errors}
+        asksCce={startFieldsOf(draft).includes('lime')}
+      >
+        <ControlFields draft={draft} edit={edit} />
+        <StartFields draft={draft} edit={edit} errors={errors} update={update} />
+      </ProductFields>
     </Section>
   );
-});
+}

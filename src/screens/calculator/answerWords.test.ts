@@ -1,25 +1,31 @@
 import fc from 'fast-check';
 import { FORMATS } from '../../../test/formats';
-import { blockerReason } from '../../components/calculator/problemWords';
-import { blankSingle } from '../../utils/drafts/blankDrafts';
-import { questionOf } from '../../utils/drafts/readSingle';
+import { entry } from '../../../test/questions';
+import { blockerReason } from '../../components/calculator/blockerWords';
+import { keyed } from '../../types/keyed';
+import { TARGETS } from '../../types/nutrients';
+import { blankSingle, singleOf } from '../../utils/drafts/single/editSingle';
+import { questionOf } from '../../utils/drafts/single/readSingle';
+import { FIRST_SPRAYER } from '../../utils/drafts/sprayer';
 import { calculate } from '../../utils/lawn/calculator/calculate';
+import { genericWithId } from '../../utils/lawn/calculator/generics';
+import { productFromGeneric } from '../../utils/product/convert';
 import { amountUnits, rateUnits } from '../../utils/product/fieldUnits';
 import { storedOf } from '../../utils/units/entries';
-import { answerWords } from './answerWords';
+import { answerNotices, answerWords } from './answerWords';
+import { sprayTables, tableText } from './sprayTableWords';
 import { workingSteps } from './workingSteps';
 
-const entry = (typed, unit, system = 'imperial') => ({ typed, unit, system });
-const BACKPACK = { carrier: entry('1', 'gal_1k'), tank: entry('', 'gal'), hoseEnd: false };
-
-function answer(draft, area, sprayer = BACKPACK, format = FORMATS.imperial) {
+function answer(draft, area, sprayer = FIRST_SPRAYER, format = FORMATS.imperial) {
   const question = questionOf(draft, storedOf(area), sprayer);
   const outcome = calculate(question);
   return outcome.kind === 'blocked'
     ? { outcome, reason: blockerReason(outcome.blocker, format) }
     : {
         outcome,
-        ...answerWords(outcome, question, format),
+        ...answerWords(outcome, draft, format),
+        warnings: answerNotices(outcome, draft, draft.start === 'amount', format),
+        tables: outcome.spray && sprayTables(outcome, outcome.spray, format).map(tableText),
         working: workingSteps(outcome, question, draft, format),
       };
 }
@@ -31,26 +37,85 @@ test('0.185 oz per 1,000 of a dry pre-emergent on 3,200 gives 0.592 oz (16.8 g)'
     n: '0',
     rate: entry('0.185', 'oz_1k'),
   };
-  expect(answer(draft, entry('3,200', 'sqft')).headline).toBe('Add 0.592 oz (16.8 g)');
+  expect(answer(draft, entry('3,200', 'sqft')).headline).toBe('Weigh 0.592 oz (16.8 g)');
+  expect(answer({ ...draft, rate: entry('0.44', 'oz_1k') }, entry('5000', 'sqft'))).toMatchObject({
+    headline: 'Weigh 2.2 oz (62 g)',
+    line: 'By weight · fill to 5 gal · 0.44 oz per gallon',
+  });
 });
 
 test('with several fills the headline is one fill’s measure, never the total', () => {
   const draft = { ...blankSingle('liquid'), n: '0', rate: entry('2', 'floz_1k') };
-  const { headline, lines } = answer(draft, entry('10000', 'sqft'), {
-    ...BACKPACK,
+  const { headline, line, tables } = answer(draft, entry('10000', 'sqft'), {
+    ...FIRST_SPRAYER,
     tank: entry('4', 'gal'),
   });
-  expect([headline, lines[0]]).toEqual([
+  expect([headline, line, ...tables]).toEqual([
     'Add 8 fl oz per fill',
-    'Then fill to 4 gal. The last of 3 fills takes 4 fl oz, filled to 2 gal.',
+    'Fill to 4 gal · 3 fills, the last less',
+    'Each of the first 2 fills: product 8 fl oz · fill with water to 4 gal · covers 4,000 sq ft',
+    'The last fill: product 4 fl oz · fill with water to 2 gal · covers 2,000 sq ft',
+    'In all, on 10,000 sq ft: product 20 fl oz · spray 10 gal · strength 2 fl oz per gallon',
   ]);
 });
 
 test('a value just over the limit prints with enough digits to differ from it', () => {
-  const draft = { ...blankSingle('granular'), n: '25', target: entry('1.0004', 'lb_1k') };
+  const draft = { ...blankSingle('granular'), n: '25', targets: { n: entry('1.0004', 'lb_1k') } };
   expect(answer(draft, entry('1000', 'sqft')).warnings[0].text).toMatch(
     /^1\.0004 lb N per 1,000 sq ft is over the 1\.0 lb limit/,
   );
+});
+
+test('a powder’s spoons per gallon give spoons per fill, and no nutrients', () => {
+  const draft = {
+    ...blankSingle('liquid', true),
+    n: '20',
+    p: '20',
+    k: '20',
+    rate: entry('1', 'tbsp_gal'),
+  };
+  expect(
+    answer(draft, entry('8000', 'sqft'), { ...FIRST_SPRAYER, tank: entry('4', 'gal') }),
+  ).toMatchObject({
+    headline: 'Add 4 tbsp per fill',
+    outcome: { nutrients: null },
+    warnings: [{ tone: 'water' }, { flag: 'Nutrients aren’t checked' }],
+  });
+});
+
+test('a bag’s share is said as plainly as its pounds, and never rounds a pesticide up', () => {
+  const bag = {
+    ...blankSingle('granular'),
+    n: '32',
+    bag: entry('12.5', 'lb'),
+    covers: entry('5000', 'sqft'),
+  };
+  expect(answer(bag, entry('3500', 'sqft'))).toMatchObject({
+    headline: 'Spread 8.75 lb,',
+    byEye: 'about ⅔ of the bag',
+  });
+  expect(answer({ ...bag, category: 'herbicide' }, entry('9400', 'sqft')).byEye).toBe(
+    'about 1¾ bags',
+  );
+});
+
+test('a small amount is given in cups for a built-in, and for no typed product of its grade', () => {
+  const urea = {
+    ...singleOf(productFromGeneric(genericWithId('urea'), 'granular')),
+    rate: entry('2', 'lb_1k'),
+  };
+  expect(
+    [urea, { ...urea, genericId: null }].map(draft => answer(draft, entry('500', 'sqft')).byEye),
+  ).toEqual(['about 2.6 cups', undefined]);
+});
+
+test('too much that is already spread says what to do now', () => {
+  const draft = { ...blankSingle('granular'), n: '30', start: 'amount', amount: entry('10', 'lb') };
+  const text = answer(draft, entry('1000', 'sqft'))
+    .warnings.map(warning => warning.text)
+    .join(' ');
+  expect(text).toMatch(/^3 lb N per 1,000 sq ft is over.*water/is);
+  expect(text).not.toContain('split the feed');
 });
 
 test('the working has the user’s own numbers and units', () => {
@@ -59,7 +124,7 @@ test('the working has the user’s own numbers and units', () => {
     n: '24',
     p: '0',
     k: '6',
-    target: entry('43.56', 'lb_acre'),
+    targets: { n: entry('43.56', 'lb_acre') },
   };
   expect(answer(draft, entry('5000', 'sqft')).working.map(step => step.numbers)).toEqual([
     '43.56 lb per acre ÷ 24% = 4.17 lb per 1,000 sq ft',
@@ -79,17 +144,17 @@ test('metric and imperial agree', () => {
       between(1, 1.5),
       (n, gramsN, m2, kgPerL) => {
         const litres = (gramsN * m2) / (n / 100) / 1000 / kgPerL;
-        const sprayer = { ...BACKPACK, carrier: entry(20, 'gal_1k') };
+        const sprayer = { ...FIRST_SPRAYER, carrier: entry(20, 'gal_1k') };
         const inMetric = {
           ...blankSingle('liquid'),
           n,
-          target: entry(gramsN, 'g_m2'),
-          density: entry(kgPerL, 'kg_L'),
+          targets: { n: entry(gramsN, 'g_m2') },
+          density: { from: 'typed', typed: entry(kgPerL, 'kg_L') },
         };
         const inImperial = {
           ...inMetric,
-          target: entry(gramsN * 0.2048163, 'lb_1k'),
-          density: entry(kgPerL * 8.345404, 'lb_gal'),
+          targets: { n: entry(gramsN * 0.2048163, 'lb_1k') },
+          density: { from: 'typed', typed: entry(kgPerL * 8.345404, 'lb_gal') },
         };
         for (const { outcome } of [
           answer(inMetric, entry(m2, 'm2'), sprayer),
@@ -110,7 +175,7 @@ test('no input prints NaN, Infinity or a negative amount', () => {
     fc.string({ maxLength: 4 }),
   );
   const typed = (min, max) =>
-    fc.oneof({ weight: 8, arbitrary: plausible(min, max) }, { weight: 1, arbitrary: odd });
+    fc.oneof({ weight: 16, arbitrary: plausible(min, max) }, { weight: 1, arbitrary: odd });
   const quantity = (min, max, units) =>
     fc.record({
       typed: typed(min, max),
@@ -122,14 +187,15 @@ test('no input prints NaN, Infinity or a negative amount', () => {
     .chain(kind => {
       const blank = blankSingle(...kind);
       const fields = fc.record({
-        start: fc.constantFrom(null, 'n', 'p', 'k', 'rate', 'covers', 'amount', 'spot'),
+        start: fc.constantFrom(null, 'n', 'p', 'k', 'lime', 'rate', 'covers', 'amount', 'spot'),
         category: fc.constantFrom('fertilizer', 'herbicide'),
         n: typed(0, 40),
         p: typed(0, 30),
         k: typed(0, 30),
         slowN: typed(0, 20),
-        density: quantity(6, 16, ['lb_gal']),
-        target: quantity(0, 2, ['lb_1k', 'g_m2']),
+        density: quantity(6, 16, ['lb_gal']).map(figure => ({ from: 'typed', typed: figure })),
+        cce: fc.oneof(fc.constant(''), typed(50, 110)),
+        targets: fc.record(keyed(TARGETS, () => quantity(0, 2, ['lb_1k', 'g_m2']))),
         rate: quantity(0, 9, rateUnits(blank)),
         bag: quantity(0, 50, amountUnits(blank)),
         amount: quantity(0, 50, amountUnits(blank)),
@@ -140,6 +206,8 @@ test('no input prints NaN, Infinity or a negative amount', () => {
   const sprayers = fc.record({
     carrier: quantity(0, 5, ['gal_1k']),
     tank: quantity(0, 5, ['gal']),
+    hoseCarrier: quantity(0, 5, ['gal_1k']),
+    spotTank: quantity(0, 5, ['gal']),
     hoseEnd: fc.boolean(),
   });
   let answered = 0;

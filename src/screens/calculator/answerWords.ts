@@ -1,135 +1,140 @@
-import { packageOf } from '../../components/calculator/BagFields';
-import { warningWords, type Worded } from '../../components/calculator/problemWords';
-import { capital, dotted, plural } from '../../utils/base/text';
-import type { Answer, Question, SpotAnswer, Spray } from '../../utils/lawn/calculator/calculate';
-import { fillCount, inFill } from '../../utils/lawn/calculator/fills';
-import type { Dial } from '../../utils/lawn/calculator/hoseEnd';
-import type { Format } from '../../utils/units/format';
+import type { Worded } from '../../components/calculator/Notices';
+import { isOverdose, overdoseNotice, warningWords } from '../../components/calculator/warningWords';
+import { limitWords } from '../../components/product/limitWords';
 import {
-  formatBagShare,
-  formatCarrier,
-  formatMeasure,
-  formatRate,
-  formatStrength,
-} from '../../utils/units/measures';
-import { toStored } from '../../utils/units/units';
+  bagShareWords,
+  measureWords,
+  rateWords,
+  strengthWords,
+} from '../../components/product/measureWords';
+import type { SingleDraft } from '../../types/calculatorDraft';
+import { capital, dotted, plural } from '../../utils/base/text';
+import { startOf } from '../../utils/drafts/single/readSingle';
+import type { Answer, SpotAnswer } from '../../utils/lawn/calculator/calculate';
+import { fillCount, inFill } from '../../utils/lawn/calculator/fills';
+import { cupsOf } from '../../utils/lawn/calculator/generics';
+import type { Material } from '../../utils/lawn/calculator/material';
+import type { Spray } from '../../utils/lawn/calculator/spray';
+import type { Format } from '../../utils/units/format';
 
+/** What stays pinned. Every other figure is in a table below the fields. */
 export interface AnswerWords {
   /** The instruction. */
   headline: string;
-  lines: string[];
-  warnings: Worded[];
+  /** The same amount for those with no scale. */
+  byEye?: string;
+  line: string;
 }
 
-export function dialWords({ label, flOzPerGal }: Dial, format: Format): string {
-  return format.system === 'metric'
-    ? `${label} (${formatStrength(toStored(flOzPerGal, 'floz_gal'), false, format)})`
-    : label;
+/** A jug is sold in gallons and measured out in fluid ounces, so a large amount gives both. */
+function batchWords({ amount, material }: Answer, format: Format): string {
+  const measure = measureWords(amount, material, format);
+  const both =
+    !material.dry &&
+    !material.spooned &&
+    format.system === 'imperial' &&
+    amount >= 1 / 8 &&
+    amount < 0.9995;
+  return both ? `${measure} (${format.inUnit(amount, 'gal')})` : measure;
 }
 
-/** All the product, and for a liquid in gallons too, as jugs are sold. */
-function inAll({ amount }: Answer, dry: boolean, format: Format): string {
-  const measure = formatMeasure(amount, dry, format);
-  if (dry || format.system === 'metric' || amount < 1 / 16) {
-    return measure;
-  }
-  return `${format.inUnit(amount, 'gal')} (${format.inUnit(amount, 'floz')})`;
+function tankWords(measure: string, material: Material, line: readonly string[]): AnswerWords {
+  return material.dry
+    ? { headline: `Weigh ${measure}`, line: capital(dotted(['by weight', ...line])) }
+    : { headline: `Add ${measure}`, line: capital(dotted(line)) };
 }
 
 function sprayWords(
   answer: Answer,
-  spray: Spray,
-  dry: boolean,
+  { fills, hoseEnd, perGal }: Spray,
   format: Format,
-): [headline: string, line: string] {
-  const measure = (amount: number): string => formatMeasure(amount, dry, format);
-  const { hoseEnd, fills } = spray;
-  if (hoseEnd?.kind === 'tooStrong') {
-    return [
-      'No dial setting can do it',
-      `The top setting is too weak. Spray at least ${formatCarrier(hoseEnd.leastCarrierGalPer1k, format)}, or use a tank.`,
-    ];
-  }
-  const [first, last] = hoseEnd ? hoseEnd.jars : fills;
-  const count = fillCount(hoseEnd ? hoseEnd.jars : fills);
-  const dose = measure(inFill(first!, answer.amount));
-  const lastOf = (vessel: string, level: (gal: number) => string): string =>
-    last
-      ? `The last of ${plural(count, vessel)} takes ${measure(inFill(last, answer.amount))}, filled to ${level(last.gal)}.`
-      : `It takes ${plural(count, vessel)}.`;
+): AnswerWords {
+  const { material } = answer;
+  const first = fills[0]!;
+  const count = fillCount(fills);
+  const each = measureWords(inFill(first, answer.amount), material, format);
   if (hoseEnd) {
-    const more = count > 1 ? ` ${lastOf('jar', format.volume)}` : '';
-    return [
-      `Set the dial to ${hoseEnd.dial.label}`,
-      `Put ${dose} in the jar, top up to ${format.volume(first!.gal)} and spray until empty.${more}`,
-    ];
-  }
-  // With several fills, the total must never read as what goes in one tank.
-  return count > 1
-    ? [
-        `Add ${dose} per fill`,
-        `Then fill to ${format.water(first!.gal)}. ${lastOf('fill', format.water)}`,
-      ]
-    : [`Add ${dose}`, `Then fill to ${format.water(first!.gal)}.`];
-}
-
-function overAreaWords(
-  answer: Answer,
-  { material, dose }: Question,
-  format: Format,
-): Omit<AnswerWords, 'warnings'> {
-  const { amount, areaSqFt, per1k, nutrients, buying, spray } = answer;
-  const { dry } = material;
-  const area = format.area(areaSqFt);
-  const rate = formatRate(per1k, material, format);
-  const bag = packageOf(material);
-  const bagLine =
-    buying &&
-    dotted([
-      formatBagShare(buying.bagsUsed, bag, format),
-      buying.bagsToBuy > 1 && `buy ${plural(buying.bagsToBuy, bag)}`,
-      buying.cost && `${format.money(buying.cost.application)} used`,
-    ]);
-  const bagLines = bagLine ? [capital(bagLine)] : [];
-  const measure = formatMeasure(amount, dry, format);
-  if (dose.by === 'amount') {
-    const headline = nutrients?.n ? `That is ${format.nutrient(nutrients.n)} N` : `That is ${rate}`;
-    const strength = spray && formatStrength(spray.perGal, dry, format);
+    const water = hoseEnd.undiluted ? 'no water' : `water to ${format.volume(first.gal)}`;
     return {
-      headline,
-      lines: [
-        dotted([`${measure} on ${area}`, Boolean(nutrients?.n) && rate, strength]),
-        ...bagLines,
-      ],
+      headline: `Set the dial to ${hoseEnd.dial.label}`,
+      line: `${count > 1 ? `${plural(count, 'jar')}, each` : 'In the jar'}: ${each}${material.dry ? ' by weight' : ''}, ${water}`,
     };
   }
-  if (spray) {
-    const [headline, line] = sprayWords(answer, spray, dry, format);
-    const all = `${inAll(answer, dry, format)} in all on ${area}`;
-    return { headline, lines: [line, dotted([all, formatStrength(spray.perGal, dry, format)])] };
+  const level = `fill to ${format.water(first.gal)}`;
+  // With several fills, the total must never read as what goes in one tank.
+  return count > 1
+    ? tankWords(`${each} per fill`, material, [
+        level,
+        `${plural(count, 'fill')}${fills.length > 1 ? ', the last less' : ''}`,
+      ])
+    : tankWords(batchWords(answer, format), material, [
+        level,
+        strengthWords(perGal, material, format),
+      ]);
+}
+
+function byEyeWords(
+  { amount, buying, material }: Answer,
+  draft: SingleDraft,
+  format: Format,
+): string | undefined {
+  const cups = cupsOf(draft.genericId, amount);
+  if (cups) {
+    const figure = format.number(cups, { digits: 2 });
+    return `about ${figure} ${figure === '1' ? 'cup' : 'cups'}`;
   }
-  return {
-    headline: `${dry ? 'Spread' : 'Spray'} ${measure}`,
-    lines: [dotted([`On ${area}`, rate]), ...bagLines],
-  };
+  return buying ? bagShareWords(buying.bagsUsed, material, format) : undefined;
 }
 
 export function answerWords(
   answer: Answer | SpotAnswer,
-  question: Question,
+  draft: SingleDraft,
   format: Format,
 ): AnswerWords {
-  const { material } = question;
-  const warnings = answer.warnings.map(warning => warningWords(warning, material, format));
-  if (answer.kind === 'answer') {
-    return { ...overAreaWords(answer, question, format), warnings };
+  const { material } = answer;
+  const measure = measureWords(answer.amount, material, format);
+  if (answer.kind === 'spot') {
+    return tankWords(measure, material, [`fill to ${format.water(answer.tankGal)}`, 'spot spray']);
   }
-  return {
-    headline: `Add ${formatMeasure(answer.amount, material.dry, format)}`,
-    lines: [
-      `Then fill to ${format.water(answer.tankGal)}.`,
-      dotted(['Spot spray', formatStrength(answer.perGal, material.dry, format)]),
-    ],
-    warnings,
-  };
+  const area = format.area(answer.areaSqFt);
+  const rate = rateWords(answer.per1k, material, format);
+  if (startOf(draft) === 'amount') {
+    const n = answer.nutrients?.n;
+    return {
+      headline: `That is ${n ? `${format.nutrient(n)} N` : rate}`,
+      line: `From ${measure} on ${area}`,
+    };
+  }
+  if (answer.spray) {
+    return sprayWords(answer, answer.spray, format);
+  }
+  const headline = `${material.dry ? 'Spread' : 'Spray'} ${measure}${answer.doses > 1 ? ' now' : ''}`;
+  const byEye = byEyeWords(answer, draft, format);
+  return byEye
+    ? { headline: `${headline},`, byEye, line: `on ${area}` }
+    : { headline, line: dotted([`On ${area}`, rate]) };
+}
+
+/** `applied` is for an amount that is already on the lawn, where it is too late to use less. */
+export function answerNotices(
+  answer: Answer | SpotAnswer,
+  draft: SingleDraft,
+  applied: boolean,
+  format: Format,
+): Worded[] {
+  return answer.warnings
+    .map(warning => {
+      const words = warningWords(warning, answer.material, format);
+      return applied && warning.kind === 'overLimit'
+        ? { ...words, text: limitWords(warning, format).text }
+        : words;
+    })
+    .concat(
+      applied && answer.warnings.some(isOverdose)
+        ? overdoseNotice(
+            [draft],
+            answer.warnings.filter(warning => warning.kind === 'overLimit'),
+          )
+        : [],
+    );
 }

@@ -1,51 +1,60 @@
-import React, { memo, type ReactNode } from 'react';
+import React, { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { COLUMN_GAP } from '../../components/calculator/NutrientTracks';
+import { measureWords } from '../../components/product/measureWords';
 import { PanelText } from '../../components/ui/PanelText';
 import { space } from '../../components/ui/theme';
+import type { Row } from '../../utils/lawn/mix/rows';
+import type { MixAmounts } from '../../utils/lawn/mix/totals';
 import { useFormat } from '../../utils/store/records/profile';
-import { formatMeasure } from '../../utils/units/measures';
+import { amountsLine } from './mixWords';
 import { RowBadge } from './RowBadge';
-import type { LiveMix } from '../../utils/store/calculator/mix';
 
-/** More lines than this would push the rows off a small screen. */
-const MOST_NAMED = 3;
+/** More than this take the smaller type, in two lines. */
+const MOST_LARGE = 2;
 
-const Numbered = memo(({ index, measure }: { index: number; measure: string }) => (
-  <View style={styles.cell}>
-    <RowBadge index={index} />
-    <PanelText variant="label">{` ${measure}`}</PanelText>
-  </View>
-));
-
-/** Each product's amount by name. A long mix has them by row number, and only while they are solved for. */
-export function Amounts({ mix: { rows, totals, solution } }: { mix: LiveMix }): ReactNode {
+/** Each product's amount by its row's number. The rows below give the names. */
+export function Amounts({
+  rows,
+  amounts,
+}: {
+  rows: readonly Row[];
+  amounts: MixAmounts;
+}): ReactElement {
   const format = useFormat();
-  const portions = totals.amounts.kind === 'amounts' ? totals.amounts.portions : [];
-  const lines0 = portions.map(({ id, name, amount, material }) => ({
-    name,
-    index: rows.findIndex(row => row.id === id),
-    measure: formatMeasure(amount, material.dry, format),
-  }));
-  if (lines0.length === 0) {
-    return null;
-  }
-  if (rows.length <= MOST_NAMED) {
-    const lines = lines0.map(({ name, measure }) => `${measure} of ${name}`);
-    return <PanelText variant="label">{lines.join('\n')}</PanelText>;
-  }
+  const { portions } = amounts;
+  const large = portions.length <= MOST_LARGE;
   return (
-    solution && (
+    <View aria-live="polite">
       <View style={styles.grid}>
-        {lines0.map(({ index, measure }) => (
-          <Numbered key={index} index={index} measure={measure} />
-        ))}
+        {portions.map(({ id, name, amount, material }) => {
+          // The second unit of a small measure is on its row and on the mix sheet.
+          const [measure] = measureWords(amount, material, format).split(' (');
+          return (
+            <View
+              key={id}
+              accessible
+              role="group"
+              aria-label={`${measure} of ${name}`}
+              style={styles.cell}
+            >
+              <RowBadge index={rows.findIndex(row => row.id === id)} />
+              <PanelText
+                variant="title"
+                tone="marking"
+                style={large ? styles.large : styles.small}
+              >{` ${measure} `}</PanelText>
+            </View>
+          );
+        })}
       </View>
-    )
+      <PanelText variant="small">{`${amountsLine(amounts, format)} `}</PanelText>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: COLUMN_GAP },
-  cell: { flexDirection: 'row', alignItems: 'center', minWidth: '31%', paddingBottom: space.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', minHeight: 40 },
+  cell: { flexDirection: 'row', alignItems: 'center', minWidth: '33%' },
+  large: { fontSize: 27, lineHeight: 32, paddingRight: space.s },
+  small: { fontSize: 20, lineHeight: 22 },
 });

@@ -1,29 +1,32 @@
-import React, { memo } from 'react';
+import React, { type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useLateSelector } from '../../components/afterPaint';
-import { nutrientWords } from '../../components/product/nutrientWords';
+import { Notices } from '../../components/calculator/Notices';
+import { rateWords } from '../../components/product/measureWords';
+import { nutrientFigures } from '../../components/product/nutrientWords';
 import { Button } from '../../components/ui/Button';
 import { Figure, Section } from '../../components/ui/Layout';
 import { Text } from '../../components/ui/Text';
 import { useNavigate } from '../../components/useNavigate';
-import { NPK } from '../../types/nutrients';
-import { selectMix } from '../../utils/store/calculator/mix';
+import { dotted } from '../../utils/base/text';
+import { useMix } from '../../utils/store/calculator/mix';
 import { useFormat } from '../../utils/store/records/profile';
-import { formatMeasure, formatRate } from '../../utils/units/measures';
 import { MixNextSteps } from './MixNextSteps';
+import { useMixNotices } from './useMixNotices';
 
-/** The way on to the mix sheet and the log, and what each product brings. */
-export const Breakdown = memo(() => {
-  const mix = useLateSelector(selectMix);
+/** The warnings, the way on to the mix sheet and the log, and what each product brings. */
+export function Breakdown(): ReactNode {
   const navigation = useNavigate();
   const format = useFormat();
-  const { amounts } = mix.totals;
+  const { amounts } = useMix().totals;
+  const notices = useMixNotices();
   if (amounts.kind === 'blocked' || amounts.portions.length === 0) {
-    return null;
+    return <Notices notices={notices} />;
   }
+  const allPriced = amounts.portions.every(({ cost }) => cost !== null);
   return (
     <>
-      <MixNextSteps mix={mix} amounts={amounts}>
+      <Notices notices={notices} />
+      <MixNextSteps amounts={amounts}>
         <Button
           label="Mix sheet"
           icon="format-list-checks"
@@ -31,24 +34,24 @@ export const Breakdown = memo(() => {
         />
       </MixNextSteps>
       <Section title="What each brings">
-        {amounts.portions.map(({ id, name, amount, per1k, material, nutrients, cost }) => (
+        {amounts.portions.map(({ id, name, per1k, material, nutrients, cost }) => (
           <View key={id}>
-            <Figure label={name} value={formatMeasure(amount, material.dry, format)} />
+            <Figure label={name} value={rateWords(per1k, material, format)} />
             <Text variant="small" tone="muted">
-              {[
-                formatRate(per1k, material, format),
-                ...NPK.filter(nutrient => nutrients[nutrient] > 0).map(nutrient =>
-                  nutrientWords(nutrients, nutrient, format),
-                ),
-                ...(cost === null ? [] : [format.money(cost)]),
-              ].join(' · ')}
+              {dotted([...nutrientFigures(nutrients, format), cost !== null && format.money(cost)])}
             </Text>
           </View>
         ))}
         {amounts.sprayGal !== null && (
           <Figure label="Carrier water" value={format.water(amounts.sprayGal)} />
         )}
+        {amounts.cost !== null && (
+          <Figure
+            label={allPriced ? 'Cost' : 'Cost of those with a price'}
+            value={format.money(amounts.cost)}
+          />
+        )}
       </Section>
     </>
   );
-});
+}

@@ -1,61 +1,90 @@
-import React, { memo, useEffect, type ReactElement } from 'react';
+import React, { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { AreaField } from '../../components/calculator/AreaField';
+import { errorsOf } from '../../components/calculator/blockerWords';
 import { ModeSwitch } from '../../components/calculator/ModeSwitch';
+import { OpenedNotice } from '../../components/calculator/OpenedNotice';
 import { OpenLink } from '../../components/calculator/OpenLink';
-import { errorUnder } from '../../components/calculator/problemWords';
 import { SprayerFields } from '../../components/calculator/SprayerFields';
 import { StartOver } from '../../components/calculator/StartOver';
+import { CompareBags } from '../../components/compare/CompareBags';
+import { SavedMixes } from '../../components/log/SavedMixes';
 import { Screen } from '../../components/ui/Screen';
 import type { ScreenProps } from '../../types/routes';
-import { BLANK_MIX } from '../../utils/drafts/blankDrafts';
-import type { Field } from '../../utils/lawn/calculator/problems';
+import { isMixLink, mixFromLink, mixToLink } from '../../utils/drafts/mix/mixLink';
 import { isInTank } from '../../utils/lawn/mix/totals';
-import { persistedMix, persistedMode } from '../../utils/store/calculator/drafts';
-import { selectMix } from '../../utils/store/calculator/mix';
-import { openMixLink } from '../../utils/store/calculator/openMixLink';
-import { useAppSelector } from '../../utils/store/hooks';
-import { useSetPersisted } from '../../utils/store/persisted';
+import { paramsOf, queryOf } from '../../utils/product/linkValues';
+import { nameOf } from '../../utils/product/readProduct';
+import { persistedMode } from '../../utils/store/calculator/drafts';
+import { selectMix, selectRates, useMix } from '../../utils/store/calculator/mix';
+import { openLink } from '../../utils/store/calculator/open';
+import { shownMix } from '../../utils/store/calculator/worksheets';
+import { useAppDispatch, useAppSelector } from '../../utils/store/hooks';
 import { useFormat } from '../../utils/store/records/profile';
 import { Breakdown } from './Breakdown';
 import { GoalFields } from './GoalFields';
 import { Rows } from './Rows';
 import { TotalsPanel } from './TotalsPanel';
 
-function useErrorUnder(field: Field): string | undefined {
+function Fields(): ReactElement {
   const format = useFormat();
-  return useAppSelector(state => {
+  const blocker = useAppSelector(state => {
     const { amounts } = selectMix(state).totals;
-    return errorUnder(field, amounts.kind === 'blocked' ? amounts.blocker : null, format);
-  });
-}
-
-const Combined = memo(() => {
-  const hasTank = useAppSelector(state => selectMix(state).rows.some(isInTank));
-  const solving = useAppSelector(state => persistedMix.select(state).solving);
-  const [areaError, carrierError] = [useErrorUnder('area'), useErrorUnder('carrier')];
-  // A link opens this mode too, and the next start should return to it.
-  const setMode = useSetPersisted(persistedMode);
-  useEffect(() => setMode('combined'), [setMode]);
+    return amounts.kind === 'blocked' ? amounts.blocker : null;
+  }, shallowEqual);
+  const errors = errorsOf(blocker, format);
+  const hasTank = useAppSelector(state => selectRates(state).rows.some(isInTank));
+  const solving = useAppSelector(state => shownMix.select(state).solving);
   return (
-    <Screen
-      title="Calculator"
-      actions={<StartOver persisted={persistedMix} blank={BLANK_MIX} />}
-      pinned={<TotalsPanel />}
-      panel={<ModeSwitch mode="combined" />}
-    >
-      <AreaField error={areaError} />
+    <>
+      <AreaField mode="combined" error={errors.area} />
       {/* The key folds the rows, so that their amounts stand just above the goals. */}
       <Rows key={String(solving)} />
       <GoalFields />
-      {hasTank && <SprayerFields job="mix" carrierError={carrierError} />}
+      {hasTank && <SprayerFields mode="combined" kind="tank" errors={errors} />}
+    </>
+  );
+}
+
+/** What holds for one feed and for a year alike. */
+function Shelf(): ReactElement {
+  const dispatch = useAppDispatch();
+  const { draft, rows, area } = useMix();
+  const named = draft.rows.some(row => nameOf(row) !== '' || row.rate.typed !== '');
+  return (
+    <View>
+      <CompareBags products={rows} areaSqFt={area.sqFt} />
+      <SavedMixes
+        query={named ? queryOf(mixToLink(draft, null, null)) : null}
+        onOpen={query => dispatch(openLink(own => mixFromLink(paramsOf(query), own), 'saved'))}
+      />
+    </View>
+  );
+}
+
+function Combined(): ReactElement {
+  // A plain /combined opens this mode too, and the next start should return to it.
+  const dispatch = useAppDispatch();
+  useEffect(() => dispatch(persistedMode.update(() => 'combined')), [dispatch]);
+  return (
+    <Screen
+      title="Calculator"
+      actions={<StartOver mode="combined" />}
+      pinned={<TotalsPanel />}
+      panel={<ModeSwitch mode="combined" />}
+    >
+      <OpenedNotice mode="combined" />
+      <Fields />
       <Breakdown />
+      <Shelf />
     </Screen>
   );
-});
+}
 
-export function CombinedScreen({ route }: ScreenProps<'Combined'>): ReactElement {
+export function CombinedScreen({ route: { params } }: ScreenProps<'Combined'>): ReactElement {
   return (
-    <OpenLink params={route.params} open={openMixLink}>
+    <OpenLink link={params && isMixLink(params) ? params : null} read={mixFromLink}>
       <Combined />
     </OpenLink>
   );

@@ -1,127 +1,127 @@
-import React, { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useLateSelector } from '../../components/afterPaint';
+import React, { type ReactElement } from 'react';
 import { CheckField } from '../../components/fields/CheckField';
+import { OneOf } from '../../components/fields/Choices';
 import { NumberField } from '../../components/fields/NumberField';
-import { NUTRIENT_NAMES } from '../../components/product/nutrientWords';
+import { optionsOf } from '../../components/fields/options';
+import { TARGET_NAMES } from '../../components/product/nutrientWords';
 import { Button } from '../../components/ui/Button';
-import { Stack } from '../../components/ui/Layout';
+import { Columns, Stack } from '../../components/ui/Layout';
+import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
-import { space } from '../../components/ui/theme';
-import { NPK, type MajorNutrient } from '../../types/nutrients';
-import { nextId } from '../../utils/base/ids';
-import { rowOf } from '../../utils/drafts/blankDrafts';
-import { withRates } from '../../utils/drafts/editMix';
-import { STRAIGHTS } from '../../utils/lawn/calculator/generics';
-import { MAX_ROWS } from '../../utils/lawn/mix/rows';
-import { N_LIMIT_LB_PER_1K } from '../../utils/lawn/nutrients';
-import { fromGeneric } from '../../utils/product/editProduct';
-import { persistedMix, useChange } from '../../utils/store/calculator/drafts';
-import { selectMix, type LiveMix } from '../../utils/store/calculator/mix';
-import { useAppSelector } from '../../utils/store/hooks';
+import type { MixDraft } from '../../types/calculatorDraft';
+import { TARGETS, type Target } from '../../types/nutrients';
+import { withRates } from '../../utils/drafts/mix/editMix';
+import { isGoalPastLimit, type Solution } from '../../utils/lawn/mix/solve';
+import { selectRates } from '../../utils/store/calculator/mix';
+import { shownMix } from '../../utils/store/calculator/worksheets';
+import { useAppDispatch, useAppSelector } from '../../utils/store/hooks';
 import { useFormat } from '../../utils/store/records/profile';
 import { inSystem } from '../../utils/units/entries';
 import type { Format } from '../../utils/units/format';
 
-const GoalField = memo(({ nutrient }: { nutrient: MajorNutrient }) => {
-  const { system } = useFormat();
-  const change = useChange(persistedMix);
-  const entry = useAppSelector(state => persistedMix.select(state).goal[nutrient]);
-  const shown = inSystem(entry, system);
-  return (
-    <View style={styles.field}>
-      <NumberField
-        label={`${NUTRIENT_NAMES[nutrient]} goal`}
-        value={shown.typed}
-        suffix={system === 'metric' ? 'g' : 'lb'}
-        onChange={typed =>
-          change(({ goal }) => ({ goal: { ...goal, [nutrient]: { ...shown, typed, system } } }))
-        }
-      />
-    </View>
-  );
-});
+const SPANS = optionsOf<MixDraft['goalFor']>({ feed: 'One feed', year: 'A year' });
 
-function explanation({ solution, goalProblem }: LiveMix, format: Format): string {
-  const blanks = `Per ${format.nutrientBasis}. A blank N means at most ${format.nutrient(N_LIMIT_LB_PER_1K)}; another blank means any.`;
-  if (!solution) {
-    return `${blanks} ${goalProblem === 'missing' ? 'Enter a goal above 0' : 'Mend the goal'} to get rates.`;
-  }
-  const chosen =
-    solution.chosenBy === 'cost'
-      ? 'This is the cheapest mix.'
-      : 'This mix uses the least product. Give every row a size and price for the cheapest.';
-  const spare =
-    solution.spareKLbPer1k > 0
-      ? ` It brings ${format.nutrient(solution.spareKLbPer1k)} more K₂O than the goal.`
-      : '';
-  return `${blanks} ${chosen}${spare}`;
+function GoalField({ target }: { target: Target }): ReactElement {
+  const { system } = useFormat();
+  const dispatch = useAppDispatch();
+  const shown = inSystem(
+    useAppSelector(state => shownMix.select(state).goal[target]),
+    system,
+  );
+  const unit = system === 'metric' ? 'g_m2' : 'lb_1k';
+  return (
+    <NumberField
+      label={`${TARGET_NAMES[target]} goal`}
+      value={shown.typed}
+      suffix={system === 'metric' ? 'g' : 'lb'}
+      onChange={typed =>
+        dispatch(
+          shownMix.update(mix => ({
+            ...mix,
+            goal: { ...mix.goal, [target]: { typed, unit, system } },
+          })),
+        )
+      }
+    />
+  );
 }
 
-const Outcome = memo(() => {
-  const mix = useLateSelector(selectMix);
-  const change = useChange(persistedMix);
+function solvedWords({ chosenBy, spareKLbPer1k, solvedIds }: Solution, format: Format): string {
+  if (solvedIds.length === 0) {
+    return 'No row is free to change. Unlock one, or add a product.';
+  }
+  const chosen =
+    chosenBy === 'cost'
+      ? 'This is the cheapest mix.'
+      : 'This mix uses the least product. Give every row a size and price for the cheapest.';
+  return spareKLbPer1k > 0
+    ? `${chosen} It can’t avoid ${format.nutrient(spareKLbPer1k)} more K₂O than the goal.`
+    : chosen;
+}
+
+function FeedOutcome(): ReactElement {
+  const { goal, solution } = useAppSelector(selectRates);
+  const dispatch = useAppDispatch();
   const format = useFormat();
-  const { draft, solution } = mix;
-  const addStraight = (nutrient: MajorNutrient): void =>
-    change(({ rows }) => ({
-      rows: [...rows, rowOf(fromGeneric(STRAIGHTS[nutrient], 'granular'), nextId(rows))],
-    }));
   return (
     <>
       <Text variant="small" tone="muted">
-        {explanation(mix, format)}
+        {`Per ${format.nutrientBasis}. A blank allows any amount up to its limit. ${solution ? solvedWords(solution, format) : ''}`}
       </Text>
-      {draft.rows.length < MAX_ROWS &&
-        solution?.short.map(({ nutrient }) => (
+      {isGoalPastLimit(goal) && (
+        <Notice
+          tone="caution"
+          text="That is more than one feed should carry. A soil test’s figures are usually for a whole year."
+        >
           <Button
-            key={nutrient}
             kind="plain"
-            icon="plus"
-            label={`Add ${STRAIGHTS[nutrient].name.toLowerCase()}`}
-            onPress={() => addStraight(nutrient)}
+            label="Plan the year"
+            onPress={() => dispatch(shownMix.update(mix => ({ ...mix, goalFor: 'year' })))}
           />
-        ))}
+        </Notice>
+      )}
       {solution && (
         <Button
           kind="plain"
           icon="pencil"
           label="Keep these rates and edit them"
-          onPress={() =>
-            change(({ rows }) => ({ rows: withRates(rows, solution.rows), solving: false }))
-          }
+          onPress={() => dispatch(shownMix.update(mix => withRates(mix, solution.rows)))}
         />
       )}
     </>
   );
-});
+}
 
 export function GoalFields(): ReactElement {
-  const change = useChange(persistedMix);
-  const solving = useAppSelector(state => persistedMix.select(state).solving);
+  const dispatch = useAppDispatch();
+  const solving = useAppSelector(state => shownMix.select(state).solving);
+  const goalFor = useAppSelector(state => shownMix.select(state).goalFor);
+  const change = (part: Partial<MixDraft>): void =>
+    dispatch(shownMix.update(mix => ({ ...mix, ...part })));
   return (
     <Stack gap="s">
       <CheckField
         label="Find the rates for me"
-        hint="From a soil test’s goals and the products above."
+        hint="For one feed or a whole year, from a soil test and the products above."
         value={solving}
         onChange={checked => change({ solving: checked })}
       />
       {solving && (
         <>
-          <View style={styles.row}>
-            {NPK.map(nutrient => (
-              <GoalField key={nutrient} nutrient={nutrient} />
+          <OneOf
+            label="The goals are for"
+            options={SPANS}
+            value={goalFor}
+            onChange={picked => change({ goalFor: picked })}
+          />
+          <Columns minWidth={120}>
+            {TARGETS.map(target => (
+              <GoalField key={target} target={target} />
             ))}
-          </View>
-          <Outcome />
+          </Columns>
+          {goalFor === 'feed' && <FeedOutcome />}
         </>
       )}
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.s },
-  field: { flex: 1 },
-});

@@ -1,26 +1,22 @@
 import React, { type ReactElement, type ReactNode } from 'react';
 import { NextSteps } from '../../components/calculator/NextSteps';
+import { mixToLog } from '../../utils/drafts/toLog';
 import type { MixAmounts } from '../../utils/lawn/mix/totals';
-import type { LiveMix } from '../../utils/store/calculator/mix';
+import { useMix } from '../../utils/store/calculator/mix';
 
-interface Props {
-  mix: LiveMix;
+export function MixNextSteps({
+  amounts,
+  children,
+}: {
   amounts: MixAmounts;
   children: ReactNode;
-}
-
-export function MixNextSteps({ mix, amounts, children }: Props): ReactElement {
-  const applied = amounts.portions.map(({ id, amount, per1k }) => ({
-    draft: mix.draft.rows.find(row => row.id === id)!,
-    amount,
-    per1k,
-  }));
+}): ReactElement {
+  const { draft, totals, area } = useMix();
   return (
     <NextSteps
-      applied={applied}
-      areaSqFt={amounts.areaSqFt}
-      zones={mix.zones}
-      nLbPer1k={mix.totals.nutrients.n}
+      draft={mixToLog(draft, amounts, totals.incomplete, area.zones)}
+      doses={amounts.portions}
+      zones={area.zones}
     >
       {children}
     </NextSteps>

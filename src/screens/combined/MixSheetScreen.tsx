@@ -1,5 +1,6 @@
 import React, { type ReactElement } from 'react';
-import { blockerHeadline } from '../../components/calculator/problemWords';
+import { blockerHeadline } from '../../components/calculator/blockerWords';
+import { Notices, noticeText } from '../../components/calculator/Notices';
 import { useOpenMode } from '../../components/calculator/useOpenMode';
 import { useShare } from '../../components/calculator/useShare';
 import { ZoneCheckpoints } from '../../components/calculator/ZoneCheckpoints';
@@ -13,37 +14,38 @@ import { Screen } from '../../components/ui/Screen';
 import { Steps } from '../../components/ui/Steps';
 import { Text } from '../../components/ui/Text';
 import { useNavigate } from '../../components/useNavigate';
-import { mixParams } from '../../utils/drafts/mixLink';
+import { mixToLink } from '../../utils/drafts/mix/mixLink';
+import { isPlanningYear } from '../../utils/drafts/mix/readRows';
 import { isCalibrated } from '../../utils/drafts/sprayer';
-import { ifGiven } from '../../utils/lawn/calculator/problems';
-import { sheetFor } from '../../utils/lawn/mix/sheet';
+import { filledGal } from '../../utils/lawn/calculator/fills';
+import { fingerprintOf, sheetFor } from '../../utils/lawn/mix/sheet';
 import type { MixAmounts } from '../../utils/lawn/mix/totals';
-import { useMix, type LiveMix } from '../../utils/store/calculator/mix';
+import { useMix } from '../../utils/store/calculator/mix';
 import { selectSprayer } from '../../utils/store/calculator/sprayer';
 import { useAppSelector } from '../../utils/store/hooks';
 import { useFormat } from '../../utils/store/records/profile';
-import { storedOf } from '../../utils/units/entries';
-import { formatMeasure } from '../../utils/units/measures';
-import { ChecklistSection } from './ChecklistSection';
+import { Checklists } from './Checklists';
 import { MixNextSteps } from './MixNextSteps';
-import { amountsLine, mixNotices, overLimitNotice } from './mixWords';
-import { checklistsOf, clashNotices, jarTestSteps, LABEL_FIRST } from './sheetWords';
+import { amountsLine } from './mixWords';
+import { checklistLines, jarTestSteps, LABEL_FIRST, sheetWords } from './sheetWords';
+import { useMixNotices } from './useMixNotices';
 
-function FilledSheet({ mix, amounts }: { mix: LiveMix; amounts: MixAmounts }): ReactElement {
+function FilledSheet({ amounts }: { amounts: MixAmounts }): ReactElement {
   const navigation = useNavigate();
   const format = useFormat();
   const share = useShare('combined');
-  const sprayer = useAppSelector(selectSprayer);
-  const tankGal = ifGiven(storedOf(sprayer.tank));
-  const { totals, zones } = mix;
-  const sheet = sheetFor(amounts, tankGal);
-  const summary = [amountsLine(amounts, format), nutrientsLine(totals.nutrients, format)];
-  const notices = [
-    ...(totals.overLimit ? [overLimitNotice(totals.overLimit, format)] : []),
-    ...clashNotices(sheet),
-    ...mixNotices(totals, format),
-  ];
-  const lists = checklistsOf(sheet, format);
+  const {
+    draft,
+    totals,
+    area: { zones },
+  } = useMix();
+  const notices = useMixNotices();
+  const sprayer = useAppSelector(state => selectSprayer(state, 'combined'));
+  const sheet = sheetFor(amounts);
+  const summary = [amountsLine(amounts, format), nutrientsLine(totals.nutrients, format)].filter(
+    Boolean,
+  );
+  const words = sheetWords(sheet, format);
   const jarTest = jarTestSteps(sheet, format);
 
   const shareSheet = (): void =>
@@ -51,22 +53,16 @@ function FilledSheet({ mix, amounts }: { mix: LiveMix; amounts: MixAmounts }): R
       [
         'Mix sheet',
         ...summary,
-        ...notices.map(({ text }) => `Warning: ${text}`),
+        ...notices.map(noticeText),
         ...(jarTest.length > 0 ? ['', 'Jar test', ...jarTest, LABEL_FIRST] : []),
-        ...lists.flatMap(({ title, tasks }) => [
-          '',
-          title,
-          ...tasks.map(({ text, hint }) => `☐ ${text}. ${hint ?? ''}`.trim()),
-        ]),
+        ...checklistLines(words),
       ],
-      mixParams(mix.draft, mix.ground, tankGal),
+      mixToLink(draft, amounts.areaSqFt, sprayer),
     );
 
   return (
     <Screen title="Mix sheet" panel={<PanelText variant="small">{summary.join('\n')}</PanelText>}>
-      {notices.map((notice, index) => (
-        <Notice key={index} {...notice} />
-      ))}
+      <Notices notices={notices} />
       {sheet.tank.some(row => row.material.pesticide) && !isCalibrated(sprayer) && (
         <Notice
           tone="caution"
@@ -84,10 +80,7 @@ function FilledSheet({ mix, amounts }: { mix: LiveMix; amounts: MixAmounts }): R
           <Steps steps={jarTest} />
         </Fold>
       )}
-      {lists.map(list => (
-        // Ticks don't outlive the measures that they were made against.
-        <ChecklistSection key={JSON.stringify(list)} {...list} />
-      ))}
+      <Checklists words={words} measures={fingerprintOf(amounts)} />
       {jarTest.length > 0 && (
         <Text variant="small" tone="muted">
           {LABEL_FIRST}
@@ -99,19 +92,19 @@ function FilledSheet({ mix, amounts }: { mix: LiveMix; amounts: MixAmounts }): R
           title={`${name}, zone by zone`}
           zones={zones}
           total={amount}
-          print={lb => formatMeasure(lb, true, format)}
+          print={format.weight}
         />
       ))}
-      {amounts.sprayGal !== null && (
+      {amounts.fills.length > 0 && (
         <ZoneCheckpoints
           title="The spray, zone by zone"
           zones={zones}
-          total={amounts.sprayGal}
-          fillSize={sheet.loads[0]!.gal}
+          total={filledGal(amounts.fills)}
+          fillSize={amounts.fills[0]!.gal}
           print={format.water}
         />
       )}
-      <MixNextSteps mix={mix} amounts={amounts}>
+      <MixNextSteps amounts={amounts}>
         <Button label="Share" icon="share-variant" onPress={shareSheet} />
       </MixNextSteps>
     </Screen>
@@ -119,18 +112,23 @@ function FilledSheet({ mix, amounts }: { mix: LiveMix; amounts: MixAmounts }): R
 }
 
 export function MixSheetScreen(): ReactElement {
-  const mix = useMix();
   const openMode = useOpenMode();
-  const { amounts } = mix.totals;
-  if (amounts.kind === 'amounts' && amounts.portions.length > 0) {
-    return <FilledSheet mix={mix} amounts={amounts} />;
+  const {
+    draft,
+    totals: { amounts },
+  } = useMix();
+  const year = isPlanningYear(draft);
+  if (amounts.kind === 'amounts' && amounts.portions.length > 0 && !year) {
+    return <FilledSheet amounts={amounts} />;
   }
+  const next =
+    amounts.kind === 'blocked' ? blockerHeadline(amounts.blocker) : 'Enter a product and its rate';
   return (
     <Screen title="Mix sheet">
       <EmptyState
         icon="format-list-checks"
         title="No mix yet"
-        text={`${amounts.kind === 'blocked' ? blockerHeadline(amounts.blocker) : 'Enter a product and its rate'} in combined mode.`}
+        text={`${year ? 'Open one of the year’s feeds' : next} in combined mode.`}
       >
         <Button kind="main" label="Open combined mode" onPress={() => openMode('combined')} />
       </EmptyState>

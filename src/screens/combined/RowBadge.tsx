@@ -1,16 +1,18 @@
-import React, { memo } from 'react';
+import React, { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/ui/Text';
 import { PALETTES } from '../../components/ui/theme';
 
-/** A row's number, in the colour of its part of the bars. */
-export const RowBadge = memo(({ index }: { index: number }) => (
-  <View style={[styles.badge, { backgroundColor: PALETTES.dark.series[index] }]}>
-    <Text variant="label" tone="onMarking">
-      {index + 1}
-    </Text>
-  </View>
-));
+/** A row's number, in the color of its part of the bars. */
+export function RowBadge({ index }: { index: number }): ReactElement {
+  return (
+    <View style={[styles.badge, { backgroundColor: PALETTES.dark.series[index] }]}>
+      <Text variant="label" tone="onMarking">
+        {index + 1}
+      </Text>
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   badge: {

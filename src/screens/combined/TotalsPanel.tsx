@@ -1,64 +1,44 @@
 import React, { type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/ui/Button';
-import { NutrientBars } from '../../components/calculator/NutrientBars';
-import { blockerHeadline } from '../../components/calculator/problemWords';
-import { Notice } from '../../components/ui/Notice';
-import { PanelText } from '../../components/ui/PanelText';
-import { space } from '../../components/ui/theme';
-import { scaledToLimit, type OverLimit } from '../../utils/lawn/mix/totals';
-import { withRates } from '../../utils/drafts/editMix';
-import { persistedMix, useChange } from '../../utils/store/calculator/drafts';
+import { blockerHeadline, blockerLine } from '../../components/calculator/blockerWords';
+import { Instruction } from '../../components/calculator/Instruction';
+import { PinnedAnswer } from '../../components/calculator/PinnedAnswer';
+import { productNotices } from '../../components/product/figureWords';
+import { useMix } from '../../utils/store/calculator/mix';
 import { useFormat } from '../../utils/store/records/profile';
 import { Amounts } from './Amounts';
-import { amountsLine, mixNotices, overLimitNotice, solutionNotices } from './mixWords';
-import { useMix } from '../../utils/store/calculator/mix';
+import { useMixNotices } from './useMixNotices';
+import { useRowEdit } from './useRowEdit';
 
 export function TotalsPanel(): ReactElement {
   const format = useFormat();
-  const mix = useMix();
-  const { rows, totals, solution } = mix;
-  const change = useChange(persistedMix);
-  const { amounts, dosed, overLimit } = totals;
-  const started = dosed.length > 0;
-  const segments = dosed.map(({ id, nutrients }) => ({
-    nutrients,
-    series: rows.findIndex(row => row.id === id),
-  }));
-  const scale = (over: OverLimit): void =>
-    change(draft => ({
-      rows: withRates(withRates(draft.rows, rows), scaledToLimit(over)),
-      solving: false,
-    }));
-  const notices = [
-    ...(solution ? solutionNotices(solution, format) : []),
-    ...(started ? mixNotices(totals, format) : []),
-  ];
+  const editRow = useRowEdit();
+  const { draft, rows, totals } = useMix();
+  const notices = useMixNotices();
+  const { amounts, dosed, nutrients } = totals;
+  const parts = rows.map(({ id }) => dosed.find(row => row.id === id)?.nutrients ?? null);
+  const doubts = draft.rows.flatMap((row, index) =>
+    productNotices(row, edit => editRow(row.id, edit), format).map(notice => ({
+      ...notice,
+      text: `Row ${index + 1}. ${notice.text}`,
+    })),
+  );
   return (
-    <View testID="result" style={styles.panel}>
-      <NutrientBars large total={started ? totals.nutrients : null} segments={segments} />
-      <View aria-live="polite">
-        <Amounts mix={mix} />
-        <PanelText variant="small">
-          {amounts.kind === 'blocked'
-            ? `${blockerHeadline(amounts.blocker)} for the amounts.`
-            : started
-              ? amountsLine(amounts, format)
-              : 'Enter a product and its rate.'}
-        </PanelText>
-      </View>
-      {overLimit && (
-        <Notice {...overLimitNotice(overLimit, format)}>
-          {overLimit.scale !== null && (
-            <Button kind="plain" label="Scale down to the limit" onPress={() => scale(overLimit)} />
-          )}
-        </Notice>
+    <PinnedAnswer delivered={{ total: nutrients, parts }} notices={[...doubts, ...notices]}>
+      {amounts.kind === 'blocked' ? (
+        <Instruction
+          answered={false}
+          headline={blockerHeadline(amounts.blocker)}
+          line={blockerLine(amounts.blocker, format)}
+        />
+      ) : amounts.portions.length === 0 ? (
+        <Instruction
+          answered={false}
+          headline="Enter a product and rate"
+          line="Each product’s amount appears here."
+        />
+      ) : (
+        <Amounts rows={rows} amounts={amounts} />
       )}
-      {notices.map((notice, index) => (
-        <Notice key={index} {...notice} />
-      ))}
-    </View>
+    </PinnedAnswer>
   );
 }
-
-const styles = StyleSheet.create({ panel: { gap: space.xs + 2 } });

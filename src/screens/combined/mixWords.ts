@@ -1,122 +1,124 @@
-import {
-  blockerHeadline,
-  blockerReason,
-  overLimitWords,
-  warningWords,
-  type Worded,
-} from '../../components/calculator/problemWords';
-import { NUTRIENT_NAMES } from '../../components/product/nutrientWords';
-import { dotted, listOf, saidOnce } from '../../utils/base/text';
+import { blockerHeadline } from '../../components/calculator/blockerWords';
+import type { Worded } from '../../components/calculator/Notices';
+import { warningWords } from '../../components/calculator/warningWords';
+import { limitWords } from '../../components/product/limitWords';
+import { measureWords, rateWords } from '../../components/product/measureWords';
+import { TARGET_NAMES } from '../../components/product/nutrientWords';
+import { INGREDIENT_LABELS } from '../../components/product/productWords';
+import { dotted, listOf, plural, saidOnce } from '../../utils/base/text';
+import { fillCount } from '../../utils/lawn/calculator/fills';
 import { STRAIGHTS } from '../../utils/lawn/calculator/generics';
-import { isFixed, type BlockedRow, type DosedRow, type Row } from '../../utils/lawn/mix/rows';
+import type { Clash } from '../../utils/lawn/mix/clashes';
+import type { OverLimit } from '../../utils/lawn/mix/overLimit';
+import type { BlockedRow, DosedRow, Row } from '../../utils/lawn/mix/rows';
 import type { Solution } from '../../utils/lawn/mix/solve';
-import type { MixAmounts, OverLimit, Totals } from '../../utils/lawn/mix/totals';
+import type { MixAmounts, Totals } from '../../utils/lawn/mix/totals';
 import { analysisText } from '../../utils/product/readProduct';
-import type { LiveMix } from '../../utils/store/calculator/mix';
 import type { Format } from '../../utils/units/format';
-import { formatMeasure, formatRate } from '../../utils/units/measures';
 
-export const namesOf = (rows: readonly Row[]): string => listOf(rows.map(row => row.name));
+const namesOf = (rows: readonly Row[]): string => listOf(rows.map(row => row.name));
+const caution = (flag: string, text: string): Worded => ({ tone: 'caution', flag, text });
 
-export interface RowWords {
-  name: string;
-  /** Its amount, or what it still needs. */
-  status: string;
-  complete: boolean;
-  fixed: boolean;
-}
-
-function statusOf(row: DosedRow | BlockedRow, { amounts }: Totals, format: Format): string {
+/** A row's amount, or what it still needs. */
+export function rowStatus(row: DosedRow | BlockedRow, { amounts }: Totals, format: Format): string {
   if (row.kind === 'blocked') {
     return blockerHeadline(row.blocker);
   }
   const portion = amounts.kind === 'amounts' && amounts.portions.find(({ id }) => id === row.id);
   if (portion) {
-    return formatMeasure(portion.amount, row.material.dry, format);
+    return measureWords(portion.amount, row.material, format);
   }
-  return row.per1k > 0 ? formatRate(row.per1k, row.material, format) : 'None';
+  return row.per1k > 0 ? rateWords(row.per1k, row.material, format) : 'None';
 }
 
-export function rowWords(
-  id: string,
-  { draft, totals }: LiveMix,
-  format: Format,
-): RowWords | undefined {
-  const row = [...totals.dosed, ...totals.incomplete].find(other => other.id === id);
-  return (
-    row && {
-      name: row.name,
-      status: statusOf(row, totals, format),
-      complete: row.kind === 'dosed',
-      fixed: draft.solving && isFixed(row),
-    }
-  );
-}
-
-export function overLimitNotice({ lbPer1k, causes, scale }: OverLimit, format: Format): Worded {
-  const pesticides = causes.filter(row => row.material.pesticide);
-  const cause =
-    scale === null
-      ? `The pesticide alone (${namesOf(pesticides)}) reaches it, and its rate is the label’s. Apply the others another day, or choose a product with less N.`
-      : `It comes from ${namesOf(causes)}.`;
-  return { tone: 'danger', text: `${overLimitWords(lbPer1k, format)} ${cause}` };
-}
-
-export function amountsLine(amounts: MixAmounts, format: Format): string {
-  const unpriced = amounts.portions.some(({ cost }) => cost === null);
+export function amountsLine({ areaSqFt, sprayGal, fills }: MixAmounts, format: Format): string {
+  const count = fillCount(fills);
   return dotted([
-    `On ${format.area(amounts.areaSqFt)}`,
-    amounts.sprayGal !== null && `${format.water(amounts.sprayGal)} of spray`,
-    amounts.cost !== null &&
-      `${format.money(amounts.cost)}${unpriced ? ' for those with a price' : ''}`,
+    `In all, on ${format.area(areaSqFt)}`,
+    sprayGal !== null &&
+      (count > 1 ? `split over ${plural(count, 'fill')}` : `${format.water(sprayGal)} of spray`),
   ]);
 }
 
-function warningNotices(warnings: Totals['warnings'], format: Format): Worded[] {
-  const worded = warnings.map(({ row, warning }) => ({
-    name: row?.name ?? '',
-    ...warningWords(warning, row?.material ?? { dry: false, form: 'liquid' }, format),
+export function overLimitNotice(over: OverLimit, format: Format): Worded {
+  const { flag, text } = limitWords(over, format);
+  const pesticides = over.causes.filter(row => row.material.pesticide);
+  const cause =
+    over.scale === null
+      ? `The pesticide alone (${namesOf(pesticides)}) reaches it, and its rate is the label’s. Apply the others another day, or choose a product with less of it.`
+      : `It comes from ${namesOf(over.causes)}.`;
+  return { tone: 'danger', flag, text: `${text} ${cause}` };
+}
+
+function warningNotices({ warnings, dosed }: Totals, format: Format): Worded[] {
+  const worded = warnings.map(({ rows, warning }) => ({
+    name: namesOf(rows),
+    ...warningWords(warning, (rows[0] ?? dosed[0]!).material, format),
   }));
-  return saidOnce(worded).map(({ name, tone, text }) => ({
-    tone,
-    text: name ? `${name}: ${text}` : text,
+  return saidOnce(worded).map(({ name, ...words }) => ({
+    ...words,
+    text: name ? `${name}: ${words.text}` : words.text,
   }));
 }
 
-/** Everything but the nitrogen limit, which has a button of its own. */
-export function mixNotices(
-  { incomplete, understated, amounts, warnings }: Totals,
-  format: Format,
-): Worded[] {
-  const blocked = amounts.kind === 'blocked' && blockerReason(amounts.blocker, format);
-  const caution = (text: string): Worded => ({ tone: 'caution', text });
+function clashNotice({ rows: [first, second], ingredients }: Clash): Worded {
+  const [a, b] = ingredients.map(ingredient => INGREDIENT_LABELS[ingredient].toLowerCase());
+  return {
+    tone: 'danger',
+    flag: 'Two products clash in the tank',
+    text: `The ${a} in ${first.name} is known to clash with the ${b} in ${second.name}. Spray them separately.`,
+  };
+}
+
+/** Everything but the limits, which have a button of their own. */
+export function mixNotices(totals: Totals, format: Format): Worded[] {
+  const { incomplete, understated, unchecked, clashes } = totals;
+  const about = (rows: readonly Row[], notice: Worded): Worded[] =>
+    rows.length > 0 ? [notice] : [];
   return [
-    ...(incomplete.length > 0
-      ? [
-          caution(
-            `Partial total: ${namesOf(incomplete)} ${incomplete.length > 1 ? 'are' : 'is'} not complete.`,
-          ),
-        ]
-      : []),
-    ...(blocked
-      ? [{ tone: 'danger' as const, text: `${blockerHeadline(amounts.blocker)}. ${blocked}` }]
-      : []),
-    ...warningNotices(warnings, format),
-    ...(understated.length > 0
-      ? [caution(`A blank N, P or K is counted as none: ${namesOf(understated)}.`)]
-      : []),
+    ...about(
+      incomplete,
+      caution(
+        'Partial total: a row is left out',
+        `Partial total: ${namesOf(incomplete)} ${incomplete.length > 1 ? 'are' : 'is'} not complete.`,
+      ),
+    ),
+    ...warningNotices(totals, format),
+    ...clashes.map(clashNotice),
+    ...about(
+      unchecked,
+      caution(
+        'Clashes weren’t checked',
+        `Clashes weren’t checked for ${namesOf(unchecked)}. To check them, fill in “It holds” under “Price and more”.`,
+      ),
+    ),
+    ...about(
+      understated,
+      caution(
+        'A blank counts as none',
+        `A blank N, P or K is counted as none: ${namesOf(understated)}.`,
+      ),
+    ),
   ];
 }
 
-export function solutionNotices({ short, passedByFixed }: Solution, format: Format): Worded[] {
-  return [
-    ...passedByFixed.map(
-      ({ nutrient, rows }) =>
-        `The fixed ${rows.length > 1 ? 'rows' : 'row'} ${namesOf(rows)} already ${rows.length > 1 ? 'pass' : 'passes'} the ${NUTRIENT_NAMES[nutrient]} goal.`,
-    ),
-    ...short.map(({ nutrient, lbPer1k }) => {
-      const straight = STRAIGHTS[nutrient];
-      return `${NUTRIENT_NAMES[nutrient]} falls short by ${format.nutrient(lbPer1k)} per ${format.nutrientBasis}. ${straight.name} ${analysisText(straight)} would close the gap.`;
-    }),
-  ].map(text => ({ tone: 'caution', text }));
+export function passedGoalNotice({ target, rows }: Solution['passedByFixed'][number]): Worded {
+  const goal = `${target === 'lime' ? 'lime' : TARGET_NAMES[target]} goal`;
+  const many = rows.length > 1;
+  return caution(
+    `Already past the ${goal}`,
+    `The locked ${many ? 'rows' : 'row'} ${namesOf(rows)} already ${many ? 'pass' : 'passes'} the ${goal}.`,
+  );
+}
+
+export function shortNotice(
+  { target, lbPer1k }: Solution['short'][number],
+  format: Format,
+): Worded {
+  const straight = STRAIGHTS[target];
+  const flag = `${TARGET_NAMES[target]} falls short by ${format.nutrient(lbPer1k)}`;
+  return caution(
+    flag,
+    `${flag} per ${format.nutrientBasis}. ${`${straight.name} ${analysisText(straight)}`.trim()} would close the gap.`,
+  );
 }

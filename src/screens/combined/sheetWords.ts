@@ -1,11 +1,10 @@
-import type { Worded } from '../../components/calculator/problemWords';
-import { INGREDIENT_LABELS } from '../../components/product/productWords';
+import { measureWords } from '../../components/product/measureWords';
 import type { Formulation } from '../../types/records/product';
+import { plural } from '../../utils/base/text';
 import { JAR_TEST_GAL, type Measure, type Sheet, type TankLoad } from '../../utils/lawn/mix/sheet';
-import type { Portion } from '../../utils/lawn/mix/totals';
+import { isInTank, type Portion } from '../../utils/lawn/mix/totals';
 import type { Format } from '../../utils/units/format';
-import { formatMeasure, formatRate } from '../../utils/units/measures';
-import { namesOf } from './mixWords';
+import { formatRate } from '../../utils/units/measures';
 
 // The sheet on screen and the sheet as shared text are these same words.
 
@@ -16,9 +15,14 @@ export interface Task {
 
 export interface Checklist {
   title: string;
-  /** How many times it is gone through. */
-  rounds: number;
   tasks: Task[];
+}
+
+export interface SheetWords {
+  spread: Checklist;
+  /** `count` is how many fills go by that list. */
+  tank: (Checklist & { count: number })[];
+  readyToSpray: Checklist;
 }
 
 const HINTS: Partial<Record<Formulation, string>> = {
@@ -26,50 +30,60 @@ const HINTS: Partial<Record<Formulation, string>> = {
   powder: 'Keep the tank agitated until it is empty.',
 };
 
-function measureOf({ row, amount }: Measure, format: Format): string {
-  return `${formatMeasure(amount, row.material.dry, format)} of ${row.name}`;
+function productWords({ row, amount }: Measure, format: Format): string {
+  const weighed = row.material.dry && isInTank(row);
+  return `${measureWords(amount, row.material, format)} of ${row.name}${weighed ? ', by weight' : ''}`;
 }
 
-function loadList(load: TankLoad, alone: boolean, format: Format): Checklist {
-  return {
-    title: alone
-      ? 'In the tank'
-      : load.full
-        ? load.count > 1
-          ? `${load.count} full fills`
-          : 'The full fill'
-        : 'The last fill',
-    rounds: load.count,
-    tasks: [
-      { text: `Put in about ${format.water(load.startGal, 2)} of water` },
-      ...load.measures.map(measure => ({
-        text: `Add ${measureOf(measure, format)}`,
-        hint: HINTS[measure.row.formulation ?? 'flowable'],
-      })),
-      { text: `Fill to ${format.water(load.gal)} and mix` },
-      { text: `Spray it evenly on ${format.area(load.areaSqFt)}` },
-    ],
-  };
+function fillTasks(load: TankLoad, format: Format): Task[] {
+  return [
+    { text: `Put in about ${format.water(load.startGal, 2)} of water` },
+    ...load.measures.map(measure => ({
+      text: `Add ${productWords(measure, format)}`,
+      hint: measure.row.formulation
+        ? HINTS[measure.row.formulation]
+        : 'Its formulation isn’t given, so check its place in the order on its label.',
+    })),
+    { text: `Fill to ${format.water(load.gal)} and mix` },
+    { text: `Spray it evenly on ${format.area(load.areaSqFt)}` },
+  ];
 }
 
-export function checklistsOf(
+export function sheetWords(
   { spread, readyToSpray, loads, areaSqFt }: Sheet,
   format: Format,
-): Checklist[] {
+): SheetWords {
   const passes = (title: string, verb: string, rows: Portion[]): Checklist => ({
     title,
-    rounds: 1,
     tasks: rows.map(row => ({
-      text: `${verb} ${measureOf({ row, amount: row.amount }, format)}`,
+      text: `${verb} ${productWords({ row, amount: row.amount }, format)}`,
       hint: `Its own pass over ${format.area(areaSqFt)}, at ${formatRate(row.per1k, row.material, format)}.`,
     })),
   });
-  const alone = loads.length === 1 && loads[0]!.count === 1;
-  return [
-    passes('With the spreader', 'Spread', spread),
-    ...loads.map(load => loadList(load, alone, format)),
-    passes('Ready-to-spray', 'Spray', readyToSpray),
-  ].filter(list => list.tasks.length > 0);
+  return {
+    spread: passes('With the spreader', 'Spread', spread),
+    tank: loads.map((load, index) => ({
+      title:
+        index > 0
+          ? 'The last fill'
+          : load.count > 1
+            ? `Each of ${plural(load.count, 'fill')}`
+            : 'In the tank',
+      count: load.count,
+      tasks: fillTasks(load, format),
+    })),
+    readyToSpray: passes('Ready-to-spray', 'Spray', readyToSpray),
+  };
+}
+
+export function checklistLines({ spread, tank, readyToSpray }: SheetWords): string[] {
+  return [spread, ...tank, readyToSpray]
+    .filter(({ tasks }) => tasks.length > 0)
+    .flatMap(({ title, tasks }) => [
+      '',
+      title,
+      ...tasks.map(({ text, hint }) => `☐ ${text}. ${hint ?? ''}`.trim()),
+    ]);
 }
 
 export function jarTestSteps({ jarTest }: Sheet, format: Format): string[] {
@@ -77,27 +91,11 @@ export function jarTestSteps({ jarTest }: Sheet, format: Format): string[] {
   return jarTest.length === 0
     ? []
     : [
-        'Part-fill a jar with the water that you spray with.',
-        ...jarTest.map(measure => `Add ${measureOf(measure, format)}.`),
-        `Top up to ${pint}, shake, and wait 15 minutes.`,
+        'Partly fill a jar with the water that you spray with.',
+        ...jarTest.map(measure => `Add ${productWords(measure, format)}.`),
+        `Top it off to ${pint}, shake, and wait 15 minutes.`,
         'Heat, clumps, sludge or layers mean that these must not share a tank.',
       ];
-}
-
-export function clashNotices({ clashes, undescribed, tank }: Sheet): Worded[] {
-  const named = (ingredient: keyof typeof INGREDIENT_LABELS): string =>
-    INGREDIENT_LABELS[ingredient].toLowerCase();
-  const notices = clashes.map(({ rows: [first, second], ingredients: [a, b] }): Worded => ({
-    tone: 'danger',
-    text: `The ${named(a)} in ${first.name} is known to clash with the ${named(b)} in ${second.name}. Spray them separately.`,
-  }));
-  if (tank.length > 1 && undescribed.length > 0) {
-    notices.push({
-      tone: 'caution',
-      text: `Order and clashes weren’t checked for ${namesOf(undescribed)}. Fill in “What is it?” to check.`,
-    });
-  }
-  return notices;
 }
 
 export const LABEL_FIRST =

@@ -1,5 +1,5 @@
-import React, { memo, useMemo, useState, type ReactElement } from 'react';
-import { useAfterPaint } from '../../components/afterPaint';
+import React, { useState, type ReactElement } from 'react';
+import { CompareBags } from '../../components/compare/CompareBags';
 import { TextField } from '../../components/fields/TextField';
 import { CategoryChip } from '../../components/product/CategoryChip';
 import { CATEGORY_LABELS, WAY_LABELS, wayOf } from '../../components/product/productWords';
@@ -11,11 +11,13 @@ import { useNavigate } from '../../components/useNavigate';
 import type { Product } from '../../types/records/product';
 import { searchIn } from '../../utils/base/search';
 import { dotted } from '../../utils/base/text';
+import { zonesAreaSqFt } from '../../utils/lawn/calculator/zoneShares';
+import { materialOfProduct } from '../../utils/lawn/productRecord';
 import { analysisText } from '../../utils/product/readProduct';
 import { useAppSelector } from '../../utils/store/hooks';
-import { selectProducts } from '../../utils/store/records/productsAndZones';
+import { selectProducts, useActiveZones } from '../../utils/store/records/productsAndZones';
 
-const ProductRow = memo(({ product }: { product: Product }) => {
+function ProductRow({ product }: { product: Product }): ReactElement {
   const navigation = useNavigate();
   const detail = [
     product.archived && 'Archived',
@@ -32,7 +34,7 @@ const ProductRow = memo(({ product }: { product: Product }) => {
       <CategoryChip category={product.category} />
     </ListRow>
   );
-});
+}
 
 const wordsOf = (product: Product): string =>
   `${product.name} ${analysisText(product)} ${CATEGORY_LABELS[product.category]} ${product.notes}`;
@@ -41,30 +43,36 @@ export function ProductsScreen(): ReactElement {
   const navigation = useNavigate();
   const products = useAppSelector(selectProducts);
   const [query, setQuery] = useState('');
-  const search = useMemo(
-    () =>
-      searchIn(
-        [...products].sort((a, b) => Number(a.archived) - Number(b.archived)),
-        wordsOf,
-      ),
-    [products],
+  const search = searchIn(
+    [...products].sort((a, b) => Number(a.archived) - Number(b.archived)),
+    wordsOf,
   );
-  const sought = useAfterPaint(query);
+  const areaSqFt = zonesAreaSqFt(useActiveZones()) || null;
+  const inUse = products.filter(product => !product.archived);
   return (
     <ListScreen
       title="Product Library"
       header={
         products.length > 0 && (
-          <TextField
-            label="Search"
-            placeholder="Name, N-P-K or category"
-            autoCorrect={false}
-            value={query}
-            onChange={setQuery}
-          />
+          <>
+            <TextField
+              label="Search"
+              placeholder="Name, N-P-K or category"
+              autoCorrect={false}
+              value={query}
+              onChange={setQuery}
+            />
+            <CompareBags
+              products={inUse.map(product => ({
+                name: product.name,
+                material: materialOfProduct(product),
+              }))}
+              areaSqFt={areaSqFt}
+            />
+          </>
         )
       }
-      items={useMemo(() => search(sought), [search, sought])}
+      items={search(query)}
       keyOf={product => product.id}
       renderRow={product => <ProductRow product={product} />}
       empty={

@@ -1,93 +1,90 @@
-import { formOf, wayOf, type Way } from '../../components/product/productWords';
-import type { Entry, Typed } from '../../types/entry';
-import type {
-  Aftercare,
-  Category,
-  Formulation,
-  Ingredient,
-  Product,
-} from '../../types/records/product';
-import { recordedAmount } from '../../utils/lawn/log/amounts';
-import { storedBag, storedRatePer1k } from '../../utils/lawn/productRecord';
-import { isDry } from '../../utils/lawn/products';
-import {
-  amountUnits,
-  perAreaUnits,
-  readableAmountUnit,
-  readableRateUnit,
-} from '../../utils/product/fieldUnits';
-import { entryOf, numberOf, requiredIn, storedOf } from '../../utils/units/entries';
+import * as z from 'zod';
+import { usualDensity, type FieldErrors } from '../../components/calculator/blockerWords';
+import type { Typed } from '../../types/entry';
+import { keyed } from '../../types/keyed';
+import { NUTRIENTS } from '../../types/nutrients';
+import type { ProductDraft } from '../../types/productDraft';
+import { productSchema, type Aftercare, type Product } from '../../types/records/product';
+import { exceeds, sum } from '../../utils/base/numbers';
+import { isPossibleDensity } from '../../utils/lawn/calculator/material';
+import type { Field } from '../../utils/lawn/calculator/problems';
+import { blankProduct, productFromRecord, productToRecord } from '../../utils/product/convert';
+import { numberOf } from '../../utils/units/entries';
+import type { Format } from '../../utils/units/format';
 
+/** The label, in the same fields as in the calculator, and what only the library keeps. */
 export interface ProductValues {
-  name: string;
-  category: Category;
-  way: Way;
-  n: Typed;
-  p: Typed;
-  k: Typed;
-  pesticide: boolean;
-  densityLbPerGal: Entry;
-  bagSize: Entry;
-  price: Typed;
-  defaultRatePer1k: Entry;
+  label: ProductDraft;
   reapplyDays: Typed;
-  slowNPct: Typed;
-  formulation: Formulation | null;
-  ingredients: Ingredient[];
   aftercare: Aftercare | 'usual';
   notes: string;
   archived: boolean;
 }
 
 export function valuesOf(product: Product | undefined): ProductValues {
-  const [bag, rate] = product ? [storedBag(product), storedRatePer1k(product)] : [null, null];
   return {
-    name: product?.name ?? '',
-    category: product?.category ?? 'fertilizer',
-    way: product ? wayOf(product) : 'granular',
-    n: product?.n ?? '',
-    p: product?.p ?? '',
-    k: product?.k ?? '',
-    pesticide: product?.pesticide ?? false,
-    densityLbPerGal: entryOf(product?.densityLbPerGal, 'lb_gal'),
-    bagSize: entryOf(bag, product ? readableAmountUnit(product, bag) : 'lb'),
-    price: product?.price ?? '',
-    // No default unit, since this may be a pesticide's rate.
-    defaultRatePer1k: entryOf(rate, product && rate ? readableRateUnit(product, rate) : null),
+    label: product ? productFromRecord(product) : blankProduct({ form: 'granular' }),
     reapplyDays: product?.reapplyDays ?? '',
-    slowNPct: product?.slowNPct ?? '',
-    formulation: product?.formulation ?? null,
-    ingredients: product?.ingredients ?? [],
     aftercare: product?.aftercare ?? 'usual',
     notes: product?.notes ?? '',
     archived: product?.archived ?? false,
   };
 }
 
-export function recordOf({ way, ...values }: ProductValues, id: string): unknown {
-  const kind = formOf(way);
-  const dry = isDry(kind);
-  const rate = requiredIn(values.defaultRatePer1k, perAreaUnits(kind));
-  const { amount, amountUnit } = recordedAmount(rate ?? 0, dry);
+export function recordOf(
+  { label, reapplyDays, aftercare, notes, archived }: ProductValues,
+  id: string,
+): Product {
   // A fertilizer has to state its analysis. Other labels often print none.
-  const percent = (typed: Typed): number | null =>
-    numberOf(typed) ?? (values.category === 'fertilizer' ? null : 0);
+  const unstated =
+    label.category === 'fertilizer' &&
+    label.cce === '' &&
+    NUTRIENTS.every(nutrient => label[nutrient] === '');
   return {
-    ...values,
-    ...kind,
+    ...productToRecord(label),
+    ...(unstated && { n: NaN }),
     id,
-    n: percent(values.n),
-    p: percent(values.p),
-    k: percent(values.k),
-    densityLbPerGal: dry ? null : storedOf(values.densityLbPerGal),
-    bagSize: requiredIn(values.bagSize, amountUnits(kind)),
-    bagUnit: dry ? 'lb' : 'gal',
-    price: numberOf(values.price),
-    defaultRatePer1k: rate === null ? null : amount,
-    rateUnit: amountUnit,
-    reapplyDays: numberOf(values.reapplyDays),
-    slowNPct: numberOf(values.slowNPct) ?? undefined,
-    formulation: values.formulation ?? undefined,
-    aftercare: values.aftercare === 'usual' ? undefined : values.aftercare,
+    name: label.name,
+    reapplyDays: numberOf(reapplyDays),
+    aftercare: aftercare === 'usual' ? undefined : aftercare,
+    notes,
+    archived,
   };
+}
+
+export function schemaFor(format: Format): z.ZodType<Product> {
+  return productSchema
+    .refine(
+      ({ densityLbPerGal }) => densityLbPerGal === null || isPossibleDensity(densityLbPerGal),
+      {
+        path: ['densityLbPerGal'],
+        message: usualDensity(format),
+      },
+    )
+    .refine(product => !exceeds(sum(NUTRIENTS.map(nutrient => product[nutrient] ?? 0)), 100), {
+      path: ['k'],
+      message: 'Its nutrients add up to more than 100%. Check the label.',
+    });
+}
+
+const FIELDS: Partial<Record<keyof Product, Field | 'name'>> = {
+  ...keyed(NUTRIENTS, () => 'analysis' as const),
+  name: 'name',
+  bagSize: 'bag',
+  coversSqFt: 'covers',
+  densityLbPerGal: 'density',
+  defaultRatePer1k: 'rate',
+  ratePerGal: 'rate',
+  price: 'price',
+  slowNPct: 'slowN',
+  ccePct: 'cce',
+  yearlyMaxPer1k: 'yearlyMax',
+};
+
+/** What the record's schema refuses in the label, by the field to show it under. */
+export function labelErrors(label: ProductDraft, format: Format): FieldErrors & { name?: string } {
+  const { error } = schemaFor(format).safeParse(recordOf({ ...valuesOf(undefined), label }, 'new'));
+  return Object.fromEntries(
+    error?.issues.map(({ path, message }) => [FIELDS[path[0] as keyof Product], message]) ?? [],
+  );
 }

@@ -39,12 +39,16 @@ export type Ingredient = z.infer<typeof ingredientSchema>;
 const aftercareSchema = z.enum(['keepDry', 'waterIn', 'none']);
 export type Aftercare = z.infer<typeof aftercareSchema>;
 
+export const MAX_NAME_LENGTH = 80;
+/** Quicklime's is the highest, at 179. */
+export const MAX_CCE_PCT = 200;
+
 const percent = between(0, 100);
 
 export const productSchema = z
   .object({
     id,
-    name: name(80),
+    name: name(MAX_NAME_LENGTH),
     category: categorySchema,
     form: formSchema,
     ...keyed(NPK, () => percent),
@@ -66,8 +70,8 @@ export const productSchema = z
     pesticide: z.boolean().optional(),
     /** As the label prints it: a share of the bag, not of the N. */
     slowNPct: percent.optional(),
-    /** Lime's strength, as its calcium carbonate equivalent. Quicklime's is the highest, at 179. */
-    ccePct: between(1, 200).optional(),
+    /** Lime's strength, as its calcium carbonate equivalent. */
+    ccePct: positive(MAX_CCE_PCT).optional(),
     coversSqFt: positive(MAX_AREA_SQ_FT).optional(),
     /** In `rateUnit`, for a label that gives its rate per gallon of spray and not by area. */
     ratePerGal: positive(1_000_000).optional(),

@@ -1,60 +1,64 @@
-import type { ProductDraft } from '../../types/calculatorDraft';
+import type { MixDraft, SingleDraft } from '../../types/calculatorDraft';
 import type { LogDraft } from '../../types/logDraft';
-import { NPK } from '../../types/nutrients';
-import type { Product } from '../../types/records/product';
-import { analysisOf, slowShareOfN } from '../lawn/calculator/material';
-import { ifGiven } from '../lawn/calculator/problems';
+import type { ProductDraft } from '../../types/productDraft';
+import type { Zone } from '../../types/records/zone';
+import type { Answer, SpotAnswer } from '../lawn/calculator/calculate';
 import { recordedAmount } from '../lawn/log/amounts';
-import { materialOf, nameOf } from '../product/readProduct';
+import type { Row } from '../lawn/mix/rows';
+import type { MixAmounts } from '../lawn/mix/totals';
+import { isDry } from '../lawn/products';
+import { usablePart } from '../product/carryOver';
+import { productToRecord } from '../product/convert';
+import { measureOf } from '../product/readProduct';
+import { productInUse } from './single/readSingle';
 
-export interface Applied {
-  /** lb of a dry product, or gal of a liquid. */
+interface Applied {
+  /** Says where the product stands: its mode, or its row's id. */
+  key: string;
+  draft: ProductDraft;
+  /** lb of a product that is weighed, or else gal. */
   amount: number;
-  /** The rate to save with a new product. */
-  per1k: number | null;
 }
 
-export function logRowOf(
-  draft: ProductDraft,
-  { amount, per1k }: Applied,
-  library: readonly Product[],
-): LogDraft['rows'][number] {
-  const material = materialOf(draft);
-  const { dry } = material;
-  const analysis = analysisOf(material);
-  const densityLbPerGal = ifGiven(material.densityLbPerGal);
-  // The library's product may have been edited since it was picked.
-  const picked = library.find(
-    product =>
-      product.id === draft.productId &&
-      product.form === draft.form &&
-      NPK.every(nutrient => product[nutrient] === analysis[nutrient]),
-  );
-  const rate = recordedAmount(per1k ?? 0, dry);
+function logRowOf({ key, draft, amount }: Applied): LogDraft['rows'][number] {
   return {
-    productId: picked?.id ?? null,
-    ...recordedAmount(amount, dry),
-    product: {
-      name: nameOf(draft),
-      category: draft.category,
-      form: draft.form,
-      ...analysis,
-      bagSize: ifGiven(material.bag),
-      bagUnit: dry ? 'lb' : 'gal',
-      price: ifGiven(material.price),
-      densityLbPerGal,
-      defaultRatePer1k: rate.amount || null,
-      rateUnit: rate.amountUnit,
-      reapplyDays: null,
-      notes: '',
-      archived: false,
-      ...(draft.pesticide && { pesticide: true }),
-      ...(draft.form === 'liquid' && {
-        dry,
-        formulation: draft.formulation ?? undefined,
-        ingredients: draft.ingredients,
-      }),
-      ...(slowShareOfN(material) > 0 && { slowNPct: material.slowNPct! }),
-    },
+    key,
+    productId: draft.productId,
+    ...recordedAmount(amount, isDry(measureOf(draft))),
+    product: { ...productToRecord(draft), reapplyDays: null, notes: '', archived: false },
+  };
+}
+
+export function singleToLog(
+  draft: SingleDraft,
+  answer: Answer | SpotAnswer,
+  zones: readonly Zone[],
+): LogDraft {
+  const spot = answer.kind === 'spot';
+  return {
+    zoneIds: spot ? [] : zones.map(zone => zone.id),
+    areaSqFt: spot ? null : answer.areaSqFt,
+    rows: [logRowOf({ key: draft.form, draft: productInUse(draft), amount: answer.amount })],
+  };
+}
+
+export function mixToLog(
+  draft: MixDraft,
+  { portions, areaSqFt }: MixAmounts,
+  leftOut: readonly Row[],
+  zones: readonly Zone[],
+): LogDraft {
+  return {
+    zoneIds: zones.map(zone => zone.id),
+    areaSqFt,
+    rows: portions.map(({ id, amount }) => {
+      const row = usablePart(draft.rows.find(other => other.id === id)!);
+      // What was logged once must never be saved as the label's rate.
+      const logged = row.logged && {
+        product: logRowOf({ key: id, draft: { ...row, rate: row.savedRate }, amount }).product,
+      };
+      return { ...logRowOf({ key: id, draft: row, amount }), ...logged };
+    }),
+    leftOut: leftOut.map(row => row.name),
   };
 }

@@ -1,19 +1,12 @@
 import { keyed } from '../../types/keyed';
-import { NUTRIENTS, type MajorNutrient, type Nutrients } from '../../types/nutrients';
-import { exceeds, sum } from '../base/numbers';
+import { NUTRIENTS, type Nutrients } from '../../types/nutrients';
 
-/** N, P₂O₅ and K₂O: percent by weight for a product, lb per 1,000 sq ft for an application. */
-export type Npk = Record<MajorNutrient, number>;
-
-/** The most nitrogen for one feeding (UC IPM). */
-export const N_LIMIT_LB_PER_1K = 1;
-
-export function mapNpk(valueOf: (nutrient: MajorNutrient) => number): Npk {
-  return { n: valueOf('n'), p: valueOf('p'), k: valueOf('k') };
+export function hasNpk({ n, p, k }: Nutrients): boolean {
+  return n + p + k > 0;
 }
 
-export function hasNutrients(analysis: Npk): boolean {
-  return sum(Object.values(analysis)) > 0;
+export function hasNutrients(analysis: Nutrients): boolean {
+  return NUTRIENTS.some(nutrient => analysis[nutrient] > 0);
 }
 
 /** delivered = rate per 1,000 × % / 100 */
@@ -24,10 +17,6 @@ export function nutrientsDelivered(analysis: Nutrients, rateLbPer1k: number): Nu
 /** product lb per 1,000 = target ÷ (% / 100) */
 export function productLbPer1k(targetLbPer1k: number, nutrientPct: number): number {
   return targetLbPer1k / (nutrientPct / 100);
-}
-
-export function isOverNitrogenLimit(nLbPer1k: number): boolean {
-  return exceeds(nLbPer1k, N_LIMIT_LB_PER_1K);
 }
 
 export function forArea(per1k: number, areaSqFt: number): number {

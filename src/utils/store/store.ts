@@ -9,6 +9,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { DeviceRecords } from '../storage/DeviceRecords';
+import { addCalculatorListeners } from './calculator/listeners';
 import { addPersistedListeners, persistedReducer } from './persistedStorage';
 import { recordsReducer } from './records/reducer';
 import { addSyncListeners, syncReducer } from './records/sync';
@@ -39,6 +40,7 @@ export function createStore(): AppStore {
   const listeners = createListenerMiddleware<AppState, AppDispatch, Running>({ extra: running });
   addPersistedListeners(listeners.startListening);
   addSyncListeners(listeners.startListening);
+  addCalculatorListeners(listeners.startListening);
   return configureStore({
     reducer,
     // Both checks walk every record on every action.

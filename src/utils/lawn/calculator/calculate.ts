@@ -1,61 +1,43 @@
-import { exceeds } from '../../base/numbers';
-import { forArea, isOverNitrogenLimit, N_LIMIT_LB_PER_1K, type Npk } from '../nutrients';
+import { exceeds, wholeNeeded } from '../../base/numbers';
+import { LIMIT_LB_PER_1K, limitsPassed, type Dose } from '../limits';
+import { forArea } from '../nutrients';
 import { buyingFor, type Buying } from './buying';
-import { productPer1k, type StartingPoint, type Ground, type Rate } from './dose';
-import { fillsFor, type Fill } from './fills';
+import { areaWarnings, bagWarnings, checkedArea, dissolvingWarnings } from './guards';
+import { LEAST_HOSE_GAL_PER_1K } from './hoseEnd';
 import {
-  areaWarnings,
-  checkedArea,
-  checkFitsInCarrier,
-  dissolvingWarnings,
-  RINSE_IN_N_LB_PER_1K,
-  spreadingWarnings,
-} from './guards';
-import { hoseEndFor, type HoseEnd } from './hoseEnd';
-import {
-  analysisOf,
-  labelWarnings,
+  checkLabel,
+  knownWeightLb,
   lacksDensity,
   nutrientsIn,
+  printsAnalysis,
   slowShareOfN,
   type Material,
 } from './material';
+import { need, orBlocked, type Blocked, type Given } from './problems';
+import { sprayFor, type Spray } from './spray';
+import { productPer1k, type Ground, type StartingPoint } from './startingPoint';
 import {
-  block,
-  ifGiven,
-  need,
-  orBlocked,
-  type Blocked,
-  type Given,
+  doseWarnings,
+  labelRateWarnings,
+  rinsingWarnings,
+  spotLabelWarnings,
   type Warning,
-} from './problems';
+} from './warnings';
 
 export interface Question extends Ground {
   material: Material;
-  dose: StartingPoint;
-  /** What a pesticide's label allows, to check an amount against. */
-  label: StartingPoint | null;
+  start: StartingPoint;
   tankGal: Given;
   hoseEnd: boolean;
 }
 
-export interface Spray {
-  carrierGalPer1k: number;
-  sprayGal: number;
-  /** The product's lb or gal in each gallon sprayed. */
-  perGal: number;
-  fills: Fill[];
-  hoseEnd: HoseEnd | null;
-}
-
 /** Amounts are lb of a dry product and gal of a liquid. */
-export interface Answer {
+export interface Answer extends Dose {
   kind: 'answer';
   areaSqFt: number;
-  per1k: number;
   amount: number;
-  /** Null for a liquid whose density is unknown. */
-  nutrients: Npk | null;
+  /** How many times this amount goes down. Only a soil test's lime is ever split. */
+  doses: number;
   release: { quickLbPer1k: number; slowLbPer1k: number } | null;
   buying: Buying | null;
   spray: Spray | null;
@@ -65,6 +47,7 @@ export interface Answer {
 /** One sprayer-full at the label's strength, for no particular area. */
 export interface SpotAnswer {
   kind: 'spot';
+  material: Material;
   tankGal: number;
   perGal: number;
   amount: number;
@@ -73,93 +56,81 @@ export interface SpotAnswer {
 
 export type Outcome = Answer | SpotAnswer | Blocked;
 
-function spotSpray({ material, tankGal: tank }: Question, rate: Rate): SpotAnswer {
-  analysisOf(material);
-  const perGal = need(rate.value, 'rate');
-  if (rate.per === null) {
-    block({ kind: 'missing', field: 'rateUnit' });
-  }
-  if (!material.dry && exceeds(perGal, 1)) {
-    block({ kind: 'moreProductThanCarrier', field: 'rate', productGalPer1k: null });
-  }
-  const tankGal = need(tank, 'tank');
-  const warnings = dissolvingWarnings(material, perGal);
-  return { kind: 'spot', tankGal, perGal, amount: perGal * tankGal, warnings };
+function spotSpray(question: Question): SpotAnswer {
+  const { material, start } = question;
+  checkLabel(material);
+  // In one gallon for each 1,000 sq ft, the rate by area is the rate per gallon.
+  const perGal = productPer1k(material, start, { areaSqFt: null, carrierGalPer1k: 1 });
+  const tankGal = need(question.tankGal, 'tank');
+  const warnings = [
+    ...spotLabelWarnings(material, perGal, tankGal),
+    ...dissolvingWarnings(material, perGal),
+  ];
+  return { kind: 'spot', material, tankGal, perGal, amount: perGal * tankGal, warnings };
 }
 
-function sprayFor(question: Question, per1k: number, areaSqFt: number): Spray {
-  const carrierGalPer1k = need(question.carrierGalPer1k, 'carrier');
-  checkFitsInCarrier(question.material.dry ? 0 : per1k, carrierGalPer1k);
-  const mixed = {
-    carrierGalPer1k,
-    sprayGal: forArea(carrierGalPer1k, areaSqFt),
-    perGal: per1k / carrierGalPer1k,
-  };
-  return question.hoseEnd
-    ? { ...mixed, fills: [], hoseEnd: hoseEndFor(question.material, mixed) }
-    : { ...mixed, fills: fillsFor(mixed.sprayGal, ifGiven(question.tankGal)), hoseEnd: null };
+function limitWarnings(dose: Dose, amount: number): Warning[] {
+  const passed = limitsPassed([dose]);
+  const share = Math.min(...passed.map(({ limit, lbPer1k }) => LIMIT_LB_PER_1K[limit] / lbPer1k));
+  const mostProduct = dose.material.pesticide ? null : amount * share;
+  return passed.map(limit => ({ kind: 'overLimit', ...limit, mostProduct }));
 }
 
-function nitrogenWarnings(material: Material, nutrients: Npk | null, amount: number): Warning[] {
+function uncheckedWarnings({ material, nutrients }: Dose): Warning[] {
   if (nutrients === null) {
-    return [{ kind: 'nitrogenUnchecked', needs: 'density' }];
+    return [{ kind: 'nutrientsUnchecked', needs: material.spooned ? 'weight' : 'density' }];
   }
-  if (material.analysis.n === null) {
-    return [{ kind: 'nitrogenUnchecked', needs: 'analysis' }];
-  }
-  if (isOverNitrogenLimit(nutrients.n)) {
-    const mostProduct = material.pesticide ? null : (amount * N_LIMIT_LB_PER_1K) / nutrients.n;
-    return [{ kind: 'nitrogenOverLimit', lbPer1k: nutrients.n, mostProduct }];
-  }
-  // A pesticide's own label says whether it may be rinsed.
-  const sprayed = material.form !== 'granular' && !material.pesticide;
-  return sprayed && exceeds(nutrients.n, RINSE_IN_N_LB_PER_1K) ? [{ kind: 'rinseIn' }] : [];
-}
-
-function pesticideWarnings(question: Question, per1k: number): Warning[] {
-  const { material, dose, label } = question;
-  if (!material.pesticide || dose.by !== 'amount') {
-    return [];
-  }
-  const labelPer1k = label && orBlocked(() => productPer1k(material, label, question));
-  if (typeof labelPer1k !== 'number') {
-    return [{ kind: 'labelRateUnknown' }];
-  }
-  return exceeds(per1k, labelPer1k) ? [{ kind: 'aboveLabelRate', per1k, labelPer1k }] : [];
+  return material.analysis.n === null && printsAnalysis(material)
+    ? [{ kind: 'nutrientsUnchecked', needs: 'analysis' }]
+    : [];
 }
 
 function overArea(question: Question): Answer {
-  const { material, dose } = question;
+  const { material, start } = question;
   const areaSqFt = checkedArea(question.areaSqFt);
-  analysisOf(material);
-  const per1k = productPer1k(material, dose, question);
+  checkLabel(material);
+  const typedCarrier = question.carrierGalPer1k;
+  const carrierGalPer1k = typedCarrier ?? (question.hoseEnd ? LEAST_HOSE_GAL_PER_1K : null);
+  const wantedPer1k = productPer1k(material, start, { areaSqFt, carrierGalPer1k });
+  const limeLbPer1k = start.by === 'lime' ? knownWeightLb(material, wantedPer1k) : 0;
+  const doses = Math.max(1, wholeNeeded(limeLbPer1k / LIMIT_LB_PER_1K.lime));
+
+  const per1k = wantedPer1k / doses;
   const amount = forArea(per1k, areaSqFt);
   const nutrients = lacksDensity(material) ? null : nutrientsIn(material, per1k);
+  const dose = { material, per1k, nutrients };
   const nLbPer1k = nutrients?.n ?? 0;
   const slowLbPer1k = nLbPer1k * slowShareOfN(material);
-  const spray = material.form === 'liquid' ? sprayFor(question, per1k, areaSqFt) : null;
-  return {
-    kind: 'answer',
-    areaSqFt,
-    per1k,
-    amount,
-    nutrients,
-    release: nLbPer1k > 0 ? { quickLbPer1k: nLbPer1k - slowLbPer1k, slowLbPer1k } : null,
-    buying: buyingFor(material, { amount, areaSqFt, nLbPer1k }),
-    spray,
-    warnings: [
-      ...nitrogenWarnings(material, nutrients, amount),
-      ...pesticideWarnings(question, per1k),
-      ...(spray ? dissolvingWarnings(material, spray.perGal) : spreadingWarnings(material, per1k)),
-      ...labelWarnings(material),
-      ...areaWarnings(areaSqFt),
-    ],
-  };
+  const buying = buyingFor(material, { amount, areaSqFt, nLbPer1k });
+  const spray =
+    material.form === 'liquid' ? sprayFor({ ...question, carrierGalPer1k }, per1k, areaSqFt) : null;
+  const water = spray?.carrierGalPer1k ?? null;
+
+  const warnings = [
+    ...labelRateWarnings(material, per1k, water),
+    ...limitWarnings(dose, amount),
+    ...doseWarnings(dose, start, water),
+    ...uncheckedWarnings(dose),
+    ...rinsingWarnings([dose]),
+    ...bagWarnings(material, buying),
+    ...areaWarnings(areaSqFt),
+  ];
+  if (doses > 1) {
+    warnings.unshift({ kind: 'limeSplit', lbPer1k: limeLbPer1k, doses });
+  }
+  if (water && typedCarrier && exceeds(water, typedCarrier)) {
+    warnings.push({ kind: 'dialNeedsMoreWater', carrierGalPer1k: water });
+  }
+  const release = nLbPer1k > 0 ? { quickLbPer1k: nLbPer1k - slowLbPer1k, slowLbPer1k } : null;
+  return { kind: 'answer', ...dose, areaSqFt, amount, doses, release, buying, spray, warnings };
+}
+
+/** With no area, a rate per gallon can still fill a tank. */
+export function isSpotSpray({ material, start, areaSqFt, hoseEnd }: Question): boolean {
+  const byArea = start.by === 'rate' ? start.per === 'area' : start.by !== 'unconfirmed';
+  return material.form === 'liquid' && !hoseEnd && areaSqFt === null && !byArea;
 }
 
 export function calculate(question: Question): Outcome {
-  const { dose, areaSqFt, material } = question;
-  const spot =
-    material.form === 'liquid' && areaSqFt === null && dose.by === 'rate' && dose.per !== 'area';
-  return orBlocked(() => (spot ? spotSpray(question, dose) : overArea(question)));
+  return orBlocked(() => (isSpotSpray(question) ? spotSpray(question) : overArea(question)));
 }

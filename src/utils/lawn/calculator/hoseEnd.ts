@@ -1,8 +1,10 @@
-import { FL_OZ_PER_GAL } from '../../units/units';
 import { exceeds } from '../../base/numbers';
-import { fillsFor, type Fill } from './fills';
+import { FL_OZ_PER_GAL } from '../../units/units';
+import { evenFills } from './fills';
 import { solubilityOf } from './guards';
 import type { Material } from './material';
+import { block } from './problems';
+import type { Spray } from './spray';
 
 export interface Dial {
   /** As printed on the sprayer. */
@@ -35,33 +37,42 @@ const JAR_FL_OZ = 32;
 /** Less than this barely covers the pickup tube. */
 const LEAST_IN_JAR_FL_OZ = 8;
 
-export type HoseEnd =
-  { kind: 'dial'; dial: Dial; jars: Fill[] } | { kind: 'tooStrong'; leastCarrierGalPer1k: number };
+/** Where the user gives no figure. Less is hard to lay evenly from a hose. */
+export const LEAST_HOSE_GAL_PER_1K = 1;
 
-interface Spray {
-  /** The product's lb or gal in each gallon sprayed. */
-  perGal: number;
-  sprayGal: number;
-  carrierGalPer1k: number;
+/** What a product takes up in the jar. A powder is kept to half of saturation, since a jar is only shaken. */
+function jarFlOz(material: Material, amount: number): number {
+  return FL_OZ_PER_GAL * (material.dry ? amount / (solubilityOf(material) / 2) : amount);
+}
+
+/** The water in which the top setting draws this much product. */
+export function topDialGalPer1k(material: Material, per1k: number): number {
+  return jarFlOz(material, per1k) / TOP_DIAL_FL_OZ;
 }
 
 /** The product goes in the jar, topped up to dial × gallons, and is sprayed until the jar is empty. */
-export function hoseEndFor(
+export function jarsFor(
   material: Material,
-  { perGal, sprayGal, carrierGalPer1k }: Spray,
-): HoseEnd {
-  // A powder is kept to half of saturation, since a jar is only shaken.
-  const leastDial = FL_OZ_PER_GAL * (material.dry ? perGal / (solubilityOf(material) / 2) : perGal);
+  { perGal, sprayGal }: Pick<Spray, 'perGal' | 'sprayGal'>,
+  labelIsPerGallon: boolean,
+): Pick<Spray, 'fills' | 'hoseEnd'> {
+  const leastDial = jarFlOz(material, perGal);
   const strongEnough = DIALS.filter(({ flOzPerGal }) => !exceeds(leastDial, flOzPerGal));
-  const dial =
-    strongEnough.find(({ flOzPerGal }) => flOzPerGal * sprayGal >= LEAST_IN_JAR_FL_OZ) ??
-    strongEnough.at(-1);
+  const dialIsLabel = labelIsPerGallon && !material.dry && !material.spooned;
+  // Spoons don't say how much a powder needs to dissolve, so it gets the most water.
+  const dial = material.spooned
+    ? strongEnough.at(-1)
+    : (strongEnough.find(
+        ({ flOzPerGal }) => dialIsLabel || flOzPerGal * sprayGal >= LEAST_IN_JAR_FL_OZ,
+      ) ?? strongEnough.at(-1));
   if (!dial) {
-    return {
-      kind: 'tooStrong',
-      leastCarrierGalPer1k: (carrierGalPer1k * leastDial) / TOP_DIAL_FL_OZ,
-    };
+    return block({ kind: 'pastTopDial', field: 'rate' });
   }
-  const jars = fillsFor((dial.flOzPerGal * sprayGal) / FL_OZ_PER_GAL, JAR_FL_OZ / FL_OZ_PER_GAL);
-  return { kind: 'dial', dial, jars };
+  return {
+    fills: evenFills((dial.flOzPerGal * sprayGal) / FL_OZ_PER_GAL, JAR_FL_OZ / FL_OZ_PER_GAL),
+    hoseEnd: {
+      dial,
+      undiluted: !material.dry && !material.spooned && !exceeds(dial.flOzPerGal, leastDial),
+    },
+  };
 }

@@ -6,12 +6,13 @@ import {
   type Nutrient,
   type Nutrients,
 } from '../../../types/nutrients';
-import type { Form } from '../../../types/records/product';
-import { exceeds } from '../../base/numbers';
+import { MAX_CCE_PCT, type Form } from '../../../types/records/product';
+import { exceeds, sum } from '../../base/numbers';
 import { toStored } from '../../units/units';
-import { hasNutrients, nutrientsDelivered } from '../nutrients';
-import type { Rate } from './dose';
-import { block, need, type Given, type Warning } from './problems';
+import { hasNutrients, nutrientsDelivered, perThousand } from '../nutrients';
+import { block, need, optional, type Given } from './problems';
+import type { Rate } from './startingPoint';
+import type { Warning } from './warnings';
 
 /** A product, as its label describes it. Its amounts are lb when it is dry and gal when not. */
 export interface Material {
@@ -56,7 +57,7 @@ export function unstatedNutrients(material: Material): MajorNutrient[] {
 /** The analysis to calculate with. Whoever shows the result says which nutrients were left blank. */
 export function analysisOf(material: Material): Nutrients {
   const analysis = keyed(NUTRIENTS, nutrient => material.analysis[nutrient] ?? 0);
-  const totalPct = analysis.n + analysis.p + analysis.k;
+  const totalPct = sum(Object.values(analysis));
   if (Number.isNaN(totalPct)) {
     block({ kind: 'unreadable', field: 'analysis' });
   }
@@ -64,6 +65,32 @@ export function analysisOf(material: Material): Nutrients {
     block({ kind: 'analysisOver100', field: 'analysis', totalPct });
   }
   return analysis;
+}
+
+/** Stops at the first figure that is typed but can't be right, whether or not the dose needs it. */
+export function checkLabel(material: Material): void {
+  analysisOf(material);
+  optional(material.bag, 'bag');
+  optional(material.coversSqFt, 'covers');
+  optional(material.yearlyMaxPer1k, 'yearlyMax');
+  if (material.densityLbPerGal !== null) {
+    lbPerUnit(material);
+  }
+  if (exceeds(optional(material.ccePct, 'cce') ?? 0, MAX_CCE_PCT)) {
+    block({ kind: 'impossibleCce', field: 'cce' });
+  }
+  if (Number.isNaN(material.price) || Number.isNaN(material.slowNPct)) {
+    block({ kind: 'unreadable', field: Number.isNaN(material.price) ? 'price' : 'slowN' });
+  }
+}
+
+/** Lime and a pesticide concentrate print no N-P-K. */
+export function printsAnalysis({ ccePct, pesticide, form }: Material): boolean {
+  return !ccePct && !(pesticide && form === 'liquid');
+}
+
+export function bagRatePer1k({ bag, coversSqFt }: Material): number | null {
+  return bag && coversSqFt ? perThousand(bag, coversSqFt) : null;
 }
 
 /** What one unit of the product weighs. No density is ever assumed. */

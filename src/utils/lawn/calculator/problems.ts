@@ -14,29 +14,22 @@ export type Field =
   | 'bag'
   | 'covers'
   | 'carrier'
-  | 'tank';
+  | 'tank'
+  | 'price'
+  | 'slowN'
+  | 'cce'
+  | 'yearlyMax'
+  | 'goal';
 
 /** Why there is no answer. */
 export type Blocker = { field: Field } & (
   | { kind: 'missing' | 'unreadable' | 'zero' | 'areaTooLarge' | 'pesticideFromTarget' }
+  | { kind: 'unconfirmed' | 'impossibleCce' | 'pastTopDial' }
   | { kind: 'analysisOver100'; totalPct: number }
   | { kind: 'lacksNutrient'; nutrient: MajorNutrient }
   | { kind: 'impossibleDensity'; lbPerGal: number }
   | { kind: 'moreProductThanCarrier'; productGalPer1k: number | null }
 );
-
-/** What the user should know before acting on an answer. */
-export type Warning =
-  | { kind: 'nitrogenOverLimit'; lbPer1k: number; mostProduct: number | null }
-  | { kind: 'nitrogenUnchecked'; needs: 'analysis' | 'density' }
-  | { kind: 'rinseIn' }
-  | { kind: 'aboveLabelRate'; per1k: number; labelPer1k: number }
-  | { kind: 'labelRateUnknown' }
-  | { kind: 'oddDensity'; lbPerGal: number }
-  | { kind: 'oddArea'; sqFt: number; large: boolean }
-  | { kind: 'slowOverN' }
-  | { kind: 'wontDissolve'; lbPerGal: number; limitLbPerGal: number }
-  | { kind: 'tooLightToSpread'; pesticide: boolean };
 
 export interface Blocked {
   kind: 'blocked';
@@ -71,7 +64,12 @@ export function need(value: Given, field: Field): number {
   return value > 0 ? value : block({ kind: value === 0 ? 'zero' : 'unreadable', field });
 }
 
-/** A value that only adds detail. Its own field reports it if it is unreadable. */
+/** A value that may be left blank, but is never ignored once it is typed. */
+export function optional(value: Given, field: Field): number | null {
+  return value === null ? null : need(value, field);
+}
+
+/** The value if it can be used, for code that has no way to report it. */
 export function ifGiven(value: Given): number | null {
   return value !== null && value > 0 ? value : null;
 }

@@ -1,5 +1,5 @@
 // Worked examples from extension services and the trade, against their unrounded results.
-import { ask, dry, liquid, powder, rate, target } from '../../../../test/questions';
+import { ask, COVERS, dry, liquid, powder, rate, target } from '../../../../test/questions';
 import { fromStored, toStored } from '../../units/units';
 import { sprayerGalPer1k, spreaderAdvice } from './calibrate';
 import { inFill } from './fills';
@@ -77,9 +77,18 @@ describe('bags and cost', () => {
     [16, 32, 2500, 0.5, 6.4],
     [65, 45, 15000, 1.444444, 4.333333],
   ])('$%d for %d lb that covers %d (jimmylewismows.com)', (price, bag, sqFt, perLb, per1k) => {
-    const { amount, buying } = ask(dry(6, 0, 0, { bag, price }), { by: 'covers', sqFt });
+    const { amount, buying } = ask(dry(6, 0, 0, { bag, price, coversSqFt: sqFt }), COVERS);
     allNear([buying.cost.application / amount, buying.cost.per1k], [perLb, per1k]);
   });
+});
+
+test('75 lb of lime at a CCE of 80% is 93.75 lb, in two doses (agsci.psu.edu)', () => {
+  const { per1k, doses, warnings } = ask(dry(null, null, null, { ccePct: 80 }), {
+    by: 'lime',
+    lbPer1k: 75,
+  });
+  allNear([warnings[0].lbPer1k, doses, per1k], [93.75, 2, 46.875]);
+  expect(warnings).toHaveLength(1);
 });
 
 describe('liquids', () => {
@@ -149,7 +158,7 @@ describe('calibration', () => {
     expect(advice.change).toEqual({ turn: 'close', share: 0.5 });
   });
   test('a 2 by 50 ft strip (greenviewfertilizer.com)', () => {
-    const { per1k } = ask(dry(20, 0, 0, { bag: 25 }), { by: 'covers', sqFt: 5000 });
+    const { per1k } = ask(dry(20, 0, 0, { bag: 25, coversSqFt: 5000 }), COVERS);
     const strip = { widthFt: 2, lengthFt: 50, wantedLbPer1k: per1k };
     near(spreaderAdvice({ ...strip, caughtLb: null }).wantedLb, 0.5);
     expect(spreaderAdvice({ ...strip, caughtLb: 0.4 }).change).toEqual({

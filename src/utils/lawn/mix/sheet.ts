@@ -1,22 +1,10 @@
-import {
-  formulationSchema,
-  type Formulation,
-  type Ingredient,
-} from '../../../types/records/product';
-import { fillsFor, inFill, type Fill } from '../calculator/fills';
+import { formulationSchema, type Formulation } from '../../../types/records/product';
 import { sum } from '../../base/numbers';
+import { inFill, type Fill } from '../calculator/fills';
 import type { Row } from './rows';
 import { isInTank, type MixAmounts, type Portion } from './totals';
 
 export const JAR_TEST_GAL = 1 / 8;
-
-/** Pairs known to drop out of solution (Haifa; Grounds Maintenance for iron sulfate with 2,4-D). */
-const CLASHES: readonly [Ingredient, Ingredient][] = [
-  ['calcium', 'sulfate'],
-  ['calcium', 'phosphate'],
-  ['iron', 'phosphate'],
-  ['iron', 'amine'],
-];
 
 export interface Measure {
   row: Portion;
@@ -29,11 +17,6 @@ export interface TankLoad extends Fill {
   measures: Measure[];
 }
 
-export interface Clash {
-  rows: [Row, Row];
-  ingredients: [Ingredient, Ingredient];
-}
-
 export interface Sheet {
   areaSqFt: number;
   spread: Portion[];
@@ -42,9 +25,6 @@ export interface Sheet {
   tank: Portion[];
   loads: TankLoad[];
   jarTest: Measure[];
-  clashes: Clash[];
-  /** Tank rows whose order and clashes couldn't be checked. */
-  undescribed: Portion[];
 }
 
 function placeInOrder({ formulation, material }: Row): number {
@@ -52,29 +32,7 @@ function placeInOrder({ formulation, material }: Row): number {
   return formulationSchema.options.indexOf(formulation ?? assumed);
 }
 
-function holds(row: Row, ingredient: Ingredient): boolean {
-  return (
-    row.ingredients.includes(ingredient) ||
-    (ingredient === 'phosphate' && Boolean(row.material.analysis.p))
-  );
-}
-
-function clashesIn(tank: readonly Row[]): Clash[] {
-  return CLASHES.flatMap(ingredients =>
-    tank
-      .filter(first => holds(first, ingredients[0]))
-      .flatMap(first =>
-        tank
-          .filter(second => second !== first && holds(second, ingredients[1]))
-          .map((second): Clash => ({ rows: [first, second], ingredients })),
-      ),
-  );
-}
-
-export function sheetFor(
-  { areaSqFt, portions, sprayGal }: MixAmounts,
-  tankGal: number | null,
-): Sheet {
+export function sheetFor({ areaSqFt, portions, sprayGal, fills }: MixAmounts): Sheet {
   const tank = portions.filter(isInTank).sort((a, b) => placeInOrder(a) - placeInOrder(b));
   const measuresFor = (share: number): Measure[] =>
     tank.map(row => ({ row, amount: row.amount * share }));
@@ -94,9 +52,15 @@ export function sheetFor(
     spread: portions.filter(row => row.material.form === 'granular'),
     readyToSpray: portions.filter(row => row.material.form === 'readyToSpray'),
     tank,
-    loads: sprayGal === null ? [] : fillsFor(sprayGal, tankGal).map(loadFor),
+    loads: fills.map(loadFor),
     jarTest: sprayGal === null || tank.length < 2 ? [] : measuresFor(JAR_TEST_GAL / sprayGal),
-    clashes: clashesIn(tank),
-    undescribed: tank.filter(row => row.formulation === null),
   };
+}
+
+/** The same text for as long as every product, measure and fill is the same. */
+export function fingerprintOf({ portions, fills }: MixAmounts): string {
+  return JSON.stringify([
+    portions.map(({ name, amount, formulation }) => [name, amount.toPrecision(6), formulation]),
+    fills.map(({ count, gal }) => [count, gal.toPrecision(6)]),
+  ]);
 }

@@ -4,7 +4,7 @@ import { sum } from '../../base/numbers';
 import { solveMix } from './solve';
 import { totalsOf } from './totals';
 
-const NONE = { n: null, p: null, k: null };
+const NONE = { n: null, p: null, k: null, lime: null };
 
 function solved(rows, goal, areaSqFt = 1000) {
   const solution = solveMix(rows, { ...NONE, ...goal }, 1);
@@ -13,7 +13,7 @@ function solved(rows, goal, areaSqFt = 1000) {
 }
 
 test('three bags meet a soil test (ask.extension.org/questions/603771)', () => {
-  const { amounts, short, overLimit } = solved(
+  const { amounts, short, overLimits } = solved(
     rowsOf([dry(21, 22, 4)], [dry(32, 0, 4)], [dry(0, 0, 60)]),
     { n: 1, p: 0.5, k: 1 },
     3500,
@@ -21,14 +21,14 @@ test('three bags meet a soil test (ask.extension.org/questions/603771)', () => {
   expect(amounts.portions.map(portion => portion.amount)).toEqual(
     [7.954545, 5.71733, 4.921875].map(lb => expect.closeTo(lb, 5)),
   );
-  expect([short, overLimit]).toEqual([[], null]);
+  expect([short, overLimits]).toEqual([[], []]);
 });
 
 test('a K₂O goal of 1 with only 32-0-4 stops at 1.0 lb N and reports the shortfall', () => {
-  const { nutrients, short, overLimit } = solved(rowsOf([dry(32, 0, 4)]), { k: 1 });
+  const { nutrients, short, overLimits } = solved(rowsOf([dry(32, 0, 4)]), { k: 1 });
   expect(nutrients.n).toBeCloseTo(1, 7);
-  expect(overLimit).toBeNull();
-  expect(short).toEqual([{ nutrient: 'k', lbPer1k: expect.closeTo(0.875, 7) }]);
+  expect(overLimits).toEqual([]);
+  expect(short).toEqual([{ target: 'k', lbPer1k: expect.closeTo(0.875, 7) }]);
 });
 
 test('it is the cheapest where all have prices, and otherwise the least product', () => {
@@ -54,11 +54,34 @@ test('fixed rows that pass a goal are named, and no more of it is added', () => 
     rowsOf([dry(10, 20, 0), rate(3), { locked: true }], [dry(18, 46, 0)], [dry(40)]),
     { n: 0.7, p: 0.5 },
   );
-  expect(passedByFixed).toMatchObject([{ nutrient: 'p', rows: [{ id: '1' }] }]);
+  expect(passedByFixed).toMatchObject([{ target: 'p', rows: [{ id: '1' }] }]);
   expect(rates).toEqual([3, 0, expect.closeTo(1, 7)]);
 });
 
-test('it never loses to a brute-force grid, and never exceeds an N or P goal', () => {
+test('it passes the K₂O goal only when it must, and then stops at the limit', () => {
+  const goal = { n: 1, p: 0, k: 0 };
+  expect(solved(rowsOf([dry(13, 0, 44)], [dry(12)]), goal).rates).toEqual([
+    0,
+    expect.closeTo(1 / 0.12, 6),
+  ]);
+  expect(solved(rowsOf([dry(13, 0, 44)]), goal)).toMatchObject({
+    spareKLbPer1k: expect.closeTo(1.5, 6),
+    short: [{ target: 'n' }],
+  });
+});
+
+test('it passes a limit for a goal that does', () =>
+  expect(solved(rowsOf([dry(0, 0, 50)]), { k: 2 })).toMatchObject({
+    rates: [expect.closeTo(4, 6)],
+    overLimits: [{ limit: 'k' }],
+  }));
+
+test('lime meets its goal by its CCE', () =>
+  expect(solved(rowsOf([dry(null, null, null, { ccePct: 80 })]), { lime: 30 }).rates).toEqual([
+    expect.closeTo(37.5, 6),
+  ]));
+
+test('it never loses to a brute-force grid, and never passes a limit or an N or P goal', () => {
   const pct = fc.oneof(fc.constant(0), fc.integer({ min: 4, max: 33 }));
   const bag = fc
     .tuple(pct, pct, pct, fc.integer({ min: 5, max: 80 }))
@@ -84,7 +107,8 @@ test('it never loses to a brute-force grid, and never exceeds an N or P goal', (
             ),
           );
           return {
-            allowed: n <= (goal.n ?? 1) + 1e-12 && p <= (goal.p ?? Infinity) + 1e-12,
+            allowed: n <= (goal.n ?? 1) + 1e-12 && p <= (goal.p ?? 1.5) + 1e-12 && k <= 1.5 + 1e-12,
+            spareK: Math.max(0, k - (goal.k ?? Infinity)),
             shortfall,
             spend: priced ? cost : sum(rates),
           };
@@ -100,10 +124,12 @@ test('it never loses to a brute-force grid, and never exceeds an N or P goal', (
         const better = grid
           .map(score)
           .filter(
-            ({ allowed, shortfall, spend }) =>
+            ({ allowed, shortfall, spareK, spend }) =>
               allowed &&
               (shortfall < ours.shortfall - 1e-6 ||
-                (shortfall <= ours.shortfall + 1e-12 && spend < ours.spend - 1e-5)),
+                (shortfall <= ours.shortfall + 1e-12 &&
+                  (spareK < ours.spareK - 1e-6 ||
+                    (spareK <= ours.spareK + 1e-12 && spend < ours.spend - 1e-5)))),
           );
         expect([ours.allowed, better]).toEqual([true, []]);
       },

@@ -1,134 +1,183 @@
 import { solve, type Constraint } from 'yalps';
-import { NPK, type MajorNutrient } from '../../../types/nutrients';
+import { keyed } from '../../../types/keyed';
+import { TARGETS, type Nutrients, type Target } from '../../../types/nutrients';
 import { exceeds, sum } from '../../base/numbers';
 import { pricePerUnit } from '../calculator/buying';
-import { lbPerUnit } from '../calculator/material';
+import { knownWeightLb } from '../calculator/material';
 import { orBlocked, type Given } from '../calculator/problems';
-import { hasNutrients, mapNpk, N_LIMIT_LB_PER_1K, type Npk } from '../nutrients';
+import {
+  LIMIT_LB_PER_1K,
+  LIMITS,
+  totalTowardLimits,
+  towardLimits,
+  type Dose,
+  type Limit,
+} from '../limits';
+import { hasNpk } from '../nutrients';
 import { doseRow, isFixed, nutrientsPerUnit, type DosedRow, type Row } from './rows';
-import { nutrientsOf } from './totals';
 
-/** lb per 1,000 sq ft. A blank N means "at most the limit"; another blank means "don't care". */
-export type Goal = Record<MajorNutrient, number | null>;
+/** lb per 1,000 sq ft. A blank asks for nothing, and allows up to the limit. */
+export type Goal = Record<Target, number | null>;
 
 export interface Solution {
   /** Every row, with a rate found for those that the solver may change. */
   rows: Row[];
   solvedIds: string[];
   chosenBy: 'cost' | 'weight';
-  short: { nutrient: MajorNutrient; lbPer1k: number }[];
+  short: { target: Target; lbPer1k: number }[];
   /** Goals that the fixed rows pass by themselves. */
-  passedByFixed: { nutrient: MajorNutrient; rows: DosedRow[] }[];
-  /** Potash may pass its goal where the products bring it along. */
+  passedByFixed: { target: Target; rows: DosedRow[] }[];
+  /** Potash passes its goal only where another goal can't be met without it. */
   spareKLbPer1k: number;
 }
 
-interface Candidate {
+/** One lb or gal of a row that the solver may change. */
+interface Candidate extends Dose {
   row: Row;
-  /** In one lb or gal. */
-  nutrients: Npk;
-  lb: number;
+  nutrients: Nutrients;
   price: number | null;
 }
 
 /** Smaller gaps than this are the solver's own rounding. */
 const NOISE_LB_PER_1K = 1e-6;
-const CAPPED = ['n', 'p'] as const;
 
-function candidatesOf(rows: readonly Row[]): Candidate[] {
-  return rows.flatMap(row => {
-    const nutrients = isFixed(row) ? null : orBlocked(() => nutrientsPerUnit(row));
-    // Iron or a surfactant has nothing to solve for, and keeps its own rate.
-    return nutrients && !('kind' in nutrients) && hasNutrients(nutrients)
-      ? { row, nutrients, lb: lbPerUnit(row.material), price: pricePerUnit(row.material) }
-      : [];
-  });
+/** A soil test counts lime as pure calcium carbonate. */
+function towardGoal({ material, per1k, nutrients }: Dose, target: Target): number {
+  return target === 'lime'
+    ? (knownWeightLb(material, per1k) * (material.ccePct ?? 0)) / 100
+    : (nutrients?.[target] ?? 0);
 }
 
-/** Least summed relative shortfall first; among the mixes that reach it, the lowest `spend`. */
-function bestRates(
-  candidates: Candidate[],
-  goal: Goal,
-  fixed: Npk,
-  room: Npk,
-  spendOf: (candidate: Candidate) => number,
-): number[] {
-  const wanted = NPK.filter(nutrient => goal[nutrient]);
+export function isGoalPastLimit(goal: Goal): boolean {
+  return TARGETS.some(target => exceeds(goal[target] ?? 0, LIMIT_LB_PER_1K[target]));
+}
+
+/** A limit is passed only for a goal that passes it. N and P₂O₅ never pass their goals. */
+function ceilingsOf(goal: Goal): Record<Limit, number> {
+  return {
+    ...LIMIT_LB_PER_1K,
+    n: goal.n ?? LIMIT_LB_PER_1K.n,
+    p: goal.p ?? LIMIT_LB_PER_1K.p,
+    k: Math.max(goal.k ?? 0, LIMIT_LB_PER_1K.k),
+    lime: exceeds(goal.lime ?? 0, LIMIT_LB_PER_1K.lime) ? Infinity : LIMIT_LB_PER_1K.lime,
+  };
+}
+
+function candidatesOf(rows: readonly Row[], goal: Goal): Candidate[] {
+  return rows
+    .filter(row => !isFixed(row))
+    .flatMap(row => {
+      const { material } = row;
+      const nutrients = orBlocked(() => nutrientsPerUnit(row));
+      // Sulfur or a surfactant meets no goal, and keeps its own rate.
+      return 'kind' in nutrients || !(hasNpk(nutrients) || (goal.lime && material.ccePct))
+        ? []
+        : { row, material, per1k: 1, nutrients, price: pricePerUnit(material) };
+    });
+}
+
+export function solvableIds(rows: readonly Row[], goal: Goal): string[] {
+  return candidatesOf(rows, goal).map(({ row }) => row.id);
+}
+
+interface Problem {
+  goal: Goal;
+  /** What the fixed rows already bring toward each goal. */
+  fixed: Record<Target, number>;
+  /** What they leave under each ceiling. */
+  room: Record<Limit, number>;
+  priced: boolean;
+}
+
+/** Least summed relative shortfall first, then least potash past its goal, then least money or weight. */
+function bestRates(candidates: Candidate[], { goal, fixed, room, priced }: Problem): number[] {
   const constraints: Record<string, Constraint> = {};
   const variables: Record<string, Record<string, number>> = {};
-  for (const nutrient of CAPPED.filter(capped => room[capped] < Infinity)) {
-    constraints[`${nutrient}Cap`] = { max: room[nutrient] };
+  for (const limit of LIMITS.filter(capped => room[capped] < Infinity)) {
+    constraints[limit] = { max: room[limit] };
   }
-  for (const nutrient of wanted) {
-    constraints[nutrient] = { min: goal[nutrient]! - fixed[nutrient] };
-    variables[`${nutrient}Short`] = { [nutrient]: goal[nutrient]!, shortfall: 1 };
+  for (const target of TARGETS.filter(wanted => goal[wanted])) {
+    constraints[`${target}Goal`] = { min: goal[target]! - fixed[target] };
+    variables[`${target}Short`] = { [`${target}Goal`]: goal[target]!, shortfall: 1 };
+  }
+  if (goal.k !== null) {
+    constraints.wantedK = { max: Math.max(0, goal.k - fixed.k) };
+    variables.kOver = { wantedK: -1, spareK: 1 };
   }
   candidates.forEach((candidate, index) => {
-    const { n, p, k } = candidate.nutrients;
-    if (!CAPPED.some(capped => room[capped] === 0 && candidate.nutrients[capped] > 0)) {
-      variables[index] = { n, p, k, nCap: n, pCap: p, spend: spendOf(candidate) };
+    const counted = towardLimits(candidate);
+    const lb = knownWeightLb(candidate.material, 1);
+    if (!LIMITS.some(limit => room[limit] === 0 && counted[limit] > 0)) {
+      variables[index] = {
+        ...counted,
+        ...Object.fromEntries(
+          TARGETS.map(target => [`${target}Goal`, towardGoal(candidate, target)]),
+        ),
+        wantedK: counted.k,
+        // A trace of the weight settles ties, such as between two free bags.
+        spend: priced ? candidate.price! + lb * 1e-7 : lb,
+      };
     }
   });
-  const model = { direction: 'minimize', constraints, variables } as const;
-  const options = { precision: 1e-11 };
-  const closest = solve({ ...model, objective: 'shortfall' }, options);
-  constraints.shortfall = { max: closest.result + 1e-10 };
-  const best = solve({ ...model, objective: 'spend' }, options);
-  const found = new Map((best.status === 'optimal' ? best : closest).variables);
-  return candidates
+
+  let found = new Map<string, number>();
+  for (const objective of ['shortfall', 'spareK', 'spend']) {
+    const best = solve(
+      { direction: 'minimize', objective, constraints, variables },
+      { precision: 1e-11 },
+    );
+    if (best.status === 'optimal') {
+      constraints[objective] = { max: best.result + 1e-10 };
+      found = new Map(best.variables);
+    }
+  }
+  const rates = candidates
     .map((_, index) => found.get(String(index)) ?? 0)
     .map(rate => (rate > NOISE_LB_PER_1K ? rate : 0));
+  // The solver rounds, and a ceiling is never passed, even by that much.
+  const used = (limit: Limit): number =>
+    sum(rates.map((rate, index) => rate && rate * variables[index]![limit]!));
+  const trim = Math.min(
+    1,
+    ...LIMITS.map(limit => (used(limit) > 0 ? room[limit] / used(limit) : 1)),
+  );
+  return rates.map(rate => rate * trim);
 }
 
 export function solveMix(rows: readonly Row[], goal: Goal, carrierGalPer1k: Given): Solution {
-  const candidates = candidatesOf(rows);
+  const candidates = candidatesOf(rows, goal);
   const solvedIds = candidates.map(({ row }) => row.id);
   const fixedRows = rows
     .filter(row => !solvedIds.includes(row.id))
     .map(row => doseRow(row, carrierGalPer1k))
     .filter(row => row.kind === 'dosed');
-  const fixed = nutrientsOf(fixedRows);
-  const most: Npk = {
-    n: goal.n ?? N_LIMIT_LB_PER_1K,
-    p: goal.p ?? Infinity,
-    k: goal.k ?? Infinity,
-  };
-  const room = mapNpk(nutrient => Math.max(0, most[nutrient] - fixed[nutrient]));
+  const fixed = keyed(TARGETS, target => sum(fixedRows.map(row => towardGoal(row, target))));
+  const [ceilings, taken] = [ceilingsOf(goal), totalTowardLimits(fixedRows)];
+  const room = keyed(LIMITS, limit => Math.max(0, ceilings[limit] - taken[limit]));
   const priced = candidates.length > 0 && candidates.every(({ price }) => price !== null);
 
-  // A trace of the weight settles ties, such as between two free bags.
-  const rates = bestRates(candidates, goal, fixed, room, ({ price, lb }) =>
-    priced ? price! + lb * 1e-7 : lb,
-  );
-  const added = mapNpk(nutrient =>
-    sum(candidates.map(({ nutrients }, index) => nutrients[nutrient] * rates[index]!)),
-  );
-  // The solver rounds, and a cap is never passed, even by that much.
-  const trim = Math.min(
-    1,
-    ...CAPPED.map(capped => (added[capped] > 0 ? room[capped] / added[capped] : 1)),
-  );
-  const gap = mapNpk(
-    nutrient => (goal[nutrient] ?? NaN) - fixed[nutrient] - added[nutrient] * trim,
-  );
-
+  const rates = bestRates(candidates, { goal, fixed, room, priced });
+  const gap = keyed(TARGETS, target => {
+    const added = sum(
+      candidates.map((candidate, index) => towardGoal(candidate, target) * rates[index]!),
+    );
+    return (goal[target] ?? NaN) - fixed[target] - added;
+  });
   return {
     rows: rows.map(row => {
-      const rate = rates[solvedIds.indexOf(row.id)];
-      return rate === undefined
-        ? row
-        : { ...row, rate: { by: 'rate', per: 'area', value: rate * trim } };
+      const value = rates[solvedIds.indexOf(row.id)];
+      return value === undefined ? row : { ...row, rate: { by: 'rate', per: 'area', value } };
     }),
     solvedIds,
     chosenBy: priced ? 'cost' : 'weight',
-    short: NPK.filter(nutrient => gap[nutrient] > NOISE_LB_PER_1K).map(nutrient => ({
-      nutrient,
-      lbPer1k: gap[nutrient],
+    short: TARGETS.filter(target => gap[target] > NOISE_LB_PER_1K).map(target => ({
+      target,
+      lbPer1k: gap[target],
     })),
-    passedByFixed: NPK.filter(nutrient => exceeds(fixed[nutrient], most[nutrient])).map(
-      nutrient => ({
-        nutrient,
-        rows: fixedRows.filter(row => row.nutrients[nutrient] > 0),
+    passedByFixed: TARGETS.filter(target => exceeds(fixed[target], goal[target] ?? Infinity)).map(
+      target => ({
+        target,
+        rows: fixedRows.filter(row => towardGoal(row, target) > 0),
       }),
     ),
     spareKLbPer1k: gap.k < -NOISE_LB_PER_1K ? -gap.k : 0,

@@ -1,18 +1,22 @@
-import { NPK } from '../../../types/nutrients';
-import { exceeds, sum } from '../../base/numbers';
+import { keyed } from '../../../types/keyed';
+import { NPK, NUTRIENTS, type Nutrients } from '../../../types/nutrients';
+import { groupBy } from '../../base/lists';
+import { sum } from '../../base/numbers';
 import { pricePerUnit } from '../calculator/buying';
-import type { Ground } from '../calculator/dose';
+import { fillsFor, type Fill } from '../calculator/fills';
+import { areaWarnings, checkedArea, checkFitsInCarrier } from '../calculator/guards';
+import { lacksDensity, printsAnalysis, unstatedNutrients } from '../calculator/material';
+import { need, optional, orBlocked, type Blocked, type Given } from '../calculator/problems';
+import { isPerGallon, rateOrBag, type Ground } from '../calculator/startingPoint';
 import {
-  areaWarnings,
-  checkedArea,
-  checkFitsInCarrier,
-  dissolvingWarnings,
-  RINSE_IN_N_LB_PER_1K,
-  spreadingWarnings,
-} from '../calculator/guards';
-import { labelWarnings, unstatedNutrients } from '../calculator/material';
-import { need, orBlocked, type Blocked, type Warning } from '../calculator/problems';
-import { forArea, isOverNitrogenLimit, mapNpk, N_LIMIT_LB_PER_1K, type Npk } from '../nutrients';
+  doseWarnings,
+  labelRateWarnings,
+  rinsingWarnings,
+  type Warning,
+} from '../calculator/warnings';
+import { forArea } from '../nutrients';
+import { clashesIn, uncheckedIn, type Clash } from './clashes';
+import { overLimitsOf, type OverLimit } from './overLimit';
 import { doseRow, type BlockedRow, type DosedRow, type Row } from './rows';
 
 export interface Portion extends DosedRow {
@@ -28,16 +32,9 @@ export interface MixAmounts {
   portions: Portion[];
   /** Null when nothing goes in a tank. */
   sprayGal: number | null;
+  fills: Fill[];
   /** Of the products that have a price; null when none has. */
   cost: number | null;
-}
-
-export interface OverLimit {
-  lbPer1k: number;
-  /** The rows that bring nitrogen, the largest first. */
-  causes: DosedRow[];
-  /** What to multiply the fertilizer rows by. Null when the pesticides alone fill the limit. */
-  scale: number | null;
 }
 
 export interface Totals {
@@ -45,37 +42,25 @@ export interface Totals {
   incomplete: BlockedRow[];
   /** Rows whose N, P or K is blank, and so counted as none. */
   understated: DosedRow[];
-  nutrients: Npk;
-  overLimit: OverLimit | null;
+  nutrients: Nutrients;
+  overLimits: OverLimit[];
+  clashes: Clash[];
+  /** Tank rows whose clashes couldn't be checked. */
+  unchecked: Row[];
   amounts: MixAmounts | Blocked;
-  /** `row` is null where a warning is about the whole mix. */
-  warnings: { row: DosedRow | null; warning: Warning }[];
+  /** `rows` is empty where a warning is about the whole mix. */
+  warnings: { rows: DosedRow[]; warning: Warning }[];
 }
 
 export function isInTank(row: Row): boolean {
   return row.material.form === 'liquid';
 }
 
-export function nutrientsOf(rows: readonly DosedRow[]): Npk {
-  return mapNpk(nutrient => sum(rows.map(row => row.nutrients[nutrient])));
+export function nutrientsOf(rows: readonly DosedRow[]): Nutrients {
+  return keyed(NUTRIENTS, nutrient => sum(rows.map(row => row.nutrients[nutrient])));
 }
 
-function overLimitOf(rows: DosedRow[]): OverLimit | null {
-  const lbPer1k = nutrientsOf(rows).n;
-  if (!isOverNitrogenLimit(lbPer1k)) {
-    return null;
-  }
-  const fixedN = nutrientsOf(rows.filter(row => row.material.pesticide)).n;
-  return {
-    lbPer1k,
-    causes: rows.filter(row => row.nutrients.n > 0).sort((a, b) => b.nutrients.n - a.nutrients.n),
-    scale: exceeds(N_LIMIT_LB_PER_1K, fixedN)
-      ? (N_LIMIT_LB_PER_1K - fixedN) / (lbPer1k - fixedN)
-      : null,
-  };
-}
-
-function amountsOf(rows: DosedRow[], ground: Ground): MixAmounts {
+function amountsOf(rows: DosedRow[], ground: Ground, tankGal: Given): MixAmounts {
   const areaSqFt = checkedArea(ground.areaSqFt);
   const tank = rows.filter(isInTank);
   const carrierGalPer1k = tank.length > 0 ? need(ground.carrierGalPer1k, 'carrier') : 0;
@@ -86,65 +71,67 @@ function amountsOf(rows: DosedRow[], ground: Ground): MixAmounts {
     return { ...row, amount, cost: unitPrice === null ? null : amount * unitPrice };
   });
   const costs = portions.flatMap(({ cost }) => cost ?? []);
+  const sprayGal = forArea(carrierGalPer1k, areaSqFt) || null;
+  const keepStrength = tank.some(row => isPerGallon(row.rate));
   return {
     kind: 'amounts',
     areaSqFt,
     portions,
-    sprayGal: tank.length > 0 ? forArea(carrierGalPer1k, areaSqFt) : null,
+    sprayGal,
+    fills: sprayGal ? fillsFor(sprayGal, optional(tankGal, 'tank'), { keepStrength }) : [],
     cost: costs.length > 0 ? sum(costs) : null,
   };
 }
 
-function rowWarnings(row: DosedRow, { carrierGalPer1k }: Ground): Warning[] {
-  const inTank = isInTank(row) && carrierGalPer1k;
+/** A weed-and-feed prints an analysis, and its blank would hide nitrogen. */
+function isUnderstated({ material, formulation }: Row): boolean {
+  const blanks = unstatedNutrients(material).length;
+  return blanks === NPK.length
+    ? printsAnalysis(material) && formulation !== 'surfactant'
+    : blanks > 0;
+}
+
+function warningsOf(
+  rows: DosedRow[],
+  { carrierGalPer1k }: Ground,
+  amounts: MixAmounts | Blocked,
+): Totals['warnings'] {
+  const about = (named: DosedRow[], warnings: Warning[]): Totals['warnings'] =>
+    warnings.map(warning => ({ rows: named, warning }));
+  const products = [...groupBy(rows, row => row.identity ?? `row ${row.id}`).values()];
   return [
-    ...(inTank ? dissolvingWarnings(row.material, row.per1k / carrierGalPer1k) : []),
-    ...spreadingWarnings(row.material, row.per1k),
-    ...labelWarnings(row.material),
+    ...products.flatMap(same =>
+      about(
+        same,
+        labelRateWarnings(same[0]!.material, sum(same.map(row => row.per1k)), carrierGalPer1k),
+      ),
+    ),
+    ...rows.flatMap(row =>
+      about([row], doseWarnings(row, rateOrBag(row.material, row.rate), carrierGalPer1k)),
+    ),
+    ...rows
+      .filter(row => lacksDensity(row.material))
+      .flatMap(row => about([row], [{ kind: 'nutrientsUnchecked', needs: 'weight' }])),
+    ...about([], rinsingWarnings(rows)),
+    ...about([], amounts.kind === 'amounts' ? areaWarnings(amounts.areaSqFt) : []),
   ];
 }
 
-/** A pesticide concentrate prints no analysis. A weed-and-feed does, and its blank would hide nitrogen. */
-function isUnderstated(row: Row): boolean {
-  const blanks = unstatedNutrients(row.material).length;
-  return blanks > 0 && !(blanks === NPK.length && isInTank(row));
-}
-
-function needsRinsing(rows: DosedRow[]): boolean {
-  const sprayed = rows.filter(row => row.material.form !== 'granular');
-  // A pesticide's own label says whether it may be rinsed.
-  return (
-    !rows.some(row => row.material.pesticide) &&
-    exceeds(nutrientsOf(sprayed).n, RINSE_IN_N_LB_PER_1K)
-  );
-}
-
-export function totalsOf(rows: readonly Row[], ground: Ground): Totals {
+export function totalsOf(rows: readonly Row[], ground: Ground, tankGal: Given = null): Totals {
   const all = rows.map(row => doseRow(row, ground.carrierGalPer1k));
   const dosed = all.filter(row => row.kind === 'dosed');
   const used = dosed.filter(row => row.per1k > 0);
-  const amounts = orBlocked(() => amountsOf(used, ground));
-  const ofMix: Warning[] = [
-    ...(needsRinsing(used) ? [{ kind: 'rinseIn' } as const] : []),
-    ...(amounts.kind === 'amounts' ? areaWarnings(amounts.areaSqFt) : []),
-  ];
+  const tank = used.filter(isInTank);
+  const amounts = orBlocked(() => amountsOf(used, ground, tankGal));
   return {
     dosed,
     incomplete: all.filter(row => row.kind === 'blocked'),
     understated: used.filter(isUnderstated),
     nutrients: nutrientsOf(used),
-    overLimit: overLimitOf(used),
+    overLimits: overLimitsOf(used),
+    clashes: clashesIn(tank),
+    unchecked: uncheckedIn(tank),
     amounts,
-    warnings: [
-      ...used.flatMap(row => rowWarnings(row, ground).map(warning => ({ row, warning }))),
-      ...ofMix.map(warning => ({ row: null, warning })),
-    ],
+    warnings: warningsOf(used, ground, amounts),
   };
-}
-
-/** The rows at the rates that bring nitrogen down to the limit. Pesticides are never touched. */
-export function scaledToLimit({ causes, scale }: OverLimit): Row[] {
-  return causes
-    .filter(row => scale !== null && !row.material.pesticide)
-    .map(row => ({ ...row, rate: { ...row.rate, value: row.rate.value! * scale! } }));
 }

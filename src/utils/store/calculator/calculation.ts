@@ -1,20 +1,19 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
-import type { SingleDraft } from '../../../types/calculatorDraft';
+import type { SingleDraft, SprayerDraft } from '../../../types/calculatorDraft';
 import type { Form } from '../../../types/records/product';
-import type { Zone } from '../../../types/records/zone';
-import { questionOf } from '../../drafts/readSingle';
+import type { Area } from '../../drafts/area';
+import { questionOf } from '../../drafts/single/readSingle';
 import { calculate, type Outcome, type Question } from '../../lawn/calculator/calculate';
 import type { Blocker } from '../../lawn/calculator/problems';
 import { useAppSelector } from '../hooks';
 import type { AppState } from '../store';
-import { persistedMode, persistedSingles, persistedSprayer, selectArea } from './drafts';
-
-// Each part of the screen subscribes for itself, so that a keystroke redraws only what it changes.
+import { persistedMode } from './drafts';
+import { selectArea, shownSingles, shownSprayers } from './worksheets';
 
 export interface Calculation {
   draft: SingleDraft;
-  zones: Zone[];
+  area: Area;
+  sprayer: SprayerDraft;
   question: Question;
   outcome: Outcome;
 }
@@ -24,15 +23,16 @@ export function selectForm(state: AppState): Form {
   return mode === 'combined' ? 'granular' : mode;
 }
 
+/** Worked out once for each change, however many parts of the screen show it. */
 export const selectCalculation = createSelector(
   [
-    (state: AppState) => persistedSingles[selectForm(state)].select(state),
-    persistedSprayer.select,
-    selectArea,
+    (state: AppState) => shownSingles[selectForm(state)].select(state),
+    state => selectArea(state, selectForm(state)),
+    state => shownSprayers[selectForm(state)].select(state),
   ],
-  (draft, sprayer, { sqFt, zones }): Calculation => {
-    const question = questionOf(draft, sqFt, sprayer);
-    return { draft, zones, question, outcome: calculate(question) };
+  (draft, area, sprayer): Calculation => {
+    const question = questionOf(draft, area.sqFt, sprayer);
+    return { draft, area, sprayer, question, outcome: calculate(question) };
   },
 );
 
@@ -40,9 +40,7 @@ export function useCalculation(): Calculation {
   return useAppSelector(selectCalculation);
 }
 
-export function useBlocker(): Blocker | null {
-  return useAppSelector(state => {
-    const { outcome } = selectCalculation(state);
-    return outcome.kind === 'blocked' ? outcome.blocker : null;
-  }, shallowEqual);
+export function selectBlocker(state: AppState): Blocker | null {
+  const { outcome } = selectCalculation(state);
+  return outcome.kind === 'blocked' ? outcome.blocker : null;
 }

@@ -1,14 +1,18 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { SprayerDraft } from '../../../types/calculatorDraft';
+import type { Mode, SprayerDraft } from '../../../types/calculatorDraft';
 import { entryOf } from '../../units/entries';
-import { persistedSprayer } from './drafts';
 import { selectProfile } from '../records/profile';
-import type { AppState, AppThunk } from '../store';
 import { writeRecords } from '../records/write';
+import type { AppState, AppThunk } from '../store';
+import { persistedMode, persistedSprayer } from './drafts';
+import { shownSprayers } from './worksheets';
 
 /** The sprayer's fields, with the account's calibration over any that this device made alone. */
 export const selectSprayer = createSelector(
-  [persistedSprayer.select, (state: AppState) => selectProfile(state)?.sprayerGalPer1k],
+  [
+    (state: AppState, mode: Mode) => shownSprayers[mode].select(state),
+    (state: AppState) => selectProfile(state)?.sprayerGalPer1k,
+  ],
   (sprayer, calibratedGalPer1k): SprayerDraft =>
     calibratedGalPer1k === undefined ? sprayer : { ...sprayer, calibratedGalPer1k },
 );
@@ -18,10 +22,16 @@ export function saveSprayerCalibration(galPer1k: number): AppThunk<Promise<void>
   return async (dispatch, getState) => {
     const profile = selectProfile(getState());
     if (profile) {
-      const data = { ...profile, sprayerGalPer1k: galPer1k };
-      await dispatch(writeRecords([{ type: 'profile', data }]));
+      await dispatch(
+        writeRecords([{ type: 'profile', data: { ...profile, sprayerGalPer1k: galPer1k } }]),
+      );
     }
-    const carrier = entryOf(galPer1k, 'gal_1k');
-    dispatch(persistedSprayer.update(old => ({ ...old, carrier, calibratedGalPer1k: galPer1k })));
+    const calibrated = (old: SprayerDraft): SprayerDraft => ({
+      ...old,
+      carrier: entryOf(galPer1k, 'gal_1k'),
+      calibratedGalPer1k: galPer1k,
+    });
+    dispatch(persistedSprayer.update(calibrated));
+    dispatch(shownSprayers[persistedMode.select(getState())].update(calibrated));
   };
 }

@@ -1,0 +1,50 @@
+import React, { type ReactNode } from 'react';
+import type { Mode, Opened } from '../../types/calculatorDraft';
+import { adoptOpened, closeOpened } from '../../utils/store/calculator/open';
+import { selectOpened } from '../../utils/store/calculator/worksheets';
+import { useAppDispatch, useAppSelector } from '../../utils/store/hooks';
+import { useToast } from '../ui/Toast';
+import { Notices } from './Notices';
+import { useOpenMode } from './useOpenMode';
+
+const SOURCES: Record<Opened['source'], string> = {
+  link: 'This came from a link. Your own calculation and sprayer are unchanged.',
+  log: 'This is what you logged.',
+  saved: 'This is one that you saved.',
+  feed: 'This is one feed of your year.',
+};
+
+/** Says that what is showing isn't the user's own work, and leads back to that. */
+export function OpenedNotice({ mode }: { mode: Mode }): ReactNode {
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const openMode = useOpenMode();
+  const source = useAppSelector(state => selectOpened(state, mode)?.source);
+  if (!source) {
+    return null;
+  }
+  const back = {
+    label: source === 'feed' ? 'Back to my year' : 'Back to my calculation',
+    onPress: () => openMode(dispatch(closeOpened(mode))),
+  };
+  const adopt = {
+    label: 'Make it mine',
+    onPress: () =>
+      toast('It is now for your own lawn and sprayer.', {
+        label: 'Undo',
+        onPress: dispatch(adoptOpened(mode)),
+      }),
+  };
+  return (
+    <Notices
+      notices={[
+        {
+          tone: 'water',
+          flag: '',
+          text: SOURCES[source],
+          actions: source === 'link' ? [back, adopt] : [back],
+        },
+      ]}
+    />
+  );
+}
