@@ -11,13 +11,6 @@ export const selectClosedSeasons = createSelector(
   closedSeasonsOf,
 );
 
-export function selectClosedSeason(
-  state: AppState,
-  id: string | undefined,
-): ClosedSeason | undefined {
-  return selectClosedSeasons(state).find(season => season.id === id);
-}
-
 export function selectClosedSeasonOf(state: AppState, log: Application): ClosedSeason | undefined {
   return closedSeasonOf(log, selectClosedSeasons(state));
 }

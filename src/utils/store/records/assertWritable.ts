@@ -1,7 +1,7 @@
 import { RECORDS, type RecordChange } from '../../../types/records';
 import { statusOf } from '../billing/localBilling';
 import { selectEntitlement } from '../billing/proAccess';
-import { selectClosedSeason } from '../log/seasons';
+import { selectClosedSeasonOf } from '../log/seasons';
 import type { AppState } from '../store';
 import { selectRecord } from './selectors';
 
@@ -24,8 +24,7 @@ export function assertWritable(
     if (change.type === 'application') {
       const before = selectRecord(state, 'application', change.data.id);
       const closed =
-        selectClosedSeason(state, change.data.seasonId) ??
-        selectClosedSeason(state, before?.seasonId);
+        (before && selectClosedSeasonOf(state, before)) ?? selectClosedSeasonOf(state, change.data);
       if (closed) {
         throw new Error(`The ${closed.year} season is closed, so its logs can’t be changed.`);
       }

@@ -1,5 +1,5 @@
-import { AppState } from 'react-native';
 import { signedInStore } from '../../../../test/account';
+import { system } from '../../../../test/mocks/system';
 import { zone } from '../../../../test/records';
 import { signOut, start } from '../session/account';
 import { selectRecords } from './selectors';
@@ -7,10 +7,7 @@ import { sync } from './sync';
 
 const pulls = backend => backend.calls.filter(call => call.url === '/sync').length;
 
-beforeEach(() => {
-  jest.useFakeTimers();
-  AppState.currentState = 'active';
-});
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test('an open device fetches another’s edit by itself, and remembers when', async () => {
@@ -28,13 +25,12 @@ test('an open device fetches another’s edit by itself, and remembers when', as
 
 test('it rests in the background, and starts again in front', async () => {
   const { backend } = await signedInStore();
+  system.setAppState('background');
   const before = pulls(backend);
-  AppState.currentState = 'background';
   await jest.advanceTimersByTimeAsync(600_000);
   expect(pulls(backend)).toBe(before);
 
-  AppState.currentState = 'active';
-  AppState.addEventListener.mock.calls.at(-1)[1]('active');
+  system.setAppState('active');
   await jest.advanceTimersByTimeAsync(20_000);
   expect(pulls(backend)).toBe(before + 2);
 });
