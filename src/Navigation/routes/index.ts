@@ -5,12 +5,14 @@ import { toolRoutes } from './tools';
 import { trackerRoutes } from './tracker';
 import { weatherRoutes } from './weather';
 import { yardRoutes } from './yard';
+import { yearRoutes } from './year';
 
 const TAB_NAMES = ['Home', 'Calculator', 'Weather', 'Log', 'More'];
 
 const ROUTES: Route[] = [
   ...calculatorRoutes,
   ...toolRoutes,
+  ...yearRoutes,
   ...weatherRoutes,
   ...trackerRoutes,
   ...yardRoutes,

@@ -18,7 +18,7 @@ export function useLocalRules(zones: readonly Zone[]): LocalRules {
   const today = useToday();
   const zip = useProfile()?.zip ?? '';
   const [answers, update] = usePersisted(persistedRuleAnswers);
-  const lawn = { zip, answers, plantedOn: zones.map(zone => zone.planting?.date) };
+  const lawn = { zip, answers, zones };
   return {
     rules: rulesAt(zip),
     exceptionTo: rule => exceptionTo(rule, lawn, today),

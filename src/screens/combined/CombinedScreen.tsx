@@ -13,6 +13,7 @@ import { SavedMixes } from '../../components/log/SavedMixes';
 import { Screen } from '../../components/ui/Screen';
 import type { ScreenProps } from '../../types/routes';
 import { isMixLink, mixFromLink, mixToLink } from '../../utils/drafts/mix/mixLink';
+import { isPlanningYear } from '../../utils/drafts/mix/readRows';
 import { isInTank } from '../../utils/lawn/mix/totals';
 import { paramsOf, queryOf } from '../../utils/product/linkValues';
 import { nameOf } from '../../utils/product/readProduct';
@@ -25,6 +26,7 @@ import { useFormat } from '../../utils/store/records/profile';
 import { Breakdown } from './Breakdown';
 import { GoalFields } from './GoalFields';
 import { Rows } from './Rows';
+import { ShownYearDetails, ShownYearSummary } from './ShownYear';
 import { TotalsPanel } from './TotalsPanel';
 
 function Fields(): ReactElement {
@@ -67,16 +69,17 @@ function Combined(): ReactElement {
   // A plain /combined opens this mode too, and the next start should return to it.
   const dispatch = useAppDispatch();
   useEffect(() => dispatch(persistedMode.update(() => 'combined')), [dispatch]);
+  const forYear = useAppSelector(state => isPlanningYear(shownMix.select(state)));
   return (
     <Screen
       title="Calculator"
       actions={<StartOver mode="combined" />}
-      pinned={<TotalsPanel />}
+      pinned={forYear ? <ShownYearSummary /> : <TotalsPanel />}
       panel={<ModeSwitch mode="combined" />}
     >
       <OpenedNotice mode="combined" />
       <Fields />
-      <Breakdown />
+      {forYear ? <ShownYearDetails /> : <Breakdown />}
       <Shelf />
     </Screen>
   );

@@ -18,6 +18,7 @@ import { useAppDispatch, useAppSelector } from '../../utils/store/hooks';
 import { useFormat } from '../../utils/store/records/profile';
 import { inSystem } from '../../utils/units/entries';
 import type { Format } from '../../utils/units/format';
+import { GrassField } from './GrassField';
 
 const SPANS = optionsOf<MixDraft['goalFor']>({ feed: 'One feed', year: 'A year' });
 
@@ -114,6 +115,7 @@ export function GoalFields(): ReactElement {
             value={goalFor}
             onChange={picked => change({ goalFor: picked })}
           />
+          {goalFor === 'year' && <GrassField />}
           <Columns minWidth={120}>
             {TARGETS.map(target => (
               <GoalField key={target} target={target} />

@@ -5,6 +5,7 @@ import type { ToolRoutes } from './tools';
 import type { TrackerRoutes } from './tracker';
 import type { WeatherRoutes, WeatherTabParams } from './weather';
 import type { YardRoutes } from './yard';
+import type { YearRoutes } from './year';
 
 export type TabRoutes = {
   Home: undefined;
@@ -19,7 +20,8 @@ export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } 
   ToolRoutes &
   WeatherRoutes &
   TrackerRoutes &
-  YardRoutes;
+  YardRoutes &
+  YearRoutes;
 
 type Params = RootRoutes & TabRoutes & CalculatorModeRoutes;
 

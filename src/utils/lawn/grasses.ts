@@ -50,3 +50,10 @@ export function grassNamed(grassType: string | null): Grass | undefined {
 export function grassWithId(grassId: string | null): Grass | undefined {
   return PLANNED_GRASSES.find(({ id }) => id === grassId);
 }
+
+/** The zones' grass. Of several of one season, the one that takes the least nitrogen. */
+export function grassOfZones(zones: readonly { grassType: string | null }[]): Grass | undefined {
+  const named = zones.flatMap(({ grassType }) => grassNamed(grassType) ?? []);
+  const [lightest] = named.sort((a, b) => a.yearlyNLbPer1k[1] - b.yearlyNLbPer1k[1]);
+  return named.every(({ season }) => season === lightest?.season) ? lightest : undefined;
+}

@@ -15,6 +15,7 @@ import { recordsReducer } from './records/reducer';
 import { addSyncListeners, syncReducer } from './records/sync';
 import { sessionSlice } from './session/slice';
 import { weatherReducer } from './weather/request';
+import { addYearListeners } from './year/myYear';
 
 const reducer = combineReducers({
   session: sessionSlice.reducer,
@@ -41,6 +42,7 @@ export function createStore(): AppStore {
   addPersistedListeners(listeners.startListening);
   addSyncListeners(listeners.startListening);
   addCalculatorListeners(listeners.startListening);
+  addYearListeners(listeners.startListening);
   return configureStore({
     reducer,
     // Both checks walk every record on every action.

@@ -25,7 +25,7 @@ const feed = (material, nLbPer1k) => ({
 });
 
 function conflicts(town, day, applied, lawn = {}) {
-  const rules = rulesFor({ zip: ZIP[town], answers: NO_ANSWERS, plantedOn: [], ...lawn }, day);
+  const rules = rulesFor({ zip: ZIP[town], answers: NO_ANSWERS, zones: [], ...lawn }, day);
   return conflictsOf(applied, rules, day).map(({ place, kind }) => `${place}: ${kind}`);
 }
 
@@ -108,6 +108,7 @@ describe('nitrogen', () => {
 describe('phosphorus', () => {
   const starter = [feed(dry(18, 24, 12), 0.5)];
   const inMay = (town, lawn, applied = starter) => conflicts(town, '2027-05-01', applied, lawn);
+  const planted = (...dates) => ({ zones: dates.map(date => ({ planting: date && { date } })) });
   const BARRED = ['Minnesota: phosphorus'];
 
   test('a soil test answers the rule for a year', () => {
@@ -118,9 +119,9 @@ describe('phosphorus', () => {
   });
 
   test('a new lawn answers it only where every zone in hand is in its first season', () => {
-    expect(inMay('minneapolis', { plantedOn: ['2027-04-20'] })).toEqual([]);
-    expect(inMay('minneapolis', { plantedOn: ['2027-04-20', undefined] })).toEqual(BARRED);
-    expect(inMay('minneapolis', { plantedOn: ['2026-04-20'] })).toEqual(BARRED);
+    expect(inMay('minneapolis', planted('2027-04-20'))).toEqual([]);
+    expect(inMay('minneapolis', planted('2027-04-20', undefined))).toEqual(BARRED);
+    expect(inMay('minneapolis', planted('2026-04-20'))).toEqual(BARRED);
   });
 
   test('a trace is under New York’s threshold, and Virginia’s rule binds only sellers', () => {

@@ -78,7 +78,7 @@ function interpolated(table: ByLatitude, lat: number, year: number): Omit<Period
   return { first: between(1), last: between(2) };
 }
 
-export function latest(...days: Day[]): Day {
+function latest(...days: Day[]): Day {
   return days.reduce((a, b) => (a > b ? a : b));
 }
 
@@ -104,6 +104,15 @@ function whileOpen(periods: Period[], rules: readonly Rule[], year: number): Per
   return rules
     .filter(rule => rule.kind === 'closed' || rule.kind === 'oftenClosed')
     .reduce((open, span) => open.flatMap(period => outside(period, span, year)), periods);
+}
+
+/** The days of a year that no rule closes. */
+export function unclosedPeriods(rules: readonly Rule[], year: number): Period[] {
+  return whileOpen(
+    [{ first: `${year}-01-01`, last: `${year}-12-31`, isSpring: false }],
+    rules,
+    year,
+  );
 }
 
 /** When that grass grows there, less the dates that are closed or often closed. */
@@ -145,4 +154,13 @@ export function pacedDate(period: Period, lastFedOn: Day | undefined, count: num
   const even = Math.floor((daysBetween(lastFedOn, period.last) - SPARE_DAYS) / count);
   const paced = addDays(lastFedOn, Math.min(even, MOST_DAYS_BETWEEN_FEEDS));
   return latest(period.first, paced);
+}
+
+/** Where a day falls in its year, from 0 to 1. A day of another year is at that end of this one. */
+export function shareOfYear(day: Day, year: number): number {
+  const newYear = `${year}-01-01`;
+  return Math.max(
+    0,
+    Math.min(1, daysBetween(newYear, day) / daysBetween(newYear, `${year}-12-31`)),
+  );
 }

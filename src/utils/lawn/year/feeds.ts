@@ -3,6 +3,8 @@ import { NPK } from '../../../types/nutrients';
 import type { Day } from '../../../types/records/fields';
 import { addDays } from '../../base/dates';
 import { sum } from '../../base/numbers';
+import { conflictsOf } from '../localRules/conflicts';
+import type { LocalRule } from '../localRules/regions';
 import type { Row } from '../mix/rows';
 import { DAYS_BETWEEN_FEEDS, feedsThatFit, pacedDate, periodsFrom, type Period } from './calendar';
 import type { Fertilizer } from './fertilizers';
@@ -10,10 +12,16 @@ import { isFeed, LIGHTEST_FEED_LB_PER_1K, type Fed } from './history';
 import { totalOf, type Npk } from './npk';
 import { firstFeedOf, outlineOf, type Need, type Share } from './shares';
 
+export interface FeedPortion {
+  row: Row;
+  /** lb, or gal of a liquid. */
+  per1k: number;
+  nutrients: Npk;
+}
+
 /** A feed, or a dose of lime, that is still to come. */
 export interface Feed extends Fed {
-  /** Each product's lb, or gal of a liquid, per 1,000 sq ft. */
-  portions: { row: Row; per1k: number; nutrients: Npk }[];
+  portions: FeedPortion[];
 }
 
 /** The whole year's need, and what there is to meet it with. */
@@ -88,4 +96,13 @@ export function planFeeds(supply: Supply, periods: readonly Period[], fed: reado
     feeds = startingHere(feeds[0]!.nutrients.n - springExcess(feeds));
   }
   return feeds && isBalanced(feeds) ? feeds : planFeeds(supply, later, fed);
+}
+
+/** The planner keeps to every rule but that on phosphorus, which only the user can answer. */
+export function conflictsIn(feeds: readonly Feed[], rules: readonly LocalRule[]): LocalRule[] {
+  const met = feeds.flatMap(({ date, portions }) => {
+    const applied = portions.map(({ row, nutrients }) => ({ material: row.material, nutrients }));
+    return conflictsOf(applied, rules, date);
+  });
+  return [...new Set(met)];
 }

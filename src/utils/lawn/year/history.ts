@@ -4,6 +4,7 @@ import type { Application } from '../../../types/records/application';
 import type { Day } from '../../../types/records/fields';
 import type { Product } from '../../../types/records/product';
 import type { Zone } from '../../../types/records/zone';
+import type { DoneFeed } from '../../../types/year';
 import { daysBetween } from '../../base/dates';
 import { compareDays, groupBy } from '../../base/lists';
 import { sum } from '../../base/numbers';
@@ -19,9 +20,15 @@ export interface Fed {
   lime: number;
 }
 
-/** The same for one zone. The zone is null for an area that was typed. */
-export interface ZoneFed extends Fed {
+/** The same for one zone. The zone is null for a feed that was only marked as done. */
+interface ZoneFed extends Fed {
   zoneId: string | null;
+}
+
+/** A feed in the lawn's history. */
+export interface PastFeed extends Fed {
+  /** The days of the marks among its entries, which the user can take back. */
+  markedOn: Day[];
 }
 
 /** Less N, P₂O₅ and K₂O than this, taken together, is no feed: a spray of iron, say, or a patch. */
@@ -38,7 +45,7 @@ export function limeOf(fed: readonly Fed[]): number {
 }
 
 /** A log that covered part of its zone counts for that part. */
-export function fedByLog(log: Application, zone: Zone, product: Product | undefined): ZoneFed {
+function fedByLog(log: Application, zone: Zone, product: Product | undefined): ZoneFed {
   const treatedSqFt = log.areaSqFt ?? zone.areaSqFt;
   const share = Math.min(1, treatedSqFt / zone.areaSqFt);
   const limeLb = (storedAmount(log) * (product?.ccePct ?? 0)) / 100;
@@ -50,8 +57,8 @@ export function fedByLog(log: Application, zone: Zone, product: Product | undefi
   };
 }
 
-/** The lawn's feeds, oldest first. Each counts for the zone that got the most, so none is overfed. */
-export function lawnHistory(entries: readonly ZoneFed[]): Fed[] {
+/** Each feed counts for the zone that got the most, so that none is overfed. */
+function asFeeds(entries: readonly ZoneFed[]): PastFeed[] {
   const feeds: ZoneFed[][] = [];
   const dated = entries
     .filter(entry => poundsOf(entry.nutrients) + entry.lime > 0)
@@ -70,6 +77,26 @@ export function lawnHistory(entries: readonly ZoneFed[]): Fed[] {
       date: (feed.filter(isFeed).at(-1) ?? feed[0]!).date,
       nutrients: keyed(NPK, nutrient => Math.max(...zones.map(zone => totalOf(zone)[nutrient]))),
       lime: Math.max(...zones.map(limeOf)),
+      markedOn: feed.filter(({ zoneId }) => zoneId === null).map(({ date }) => date),
     };
   });
+}
+
+interface Records {
+  logs: readonly Application[];
+  products: ReadonlyMap<string, Product>;
+  marks: readonly DoneFeed[];
+}
+
+/** What these zones have been fed, oldest first. A feed both marked and logged counts once. */
+export function historyOf(zones: readonly Zone[], { logs, products, marks }: Records): PastFeed[] {
+  const logged = zones.flatMap(zone =>
+    logs
+      .filter(log => log.zoneId === zone.id)
+      .map(log => fedByLog(log, zone, products.get(log.productId))),
+  );
+  const marked = marks
+    .filter(({ zoneIds }) => zoneIds.length === 0 || zones.some(({ id }) => zoneIds.includes(id)))
+    .map(mark => ({ ...mark, zoneId: null }));
+  return asFeeds([...logged, ...marked]);
 }

@@ -2,7 +2,7 @@ import { dry, liquid, rate, rowsOf } from '../../../../test/questions';
 import { log, product, zone } from '../../../../test/records';
 import { yearQuestion } from '../../../../test/years';
 import { gapsIn } from './gaps';
-import { fedByLog, lawnHistory } from './history';
+import { historyOf } from './history';
 import { planYear } from './planYear';
 import { shoppingListFor } from './shopping';
 
@@ -170,13 +170,27 @@ describe('part of a year', () => {
 });
 
 describe('what the log adds up to', () => {
-  const zones = { front: zone('front').data, back: zone('back').data };
+  const zones = [zone('front').data, zone('back').data];
+  const products = new Map([['lime', product('lime', { n: 0, k: 0, ccePct: 80 }).data]]);
+  const feedsOf = (logs, marks = []) =>
+    historyOf(zones, { logs: logs.map(fields => log('id', fields).data), products, marks });
   const history = (...logs) =>
-    lawnHistory(
-      logs
-        .map(fields => log('id', fields).data)
-        .map(one => fedByLog(one, zones[one.zoneId], product('food').data)),
-    ).map(({ date, nutrients }) => [date, round(nutrients.n)]);
+    feedsOf(logs).map(({ date, nutrients }) => [date, round(nutrients.n)]);
+
+  test('a feed both marked and logged counts once, and another zone’s not at all', () => {
+    const marks = [
+      { ...fed('2026-04-01', 0.6), zoneIds: [] },
+      { ...fed('2026-06-01', 1), zoneIds: ['side'] },
+    ];
+    expect(feedsOf([{}, { zoneId: 'side' }], marks).map(feed => feed.nutrients.n)).toEqual([0.6]);
+  });
+
+  test('logged lime counts by its CCE', () => {
+    const [{ lime: lbPer1k }] = feedsOf([
+      { productId: 'lime', amount: 250, nDelivered: 0, kDelivered: 0 },
+    ]);
+    expect(lbPer1k).toBe(40);
+  });
 
   test('two zones on one weekend are one feed, at the heavier rate', () => {
     const back = { zoneId: 'back', date: '2026-04-02', nDelivered: 0.8 };
@@ -205,7 +219,7 @@ describe('what can’t be met', () => {
     const question = yearQuestion(...parts);
     const builtInRow = id => ({ ...rowsOf([BUILT_INS[id]])[0], id });
     return gapsIn(planYear(question), question, builtInRow).map(gap => [
-      gap.goal,
+      gap.target,
       round(gap.lbPer1k),
       gap.builtIn?.id ?? gap.why,
     ]);

@@ -1,4 +1,4 @@
-import type { MajorNutrient } from '../../../types/nutrients';
+import type { Target } from '../../../types/nutrients';
 import type { Day } from '../../../types/records/fields';
 import { yearOf } from '../../base/dates';
 import { compareDays } from '../../base/lists';
@@ -6,24 +6,23 @@ import { sum } from '../../base/numbers';
 import { ifGiven, type Given } from '../calculator/problems';
 import type { Grass } from '../grasses';
 import type { Row } from '../mix/rows';
+import type { Goal } from '../mix/solve';
 import { feedingPeriods, limingPeriods, periodsFrom, type Period, type Site } from './calendar';
 import { capsFor } from './caps';
 import { periodsAfter, planFeeds, type Feed } from './feeds';
 import { fertilizerOf, type Fertilizer, type Unfit } from './fertilizers';
-import { limeOf, type Fed } from './history';
+import { limeOf, type PastFeed } from './history';
 import { isLime, planLime } from './lime';
 import { totalOf } from './npk';
-
-export type Goal = MajorNutrient | 'lime';
 
 export interface YearQuestion extends Omit<Site, 'season'> {
   rows: readonly Row[];
   /** lb per 1,000 sq ft. A blank N is the grass's usual, a blank K₂O is any, and the others are none. */
-  goal: Record<Goal, number | null>;
+  goal: Goal;
   grass: Grass;
   carrierGalPer1k: Given;
   /** What the lawn has had, oldest first. */
-  history: readonly Fed[];
+  history: readonly PastFeed[];
   today: Day;
   /** No feed is planned before this day. It is before today while the user has yet to say whether they made one. */
   from: Day;
@@ -39,13 +38,13 @@ export interface YearPlan {
   periods: Period[];
   /** The part of them that was left to plan in. */
   openPeriods: readonly Period[];
-  goal: Record<Goal, number>;
+  goal: Record<Target, number>;
   /** What the lawn has had of the goal. */
-  done: Fed[];
+  done: PastFeed[];
   /** Feeds and doses of lime, by date. */
   feeds: Feed[];
   /** Done and planned together. */
-  total: Record<Goal, number>;
+  total: Record<Target, number>;
   unused: { row: Row; why: WhyUnused }[];
 }
 

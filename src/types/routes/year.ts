@@ -1,0 +1,3 @@
+export type YearRoutes = {
+  Year: undefined;
+};
