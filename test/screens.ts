@@ -12,7 +12,7 @@ export const SCREENS = [
     '/calculator?mode=readyToSpray&area=2500&n=20&density=10&bag=0.25&covers=5000',
     'Spray 16 fl oz',
   ],
-  [`/combined?area=5000&tank=4&rows=${MIX}`, '10 lb of 24-0-6'],
+  [`/combined?area=5000&tank=4&rows=${MIX}`, 'split over 2 fills'],
   ['/combined/sheet', 'Mix sheet'],
   ['/calculator/measure', 'Shape 1'],
   ['/calculator/sprayer', 'Spray a test patch'],

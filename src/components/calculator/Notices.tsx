@@ -39,5 +39,5 @@ export function Notices({ notices }: { notices: readonly Worded[] }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -space.s },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl },
 });

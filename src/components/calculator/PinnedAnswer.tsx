@@ -14,12 +14,12 @@ interface Props {
 
 /** All of an answer that stays in view. It is kept small, so that the fields have room. */
 export function PinnedAnswer({ children, delivered, notices }: Props): ReactElement {
-  const warnings = notices.filter(({ tone }) => tone !== 'water');
+  const warnings = worstFirst(notices).filter(({ tone }) => tone !== 'water');
   return (
     <View testID="result">
       {children}
       {delivered && hasNutrients(delivered.total) && <NutrientGauges {...delivered} />}
-      {warnings.length > 0 && <WarningFlag notices={warnings} />}
+      <LiveRegion text={warnings[0]?.flag ?? 'No warnings'}>{warnings.length > 0 && <WarningFlag notices={warnings} />}</LiveRegion>
     </View>
   );
 }

@@ -8,11 +8,11 @@ import { Tappable } from '../ui/Tappable';
 import { shape, space, themedStyles } from '../ui/theme';
 import { Notices, worstFirst, type Worded } from './Notices';
 
-/** One line for the worst warning, which opens the full text of all of them. */
+/** One line for the first warning, which opens the full text of all of them. */
 export function WarningFlag({ notices }: { notices: readonly Worded[] }): ReactElement {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
-  const { tone, flag } = worstFirst(notices)[0]!;
+  const { tone, flag } = notices[0]!;
   const close = (): void => setOpen(false);
   return (
     <View role={tone === 'danger' ? 'alert' : undefined}>
