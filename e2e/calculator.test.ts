@@ -88,7 +88,7 @@ test('a bag’s own rate is the starting point, and it all survives a restart', 
   await expect(result(page)).toContainText('Spread 8 lb, about ⅔ of the bag');
   await page.reload();
   await expect(result(page)).toContainText('Spread 8 lb, about ⅔ of the bag');
- await expect(page.getByText('$16.00')).toBeVisible();
+  await expect(page.getByText('$16.00')).toBeVisible();
 });
 
 test('a weed-and-feed takes only its label’s rate, in a unit that the user picks', async ({
@@ -124,7 +124,9 @@ test('the area can be measured, and the sprayer calibrated', async ({ app, page 
   await expect(result(page)).toContainText('Weigh 1 lb (454 g) per fill');
   await page.reload();
   await expect(page.getByText('From your calibration.')).toBeVisible();
-  await expect(page.getByText('The last fill').locator('..')).toContainText(/8 oz \(227 g\).*2 gal/);
+  await expect(page.getByText('The last fill').locator('..')).toContainText(
+    /8 oz \(227 g\).*2 gal/,
+  );
 });
 
 test('a sprayer calibrated on one phone is offered on the next', async ({ app, page, browser }) => {

@@ -3,7 +3,13 @@ import { field, fill, paste, pick, press, result } from './support/fields';
 import { expect, test } from './support/fixtures';
 
 const expectRows = (page, names) =>
- Promise.all(names.map((name, index) => expect(page.getByRole('button', { name: `Row ${index + 1}, ${name}`, exact: true })).toBeVisible()));
+  Promise.all(
+    names.map((name, index) =>
+      expect(
+        page.getByRole('button', { name: `Row ${index + 1}, ${name}`, exact: true }),
+      ).toBeVisible(),
+    ),
+  );
 
 test('acceptance 3: two rows totalling 1.2 lb N show the over-limit warning', async ({
   app,
@@ -18,7 +24,10 @@ test('acceptance 3: two rows totalling 1.2 lb N show the over-limit warning', as
   await expect(result(page)).toContainText('Partial total');
   await paste(page, 'N', '20-0-0');
   await fill(page, { Rate: '3' });
-  await expect(page.getByRole('alert')).toContainText(['1.2 lb N is over the limit', '1.2 lb N per 1,000 sq ft is over the 1.0 lb limit']);
+  await expect(page.getByRole('alert')).toContainText([
+    '1.2 lb N is over the limit',
+    '1.2 lb N per 1,000 sq ft is over the 1.0 lb limit',
+  ]);
   await audit(page);
 
   await press(page, 'Scale down to the limit');
@@ -30,9 +39,7 @@ test('acceptance 3: two rows totalling 1.2 lb N show the over-limit warning', as
 
 test('the solver meets a soil test, and offers what would close a gap', async ({ app, page }) => {
   await app.open('/combined?area=3500&rows=21-22-4,32-0-4,0-0-60&goal=1-0.5-1');
-  await expect(result(page)).toContainText(
-    '1 7.95 lb 2 5.72 lb 3 4.92 lb',
-  );
+  await expect(result(page)).toContainText('1 7.95 lb 2 5.72 lb 3 4.92 lb');
   await page.goto('/combined?area=1000&rows=32-0-4&goal=--1');
   await expect(result(page)).toContainText('K₂O falls short by 0.875 lb');
   await press(page, 'Add sulfate of potash');
@@ -53,7 +60,9 @@ test('a three-product tank is mixed from the sheet', async ({ app, page }) => {
   }
   await expect(result(page)).toContainText('Two products clash');
   await press(page, 'Mix sheet');
-  await expect(page.getByRole('alert')).toContainText('The iron in Ferrous sulfate is known to clash');
+  await expect(page.getByRole('alert')).toContainText(
+    'The iron in Ferrous sulfate is known to clash',
+  );
   await expect(page.getByRole('button', { name: 'Calibrate the sprayer' })).toBeVisible();
   const tasks = page.getByRole('checkbox');
   const fillShown = page.getByRole('heading', { name: /^Fill/ });
@@ -76,7 +85,13 @@ test('a three-product tank is mixed from the sheet', async ({ app, page }) => {
   await expect(fillShown).toHaveText('Fill 2 of 3');
   await expect(tasks.nth(3)).toBeChecked();
   await press(page, 'Start fill 3');
-  await expect(tasks).toContainText(['Add 8 oz (227 g) of Urea', 'Add 2 oz (57 g) of Ferrous sulfate', 'Add 3 tbsp (44.4 mL) of Amine', 'Fill to 1 gal', '1,000 sq ft']);
+  await expect(tasks).toContainText([
+    'Add 8 oz (227 g) of Urea',
+    'Add 2 oz (57 g) of Ferrous sulfate',
+    'Add 3 tbsp (44.4 mL) of Amine',
+    'Fill to 1 gal',
+    '1,000 sq ft',
+  ]);
   await press(page, 'Back');
   await page.goto('/combined/sheet');
   await press(page, 'Previous fill');

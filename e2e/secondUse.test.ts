@@ -20,7 +20,10 @@ async function restart(page, answer) {
   await expect(result(page)).toContainText(answer);
 }
 
-test('five products in a row, with restarts and no Start over, carry nothing unseen', async ({ app, page }) => {
+test('five products in a row, with restarts and no Start over, carry nothing unseen', async ({
+  app,
+  page,
+}) => {
   await app.open('/calculator');
   await paste(page, 'N', '6-4-0');
   await fill(page, { Area: '5000', 'Bag size': '32', 'It covers': '2500' });
@@ -53,7 +56,10 @@ test('five products in a row, with restarts and no Start over, carry nothing uns
   await expect(page.getByTestId('flag')).toBeHidden();
 });
 
-test('a typed rate outranks the bottle, and the two are said to disagree', async ({ app, page }) => {
+test('a typed rate outranks the bottle, and the two are said to disagree', async ({
+  app,
+  page,
+}) => {
   await app.open('/calculator?mode=liquid&area=3200');
   await control(page);
   await fill(page, { 'Label rate': '0.75' });
@@ -74,7 +80,10 @@ test.describe('in metric', () => {
   });
 });
 
-test('a typed area doesn’t return when the zone picked after it is deleted', async ({ app, page }) => {
+test('a typed area doesn’t return when the zone picked after it is deleted', async ({
+  app,
+  page,
+}) => {
   await app.seed([zone('front', 'Front', 5000), zone('back', 'Back', 2000)]);
   await app.open('/calculator');
   await fill(page, { Area: '9,500', N: '35' });
@@ -99,7 +108,10 @@ test('the solver leaves a typed rate of iron alone', async ({ app, page }) => {
   await expect(result(page)).toContainText('Check the goal');
 });
 
-test('a mix follows a correction in the library, and is held to its label', async ({ app, page }) => {
+test('a mix follows a correction in the library, and is held to its label', async ({
+  app,
+  page,
+}) => {
   await app.seed([{ type: 'product', data: WEED_KILLER }]);
   await app.open('/combined');
   await fill(page, { Area: '4000' });
@@ -129,7 +141,9 @@ test('each sprayer keeps its settings, and a link changes none of them', async (
 
   await page.goto('/calculator?utm_source=x');
   await expect(result(page)).toContainText(mine);
-  await page.goto('/calculator?mode=liquid&area=1000&n=20&density=10&by=n&value=0.5&carrier=2&tank=1');
+  await page.goto(
+    '/calculator?mode=liquid&area=1000&n=20&density=10&by=n&value=0.5&carrier=2&tank=1',
+  );
   await restart(page, 'Add 16 fl oz per fill');
   await press(page, 'Back to my calculation');
   await expect(result(page)).toContainText(mine);
@@ -167,7 +181,9 @@ test('the library takes a whole grade, iron and a typed price', async ({ app, pa
   await paste(page, 'N', '16-4-8');
   await fill(page, { Name: 'Green', 'Iron (Fe)': '2%', Price: '$24.98', 'Bag size': '50 lb.' });
   await press(page, 'Save');
-  await expect.poll(() => app.held('product')).toMatchObject([{ n: 16, p: 4, k: 8, fe: 2, price: 24.98, bagSize: 50 }]);
+  await expect
+    .poll(() => app.held('product'))
+    .toMatchObject([{ n: 16, p: 4, k: 8, fe: 2, price: 24.98, bagSize: 50 }]);
   await page.goto('/calculator?area=1000&by=n&value=0.8');
   await pick(page, 'Pick a product', 'Green');
   await expect(result(page)).toContainText('0.1 lb Fe');

@@ -1,7 +1,8 @@
 import React, { type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { hasNutrients } from '../../utils/lawn/nutrients';
-import type { Worded } from './Notices';
+import { LiveRegion } from '../ui/LiveRegion';
+import { worstFirst, type Worded } from './Notices';
 import { NutrientGauges, type Delivered } from './NutrientGauges';
 import { WarningFlag } from './WarningFlag';
 
@@ -19,7 +20,9 @@ export function PinnedAnswer({ children, delivered, notices }: Props): ReactElem
     <View testID="result">
       {children}
       {delivered && hasNutrients(delivered.total) && <NutrientGauges {...delivered} />}
-      <LiveRegion text={warnings[0]?.flag ?? 'No warnings'}>{warnings.length > 0 && <WarningFlag notices={warnings} />}</LiveRegion>
+      <LiveRegion text={warnings[0]?.flag ?? 'No warnings'}>
+        {warnings.length > 0 && <WarningFlag notices={warnings} />}
+      </LiveRegion>
     </View>
   );
 }

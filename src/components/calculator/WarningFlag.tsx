@@ -6,7 +6,7 @@ import { PanelText } from '../ui/PanelText';
 import { Sheet } from '../ui/Sheet';
 import { Tappable } from '../ui/Tappable';
 import { shape, space, themedStyles } from '../ui/theme';
-import { Notices, worstFirst, type Worded } from './Notices';
+import { Notices, type Worded } from './Notices';
 
 /** One line for the first warning, which opens the full text of all of them. */
 export function WarningFlag({ notices }: { notices: readonly Worded[] }): ReactElement {

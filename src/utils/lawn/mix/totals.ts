@@ -56,7 +56,7 @@ export function isInTank(row: Row): boolean {
   return row.material.form === 'liquid';
 }
 
-export function nutrientsOf(rows: readonly DosedRow[]): Nutrients {
+function nutrientsOf(rows: readonly DosedRow[]): Nutrients {
   return keyed(NUTRIENTS, nutrient => sum(rows.map(row => row.nutrients[nutrient])));
 }
 
