@@ -6,6 +6,7 @@ import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useNavigate } from '../../components/useNavigate';
 import { WeatherSummary } from '../../components/weather/WeatherSummary';
+import { NextFeedLine } from '../../components/year/NextFeedLine';
 import { formatDay } from '../../utils/base/dates';
 import { useToday } from '../../utils/device/useNow';
 import { useProAccess } from '../../utils/store/billing/proAccess';
@@ -51,6 +52,9 @@ export function HomeScreen(): ReactElement {
         {pressing && <ComingUp today={today} />}
         <Section title="Today">
           <WeatherSummary />
+        </Section>
+        <Section title="Feeding">
+          <NextFeedLine />
         </Section>
         {access === 'locked' ? (
           <LockCard />
