@@ -35,9 +35,7 @@ function waterInAlert(
     return [{ tone: 'water', text }];
   }
   const news = [
-    ...(rainFailed && met?.by !== 'rain'
-      ? [`The rain that was to water in ${product} fell through.`]
-      : []),
+    ...(rainFailed ? [`The rain that was to water in ${product} fell through.`] : []),
     ...(late && dueOn < today ? [`${capital(product)} is overdue for its ${depth} of water.`] : []),
     ...(late && dueOn >= today
       ? [
@@ -52,6 +50,7 @@ function waterInAlert(
 const UNWATERED: Partial<Record<Pause, string>> = {
   notAllowed: 'Most towns let you water new grass on any day. If yours does, say so in the zone.',
   away: 'Set a timer, or ask a neighbor.',
+  held: 'Leave it out of the spray, or water it as soon as the label allows.',
 };
 
 function newGrassAlert({ zone, days }: ZonePlan, today: Day): Alert[] {
@@ -92,7 +91,7 @@ export function wateringAlerts(
         group.map(({ zone }) => zone),
         plan,
       );
-      const rainFailed = leftToRain.includes(report.key);
+      const rainFailed = leftToRain.includes(report.key) && !report.rainWillDo;
       return waterInAlert(report, zones ? ` on ${zones}` : '', rainFailed, plan.today, format);
     }),
   ];

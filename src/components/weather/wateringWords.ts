@@ -1,5 +1,5 @@
 import { listOf } from '../../utils/base/text';
-import { addedMinutes, nextSteps, type ZoneStep } from '../../utils/lawn/watering/nextSteps';
+import { addedMinutes, firstDaySteps, type ZoneStep } from '../../utils/lawn/watering/nextSteps';
 import type { PlanDay } from '../../utils/lawn/watering/planDay';
 import { RESTING_BELOW_F, type WateringPlan } from '../../utils/lawn/watering/planWatering';
 import type { ZonePlan } from '../../utils/lawn/watering/planZone';
@@ -96,8 +96,13 @@ function idleAnswer(plan: WateringPlan, format: Format): Omit<WateringAnswer, 's
 }
 
 export function wateringAnswer(plan: WateringPlan, format: Format): WateringAnswer {
-  const steps = nextSteps(plan);
-  return steps[0]
-    ? { answer: instruction(steps, plan, format), reason: reasonFor(steps[0], plan, format), steps }
-    : { ...idleAnswer(plan, format), steps };
+  const [steps, ...others] = firstDaySteps(plan);
+  if (!steps) {
+    return { ...idleAnswer(plan, format), steps: [] };
+  }
+  const reason = [
+    reasonFor(steps[0]!, plan, format),
+    ...others.map(other => `${instruction(other, plan, format)}, too.`),
+  ].join(' ');
+  return { answer: instruction(steps, plan, format), reason, steps };
 }

@@ -20,6 +20,13 @@ describe('the watering answer', () => {
     expect(answerTo({ weather, zones }).answer).toBe('Water Front and Back this morning');
   });
 
+  test('leaves out no zone that needs something that day', () => {
+    const side = { ...FRONT, id: 'side', name: 'Side', planting: { kind: 'sod', date: on(0) } };
+    const { answer, reason } = answerTo({ weather: mild(), zones: [FRONT, side] });
+    expect(answer).toBe('Water Side twice today');
+    expect(reason).toMatch(/Water Front this morning, too.$/);
+  });
+
   test('says why a hot week gets more than the inch', () => {
     const weather = weatherWith({ every: { et0In: 0.34 } });
     expect(answerTo({ weather }).reason).toBe('Hot week: the grass is using 1.9 inches.');

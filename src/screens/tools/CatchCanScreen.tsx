@@ -56,7 +56,6 @@ function Result({ result }: { result: CatchCanResult | null }): ReactElement {
 }
 
 export function CatchCanScreen({ route }: ScreenProps<'CatchCan'>): ReactElement {
-  const format = useFormat();
   const write = useWrite();
   const zones = useActiveZones();
   const date = useToday();

@@ -1,5 +1,6 @@
 import React, { type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { LiveRegion } from '../../components/ui/LiveRegion';
 import { PanelText } from '../../components/ui/PanelText';
 import { Text } from '../../components/ui/Text';
 import { space } from '../../components/ui/theme';
@@ -15,7 +16,7 @@ interface Props {
 
 export function AnswerPanel({ testID, question, answer, lines = [], reason }: Props): ReactElement {
   return (
-    <View testID={testID} aria-live="polite" style={styles.panel}>
+    <LiveRegion testID={testID} text={[answer, ...lines, reason].join('. ')} style={styles.panel}>
       <Text variant="label" tone="onEnamelMuted">
         {question}
       </Text>
@@ -28,7 +29,7 @@ export function AnswerPanel({ testID, question, answer, lines = [], reason }: Pr
         </Text>
       ))}
       <Text tone="onEnamel">{reason}</Text>
-    </View>
+    </LiveRegion>
   );
 }
 

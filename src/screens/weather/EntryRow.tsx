@@ -61,7 +61,8 @@ export function EntryRow({ entry, today, children }: Props): ReactElement {
         <IconButton
           icon="close"
           label={`Remove: ${title}, ${when}`}
-          onPress={() => settling || edit({ remove: [entry] }, 'Removed.')}
+          disabled={settling}
+          onPress={() => edit({ remove: [entry] }, 'Removed.')}
         />
       }
     >

@@ -13,8 +13,10 @@ import { editEntries, type EntryEdit } from '../../utils/store/weather/watering'
 const SETTLE_MS = 700;
 
 interface WateringEntries {
-  /** Saves the edit and says so, with an Undo. Resolves to whether it worked. */
-  edit(edit: EntryEdit, done: string): Promise<boolean>;
+  /** Saves the edit and says so, with an Undo. It rejects with a message fit to show. */
+  save(edit: EntryEdit, done: string): Promise<void>;
+  /** The same for a single tap, which has no form to show a failure in. */
+  edit(edit: EntryEdit, done: string): void;
   /** An edit has just moved the plan on, so a second tap would land on some other step's button. */
   settling: boolean;
 }
@@ -26,16 +28,17 @@ export function WateringEntriesProvider({ children }: { children: ReactNode }): 
   const attempt = useAttempt();
   const toast = useToast();
   const [unsettled, setUnsettled] = useState(0);
-  const edit: WateringEntries['edit'] = async (change, done) => {
+  const save: WateringEntries['save'] = async (change, done) => {
     setUnsettled(count => count + 1);
-    const saved = await attempt(async () => {
-      const undo = await dispatch(editEntries(change));
-      toast(done, { label: 'Undo', onPress: () => attempt(() => dispatch(editEntries(undo))) });
-    });
-    setTimeout(() => setUnsettled(count => count - 1), SETTLE_MS);
-    return saved;
+    const undo = await dispatch(editEntries(change)).finally(() =>
+      setTimeout(() => setUnsettled(count => count - 1), SETTLE_MS),
+    );
+    toast(done, { label: 'Undo', onPress: () => attempt(() => dispatch(editEntries(undo))) });
   };
-  return <EntriesContext value={{ edit, settling: unsettled > 0 }}>{children}</EntriesContext>;
+  const edit: WateringEntries['edit'] = (change, done) => attempt(() => save(change, done));
+  return (
+    <EntriesContext value={{ save, edit, settling: unsettled > 0 }}>{children}</EntriesContext>
+  );
 }
 
 export function useWateringEntries(): WateringEntries {

@@ -5,25 +5,25 @@ import {
   FormCheck,
   FormNumber,
   FormOneOf,
-  FormQuantity,
   FormSelect,
   FormText,
 } from '../../components/form/FormFields';
 import { FormScreen } from '../../components/form/FormScreen';
+import { FormArea } from '../../components/form/PlaceFields';
 import { useEditedNamed } from '../../components/form/useEdited';
 import { useRecordForm } from '../../components/form/useRecordForm';
 import { Button } from '../../components/ui/Button';
 import { Section } from '../../components/ui/Layout';
 import { useNavigate } from '../../components/useNavigate';
 import { DATE_OPTIONS, SPRINKLER_NAMES } from '../../components/weather/sprinklerWords';
+import { zoneSchemaAmong } from '../../types/records/zone';
 import type { ScreenProps } from '../../types/routes';
 import { useToday } from '../../utils/device/useNow';
 import { GRASSES } from '../../utils/lawn/grasses';
 import { useAppSelector } from '../../utils/store/hooks';
 import { selectZones } from '../../utils/store/records/productsAndZones';
-import { AREA_UNITS } from '../../utils/units/units';
 import { PlantingFields } from './PlantingFields';
-import { UNKNOWN, withOwnName, zoneOf, zoneValues } from './zoneForm';
+import { UNKNOWN, zoneOf, zoneValues } from './zoneForm';
 
 const GRASS_OPTIONS = [
   { value: UNKNOWN, label: 'Not sure' },
@@ -43,13 +43,13 @@ export function ZoneEditScreen({ route }: ScreenProps<'ZoneEdit'>): ReactElement
   const { id, record: zone, screen } = useEditedNamed('zone', route.params?.id);
   const zones = useAppSelector(selectZones);
   const today = useToday();
-  const form = useRecordForm(withOwnName(zones), zoneValues(zone, today), values =>
+  const form = useRecordForm(zoneSchemaAmong(zones), zoneValues(zone, today), values =>
     zoneOf(id, values),
   );
   return (
     <FormScreen title={zone ? 'Edit zone' : 'New zone'} form={form} {...screen}>
       <FormText name="name" label="Name" />
-      <FormQuantity name="areaSqFt" label="Area" units={AREA_UNITS} />
+      <FormArea name="areaSqFt" label="Area" />
       <FormSelect
         name="grassType"
         label="Grass"

@@ -1,10 +1,11 @@
-import { withOwnName, zoneOf, zoneValues } from './zoneForm';
+import { zoneSchemaAmong } from '../../types/records/zone';
+import { zoneOf, zoneValues } from './zoneForm';
 
 const FRONT_ZONE = { id: 'front', name: 'Front', areaSqFt: 900, grassType: null, archived: false };
 
 function saved(id, typed, zones = [FRONT_ZONE]) {
   const values = { ...zoneValues(FRONT_ZONE, '2027-06-14'), ...typed };
-  const { data, error } = withOwnName(zones).safeParse(zoneOf(id, values));
+  const { data, error } = zoneSchemaAmong(zones).safeParse(zoneOf(id, values));
   return data ?? error.issues.map(({ path }) => path.join('.'));
 }
 

@@ -1,14 +1,6 @@
-import * as z from 'zod';
 import type { Entry, Typed } from '../../types/entry';
 import type { Day } from '../../types/records/fields';
-import {
-  zoneSchema,
-  type Parity,
-  type Planting,
-  type Soil,
-  type Sprinkler,
-  type Zone,
-} from '../../types/records/zone';
+import type { Parity, Planting, Soil, Sprinkler, Zone } from '../../types/records/zone';
 import { WEEKDAYS } from '../../utils/base/dates';
 import { entryOf, numberOf, storedOf } from '../../utils/units/entries';
 
@@ -74,16 +66,4 @@ export function zoneOf(id: string, values: ZoneValues): unknown {
     timer: timerOf(timer),
     planting: plantingOf(planting),
   };
-}
-
-/** Zones are picked by name. Two that already share one can still be edited, or archived. */
-export function withOwnName(zones: readonly Zone[]): z.ZodType<Zone> {
-  return zoneSchema.superRefine(({ id, name }, context) => {
-    const alike = zones.filter(zone => zone.name.toLowerCase() === name.toLowerCase());
-    if (alike[0] && !alike.some(zone => zone.id === id)) {
-      const other = alike[0].archived ? 'An archived zone' : 'Another zone';
-      const message = `${other} already has that name. Choose a different one.`;
-      context.addIssue({ code: 'custom', path: ['name'], message });
-    }
-  });
 }

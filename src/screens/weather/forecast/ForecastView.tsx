@@ -27,7 +27,7 @@ const HINTS = { tooCold: 'Too cold for', inRange: 'Right for', tooWarm: 'Too war
 function hintSentence(task: SoilTask, hint: SoilHint, format: Format): string {
   switch (hint) {
     case 'sprouting':
-      return 'Late for spring pre-emergent: crabgrass is already germinating. Put down now, it stops only the seeds that have yet to sprout.';
+      return 'Late for spring pre-emergent: crabgrass is already germinating. It now stops only the seeds that haven’t sprouted.';
     case 'sprouted':
       return 'Too late for spring pre-emergent: this year’s crabgrass has sprouted.';
     default:

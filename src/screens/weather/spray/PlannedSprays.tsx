@@ -1,5 +1,4 @@
-import React, { type ReactElement } from 'react';
-import { View } from 'react-native';
+import React, { Fragment, type ReactElement } from 'react';
 import { Button } from '../../../components/ui/Button';
 import { Section } from '../../../components/ui/Layout';
 import { Notice } from '../../../components/ui/Notice';
@@ -8,7 +7,7 @@ import { RATING_LOOKS } from '../../../components/weather/RatingBadge';
 import { verdictSentences } from '../../../components/weather/sprayWords';
 import type { Job } from '../../../types/job';
 import type { Day } from '../../../types/records/fields';
-import type { JudgedSpray } from '../../../utils/lawn/spray/plannedSprays';
+import { isPoor, type JudgedSpray } from '../../../utils/lawn/spray/plannedSprays';
 import { byStrictness } from '../../../utils/lawn/spray/rules';
 import { useFormat } from '../../../utils/store/records/profile';
 import { EntryRow } from '../EntryRow';
@@ -26,25 +25,33 @@ export function PlannedSprays({ sprays, today, shownJobs, onJobs }: Props): Reac
   const format = useFormat();
   return (
     <Section title="Planned">
-      <View>
-        {sprays.map(({ spray, verdict }) => {
-          const why = verdictSentences(verdict, format).join(' ');
-          const isShown = byStrictness(spray.jobs).join() === shownJobs.join();
-          return (
-            <EntryRow key={spray.id} entry={spray} today={today}>
-              {verdict.rating === 'poor' ? (
-                <Notice tone="caution" text={`Now poor: move it. ${why}`}>
-                  {!isShown && (
-                    <Button kind="plain" label="Show its days" onPress={() => onJobs(spray.jobs)} />
-                  )}
-                </Notice>
-              ) : (
-                <Text variant="small">{`${RATING_LOOKS[verdict.rating].word}. ${why}`}</Text>
+      {sprays.map(judged => {
+        const { spray, verdict } = judged;
+        const why = verdictSentences(verdict, format).join(' ');
+        const isShown = byStrictness(spray.jobs).join() === shownJobs.join();
+        return (
+          <Fragment key={spray.id}>
+            <EntryRow entry={spray} today={today}>
+              {!isPoor(judged) && (
+                <Text variant="small">
+                  {RATING_LOOKS[verdict.rating].word}. {why}
+                </Text>
               )}
             </EntryRow>
-          );
-        })}
-      </View>
+            {isPoor(judged) && (
+              <Notice tone="caution" text={`Now poor: move it. ${why}`}>
+                {!isShown && (
+                  <Button
+                    kind="plain"
+                    label="Pick another time"
+                    onPress={() => onJobs(spray.jobs)}
+                  />
+                )}
+              </Notice>
+            )}
+          </Fragment>
+        );
+      })}
     </Section>
   );
 }

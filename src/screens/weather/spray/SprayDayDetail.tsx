@@ -1,6 +1,7 @@
 import React, { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
+import { LiveRegion } from '../../../components/ui/LiveRegion';
 import { Notice } from '../../../components/ui/Notice';
 import { Text } from '../../../components/ui/Text';
 import { space } from '../../../components/ui/theme';
@@ -64,7 +65,7 @@ export function SprayDayDetail({ weather, now, day, jobs, planned }: Props): Rea
   const spray = plannedSprayOf(date, chosen?.hour ?? MORNING_HOUR, jobs);
   const offer = offerFor(spray, planned);
   const preview = previewSpray(weather, now, records, spray, offer.replaces);
-  const sentences = [
+  const advice = [
     ...(chosen
       ? [
           `${RATING_LOOKS[chosen.verdict.rating].word} at ${hourWord(chosen.hour)}.`,
@@ -72,7 +73,7 @@ export function SprayDayDetail({ weather, now, day, jobs, planned }: Props): Rea
         ]
       : []),
     ...previewSentences(preview, today),
-  ];
+  ].join(' ');
   const labels = {
     new: jobs.every(isSpread) ? 'I’ll spread then' : 'I’ll spray then',
     move: 'Move it to then',
@@ -92,9 +93,9 @@ export function SprayDayDetail({ weather, now, day, jobs, planned }: Props): Rea
           onChoose={({ hour }) => setPickedHour(hour)}
         />
       )}
-      <Text variant="small" aria-live="polite">
-        {sentences.join(' ')}
-      </Text>
+      <LiveRegion text={advice}>
+        <Text variant="small">{advice}</Text>
+      </LiveRegion>
       {preview.waterIn?.late && (
         <Notice
           tone="caution"

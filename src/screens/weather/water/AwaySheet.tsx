@@ -1,13 +1,14 @@
 import React, { type ReactElement } from 'react';
 import { FormDay } from '../../../components/form/FormFields';
+import { FormSheet } from '../../../components/form/FormSheet';
 import { useRecordForm } from '../../../components/form/useRecordForm';
 import { Button } from '../../../components/ui/Button';
 import { Text } from '../../../components/ui/Text';
+import { useAttempt } from '../../../components/ui/Toast';
 import { awaySchema } from '../../../types/records/profile';
 import { addDays } from '../../../utils/base/dates';
 import { WEEK } from '../../../utils/lawn/watering/calendar';
 import type { WateringPlan } from '../../../utils/lawn/watering/planWatering';
-import { FormSheet } from './FormSheet';
 import { useSaveProfile } from './useSaveProfile';
 
 export function AwaySheet({
@@ -23,8 +24,8 @@ export function AwaySheet({
     plan.away ?? { from: addDays(plan.today, 1), to: addDays(plan.today, WEEK) },
     away => away,
   );
-  const cancelTrip = async (): Promise<unknown> =>
-    (await saveProfile({ away: undefined })) && onClose();
+  const attempt = useAttempt();
+  const cancelTrip = (): unknown => attempt(() => saveProfile({ away: undefined }).then(onClose));
   return (
     <FormSheet
       title="Days away"

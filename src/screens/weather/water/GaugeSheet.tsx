@@ -1,5 +1,6 @@
 import React, { useState, type ReactElement } from 'react';
 import { FormQuantity, FormSelect } from '../../../components/form/FormFields';
+import { FormSheet } from '../../../components/form/FormSheet';
 import { useRecordForm } from '../../../components/form/useRecordForm';
 import { Text } from '../../../components/ui/Text';
 import { gaugeSchema } from '../../../types/records/watering';
@@ -9,7 +10,7 @@ import type { WateringPlan } from '../../../utils/lawn/watering/planWatering';
 import { entryOf, storedOf } from '../../../utils/units/entries';
 import { DEPTH_UNITS } from '../../../utils/units/units';
 import { useWateringEntries } from '../WateringEntries';
-import { FormSheet, recentDayOptions } from './FormSheet';
+import { recentDayOptions } from './recentDayOptions';
 
 export function GaugeSheet({
   plan,
@@ -18,7 +19,7 @@ export function GaugeSheet({
   plan: WateringPlan;
   onClose(): void;
 }): ReactElement {
-  const { edit } = useWateringEntries();
+  const { save } = useWateringEntries();
   const [id] = useState(newId);
   const form = useRecordForm(
     gaugeSchema,
@@ -36,7 +37,7 @@ export function GaugeSheet({
     <FormSheet
       title="Rain gauge"
       form={form}
-      onSave={gauge => edit({ add: [gauge] }, 'Got it. Now empty the gauge.')}
+      onSave={gauge => save({ add: [gauge] }, 'Got it. Now empty the gauge.')}
       onClose={onClose}
     >
       <Text>

@@ -92,12 +92,12 @@ export function SoilChart({ zonePlan, today }: { zonePlan: ZonePlan; today: Day 
         <View>
           <Svg width={width} height={HEIGHT}>
             <Rect y={full} width={width} height={empty - full} fill={colors.surface} />
-            <Rect y={dry} width={width} height={empty - dry} fill={colors.cautionGround} />
             <Polygon
               points={`0,${empty} ${path([...past, now, ...ahead])} ${width},${empty}`}
               fill={colors.water}
               fillOpacity={0.18}
             />
+            <Rect y={dry} width={width} height={empty - dry} fill={colors.cautionGround} />
             <Line x2={width} y1={dry} y2={dry} stroke={colors.caution} />
             <Polyline points={path([...past, now])} {...stroke} />
             <Polyline
@@ -115,12 +115,8 @@ export function SoilChart({ zonePlan, today }: { zonePlan: ZonePlan; today: Day 
               strokeWidth={2}
             />
           </Svg>
-          <Text
-            allowFontScaling={false}
-            tone="caution"
-            style={[styles.figure, styles.dry, { top: dry }]}
-          >
-            Too dry
+          <Text allowFontScaling={false} tone="caution" style={[styles.figure, styles.dry]}>
+            Under half full, grass suffers
           </Text>
         </View>
         <View style={styles.columns}>
@@ -150,5 +146,5 @@ const useStyles = themedStyles(colors => ({
   column: { flex: 1, alignItems: 'center', paddingVertical: 2, borderRadius: 4 },
   today: { backgroundColor: colors.action },
   figure: { fontSize: 11, lineHeight: 15, fontWeight: '600' },
-  dry: { position: 'absolute', padding: space.xs },
+  dry: { position: 'absolute', right: 0, bottom: INSET, padding: space.xs },
 }));

@@ -4,10 +4,12 @@ import { AnyOf, OneOf } from '../../../components/fields/Choices';
 import { optionsOf, WEEKDAY_OPTIONS } from '../../../components/fields/options';
 import { Fold } from '../../../components/ui/Fold';
 import { ListRow } from '../../../components/ui/ListRow';
+import { useAttempt } from '../../../components/ui/Toast';
 import { useNavigate } from '../../../components/useNavigate';
 import { plantingWord } from '../../../components/weather/newGrassWords';
 import { DATE_OPTIONS, scheduleWord } from '../../../components/weather/sprinklerWords';
 import { dayWord } from '../../../components/weather/timeWords';
+import type { Profile } from '../../../types/records/profile';
 import { WEEKDAYS } from '../../../utils/base/dates';
 import { capital, dotted } from '../../../utils/base/text';
 import { WHOLE_LAWN, type WateringPlan } from '../../../utils/lawn/watering/planWatering';
@@ -33,7 +35,9 @@ export function WaterSettings({
   onAway,
 }: Props): ReactElement {
   const format = useFormat();
-  const save = useSaveProfile();
+  const saveProfile = useSaveProfile();
+  const attempt = useAttempt();
+  const save = (change: Partial<Profile>): unknown => attempt(() => saveProfile(change));
   const navigation = useNavigate();
   const { wateringDays = [...WEEKDAYS.keys()], wateringDates } = useProfile() ?? {};
   const { id, name, timer, planting } = zone;

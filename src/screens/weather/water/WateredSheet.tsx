@@ -10,6 +10,7 @@ import {
   FormQuantity,
   FormSelect,
 } from '../../../components/form/FormFields';
+import { FormSheet } from '../../../components/form/FormSheet';
 import { useRecordForm } from '../../../components/form/useRecordForm';
 import { JOB_NAMES } from '../../../components/weather/sprayWords';
 import { SPRINKLER_NAMES } from '../../../components/weather/sprinklerWords';
@@ -27,7 +28,7 @@ import type { WaterInReport } from '../../../utils/lawn/watering/waterIn';
 import { entryOf, numberOf, storedOf } from '../../../utils/units/entries';
 import { DEPTH_UNITS } from '../../../utils/units/units';
 import { useWateringEntries } from '../WateringEntries';
-import { FormSheet, recentDayOptions } from './FormSheet';
+import { recentDayOptions } from './recentDayOptions';
 
 const { date, inches, minutes } = wateredSchema.shape;
 const answersSchema = z.object({
@@ -48,7 +49,7 @@ interface Props {
 }
 
 export function WateredSheet({ plan, zoneId, onClose }: Props): ReactElement {
-  const { edit } = useWateringEntries();
+  const entries = useWateringEntries();
   const [id] = useState(newId);
   const zonesOf = (ids: readonly string[]): ZonePlan[] =>
     plan.zones.filter(({ zone }) => ids.includes(zone.id));
@@ -84,7 +85,7 @@ export function WateredSheet({ plan, zoneId, onClose }: Props): ReactElement {
   const [zoneIds, day, by] = useWatch({ control: form.control, name: ['zoneIds', 'date', 'by'] });
   const product = productOn(zoneIds, day);
 
-  const save = (answers: z.infer<typeof answersSchema>): Promise<boolean> => {
+  const save = (answers: z.infer<typeof answersSchema>): Promise<void> => {
     const add = zonesOf(answers.zoneIds).map(({ zone, rate }, index): Watering => ({
       id: `${id}.${index}`,
       kind: 'watered',
@@ -94,7 +95,7 @@ export function WateredSheet({ plan, zoneId, onClose }: Props): ReactElement {
       minutes: answers.minutes,
       wateredInAt: answers.afterProduct ? new Date().toISOString() : undefined,
     }));
-    return edit({ add }, 'The plan now counts it.');
+    return entries.save({ add }, 'The plan now counts it.');
   };
 
   return (

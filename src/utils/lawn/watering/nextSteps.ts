@@ -1,5 +1,5 @@
 import type { Day } from '../../../types/records/fields';
-import { compareDays } from '../../base/lists';
+import { compareDays, groupBy } from '../../base/lists';
 import { sum } from '../../base/numbers';
 import type { PlanDay } from './planDay';
 import type { WateringPlan } from './planWatering';
@@ -38,11 +38,16 @@ export function allSteps({ zones }: WateringPlan): ZoneStep[] {
     );
 }
 
-/** The first thing to do, in every zone that has the same to do that day. */
-export function nextSteps(plan: WateringPlan): ZoneStep[] {
+/** The first day's steps. Zones that have the same to do are in one group. */
+export function firstDaySteps(plan: WateringPlan): ZoneStep[][] {
   const steps = allSteps(plan);
-  const first = steps[0]?.day;
-  return steps.filter(({ day }) => day.date === first?.date && day.action === first.action);
+  const firstDay = steps.filter(({ day }) => day.date === steps[0]!.day.date);
+  return [...groupBy(firstDay, ({ day }) => day.action).values()];
+}
+
+/** The first thing to do. */
+export function nextSteps(plan: WateringPlan): ZoneStep[] {
+  return firstDaySteps(plan)[0] ?? [];
 }
 
 const TELLING: readonly Pause[] = ['held', 'freeze', 'rain', 'away'];
@@ -74,5 +79,5 @@ export function addedMinutes({ plan, day }: ZoneStep): number {
 /** To three figures, since an area and a depth are seldom known better. */
 export function gallonsFor(steps: readonly ZoneStep[]): number {
   const gallons = sum(steps.map(({ plan, day }) => gallonsOf(day.inches, plan.zone.areaSqFt ?? 0)));
-  return Number(gallons.toPrecision(3));
+  return Math.round(Number(gallons.toPrecision(3)));
 }

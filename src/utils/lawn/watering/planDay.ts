@@ -33,7 +33,10 @@ function stepOn(
   const { zone, resting } = water.facts;
   const { date, rainyMorning } = water.days[day]!;
   const stage = resting ? undefined : newGrassStage(zone, date);
-  const onTimer = !resting && !stage && water.isTimerDay(day) && !water.hasPassed(day);
+  const obstacle = water.obstacleOn(day);
+  // New grass's runs replace the timer's, which must still be skipped when no water may go on.
+  const replaced = stage && (!obstacle || obstacle === 'away');
+  const onTimer = water.timerWillRun(day) && !resting && !replaced;
 
   const owed = waterIns.filter(one => one.owedOn(day) > 0);
   const byHand = owed.find(one => {
@@ -41,7 +44,7 @@ function stepOn(
     // The timer, or new grass's own light runs, will do for a product that is already down.
     return !(canWait && (rainyMorning || stage)) && (!onTimer || one.treatment.day === day);
   });
-  if (byHand && !water.obstacleOn(day)) {
+  if (byHand && !obstacle) {
     const { job, day: applied } = byHand.treatment;
     const inches = clamp(resting || stage ? 0 : need.inches, WATER_IN_LEAST_IN, SESSION_IN);
     return { action: 'waterIn', inches, job, appliedOn: water.days[applied]!.date };
@@ -77,7 +80,7 @@ export function planDay(water: ZoneWater, day: number, waterIns: readonly WaterI
   const { date, rainyMorning } = water.days[day]!;
   const need = needOn(water, day);
   const step = stepOn(water, day, need, waterIns);
-  const onTimer = water.isTimerDay(day) && !water.hasPassed(day);
+  const onTimer = water.timerWillRun(day);
   const advisesTimer = isTimerStep(step) && step.action !== 'timerSet';
   water.plan(day, step);
   return {

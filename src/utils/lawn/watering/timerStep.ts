@@ -5,10 +5,10 @@ import { SMALLEST_SESSION_IN, thirstOf, type Need } from './need';
 import { pause, type Pause, type WateringStep } from './step';
 import { ZoneWater } from './zoneWater';
 
-/** A run is left alone unless it gives this much more than is useful, */
-const WORTH_CUTTING_IN = 0.1;
-/** or this much less than the soil must have. */
-const WORTH_ADDING_IN = 0.05;
+/** Nobody is sent to the timer to change a run by less than this. */
+const WORTH_CHANGING_IN = 0.1;
+/** A run that gives this much less than the soil must have is too short. */
+const TOO_SHORT_IN = 0.05;
 
 const skip = (why: Pause): WateringStep => ({ action: 'timerSkip', inches: 0, why });
 
@@ -43,10 +43,11 @@ function adviceOn(water: ZoneWater, day: number, need: Need, owedIn: number): Wa
   if (!water.facts.rate) {
     return run;
   }
-  if (hundredths(leastIn - runIn) >= WORTH_ADDING_IN || exceeds(owedIn, runIn)) {
-    return { action: 'timerAdd', inches: Math.max(need.inches, owedIn) };
+  if (hundredths(leastIn - runIn) >= TOO_SHORT_IN || exceeds(owedIn, runIn)) {
+    const inches = Math.max(need.inches, owedIn, hundredths(runIn + WORTH_CHANGING_IN));
+    return { action: 'timerAdd', inches };
   }
-  return hundredths(runIn - usefulIn) >= WORTH_CUTTING_IN
+  return hundredths(runIn - usefulIn) >= WORTH_CHANGING_IN
     ? { action: 'timerCut', inches: usefulIn }
     : run;
 }
@@ -59,17 +60,18 @@ export function timerStep(water: ZoneWater, day: number, need: Need, owedIn: num
     confirmedIn !== undefined &&
     (confirmedIn === 0) === (advice.inches === 0) &&
     confirmedIn >= Math.min(owedIn, advice.inches) &&
-    hundredths(Math.abs(confirmedIn - advice.inches)) < WORTH_CUTTING_IN;
+    hundredths(Math.abs(confirmedIn - advice.inches)) < WORTH_CHANGING_IN;
   return stands ? { action: 'timerSet', inches: confirmedIn } : advice;
 }
 
 /** A day between the timer's runs. It gets an extra one if the soil won't last to the next. */
 export function offDayStep(water: ZoneWater, day: number, need: Need): WateringStep {
-  const tooDry = water.facts.rate && need.missingIn > water.soil.dueIn + WORTH_ADDING_IN;
+  const tooDry = water.facts.rate && need.missingIn > water.soil.dueIn + TOO_SHORT_IN;
   if (tooDry) {
     return handStep(water, day, need);
   }
-  return pause(
-    water.givenIn[day]! > 0 ? 'done' : water.obstacleOn(day) === 'held' ? 'held' : 'noRun',
-  );
+  if (water.givenIn[day]! > 0) {
+    return pause('done');
+  }
+  return pause(water.obstacleOn(day) === 'held' ? 'held' : 'noRun');
 }

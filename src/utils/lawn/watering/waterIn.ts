@@ -20,6 +20,8 @@ export interface WaterInReport {
   /** What completes it, and when. Absent if nothing does in the next two weeks. */
   met?: { by: 'rain' | 'watering'; on: Day };
   late: boolean;
+  /** The forecast's rain would do it in time, even with no watering. */
+  rainWillDo: boolean;
   /** Enough water came that day, but nobody knows whether it came after the product. */
   orderUnknown: boolean;
 }
@@ -95,6 +97,7 @@ export class WaterIn {
           ? undefined
           : { by: this.leftIn(0, metDay) === 0 ? 'rain' : 'watering', on: dateOf(metDay) },
       late: (metDay ?? Infinity) > this.dueDay,
+      rainWillDo: this.leftIn(0, this.dueDay) === 0,
       orderUnknown: this.orderUnknown,
     };
   }

@@ -70,7 +70,7 @@ export class ZoneWater {
     this.timerDays = this.days.map(({ date }) => timer !== undefined && isScheduled(timer, date));
     this.timerRunIn = timer ? depthOfTimerRun(timer, rate) : 0;
     this.givenIn = this.days.map((_, day) => {
-      const timerRan = this.hasPassed(day) && this.isTimerDay(day);
+      const timerRan = this.hasPassed(day) && this.timerDays[day];
       const timerIn = timerRan ? (this.confirmedRunIn(day) ?? this.timerRunIn) : 0;
       return timerIn + sum(this.entriesOn(day, 'watered').map(({ inches }) => inches));
     });
@@ -105,8 +105,8 @@ export class ZoneWater {
     return day < TODAY || (day === TODAY && this.outlook.morningOver);
   }
 
-  isTimerDay(day: number): boolean {
-    return this.timerDays[day]!;
+  timerWillRun(day: number): boolean {
+    return this.timerDays[day]! && !this.hasPassed(day);
   }
 
   /** What the user said that the timer gives that day, in place of its standing run. */
@@ -135,10 +135,10 @@ export class ZoneWater {
     let [day, lostIn, lossIn] = [after + 1, 0, 0];
     for (; day < after + LONGEST_WAIT; day += 1) {
       const obstacle = this.obstacleOn(day);
-      if (!obstacle && (!this.facts.zone.timer || this.isTimerDay(day))) {
+      if (!obstacle && (!this.facts.zone.timer || this.timerDays[day])) {
         break;
       }
-      const unattendedIn = obstacle === 'away' && this.isTimerDay(day) ? this.timerRunIn : 0;
+      const unattendedIn = obstacle === 'away' && this.timerDays[day] ? this.timerRunIn : 0;
       lostIn += this.soil.useOn(day - 1) - unattendedIn;
       lossIn = Math.max(lossIn, lostIn);
       obstacles.add(obstacle);
