@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { explainFullStorage } from './fullStorage';
 import { assertOnlyWindow } from './onlyWindow';
 
 /** The part of AsyncStorage that is used. `setMany` is one transaction on every platform. */
@@ -19,7 +20,7 @@ export const storage: Storage = {
   getAllKeys: () => store.getAllKeys(),
   async setMany(entries) {
     assertOnlyWindow();
-    await store.setMany(entries);
+    await store.setMany(entries).catch(explainFullStorage);
   },
   removeMany: keys => store.removeMany(keys),
 };
