@@ -12,9 +12,11 @@ const seeHome = () => screen.findByRole(/tab|button/, { name: /^Home/, selected:
 /** Returns the tokens that the app goes on to redeem. */
 function acceptMagicLinks(backend) {
   const redeemed = [];
+  const email = 'owner@example.com';
+  backend.replies['/auth/magic-link/check'] = () => ({ email, needsPassword: false });
   backend.replies['/auth/magic-link/verify'] = ({ data }) => {
     redeemed.push(JSON.parse(data).token);
-    return { token: 'new', userId: PROFILE.id, email: 'owner@example.com', profile: PROFILE };
+    return { token: 'new', userId: PROFILE.id, email, profile: PROFILE };
   };
   return redeemed;
 }
