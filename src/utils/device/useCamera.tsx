@@ -1,5 +1,5 @@
 import React, { useState, type ReactElement, type ReactNode } from 'react';
-import { Button, Modal, StyleSheet, View } from 'react-native';
+import { Button, Modal, StyleSheet, Text, View } from 'react-native';
 import {
   Camera,
   useCameraDevice,
@@ -15,6 +15,7 @@ function Viewfinder({ finish }: { finish: Finish }): ReactElement {
   const device = useCameraDevice('back');
   const output = usePhotoOutput();
   const [busy, setBusy] = useState(false);
+  const [failed, setFailed] = useState(false);
   const cancel = (): void => finish({ kind: 'cancelled' });
   const capture = async (): Promise<Taken> => {
     const photo = await output.capturePhoto({}, {});
@@ -35,7 +36,18 @@ function Viewfinder({ finish }: { finish: Finish }): ReactElement {
     <Modal onRequestClose={cancel}>
       <View style={styles.dark}>
         {device && (
-          <Camera style={StyleSheet.absoluteFill} device={device} outputs={[output]} isActive />
+          <Camera
+            style={StyleSheet.absoluteFill}
+            device={device}
+            outputs={[output]}
+            isActive
+            onError={() => setFailed(true)}
+          />
+        )}
+        {failed && (
+          <Text role="alert" style={styles.problem}>
+            The camera isn’t working. Another app may be using it.
+          </Text>
         )}
         <View style={styles.buttons}>
           <Button title="Cancel" onPress={cancel} />
@@ -65,6 +77,13 @@ export function useCamera(): { take(): Promise<Taken>; viewfinder: ReactNode } {
 
 const styles = StyleSheet.create({
   dark: { flex: 1, justifyContent: 'flex-end', backgroundColor: 'black' },
+  problem: {
+    padding: 16,
+    color: 'white',
+    fontSize: 16,
+    textAlign: 'center',
+    backgroundColor: 'black',
+  },
   buttons: {
     flexDirection: 'row',
     justifyContent: 'space-around',
