@@ -1,8 +1,11 @@
 // Everything about a phone build that can be checked without Xcode or the Android SDK.
 import assert from 'node:assert';
 import { execFileSync } from 'node:child_process';
-import { cpSync, existsSync, mkdirSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { cpSync, existsSync, mkdirSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
+import { checkAndroid } from './phones/android.mjs';
+import { read } from './phones/files.mjs';
+import { checkIos } from './phones/ios.mjs';
 
 const OUT = 'build/phones';
 const HERMESC = { linux: 'linux64-bin/hermesc', darwin: 'osx-bin/hermesc' }[process.platform];
@@ -58,11 +61,10 @@ function bundleMergedTree() {
   console.log('merged-screens: built for the browser');
 }
 
+/** @returns {string[]} the native libraries' folders */
 function checkAutolinking() {
   const { dependencies } = JSON.parse(run('npx', 'react-native', 'config'));
-  const native = Object.keys(
-    JSON.parse(readFileSync('package.json', 'utf8')).devDependencies,
-  ).filter(name =>
+  const native = Object.keys(JSON.parse(read('package.json')).devDependencies).filter(name =>
     readdirSync(join('node_modules', name)).some(
       file => file.endsWith('.podspec') && name !== 'react-native',
     ),
@@ -72,6 +74,15 @@ function checkAutolinking() {
     assert(ios && android, `${name} is not autolinked on both phones.`);
   }
   console.log(`autolinking: ${native.length} native libraries on both phones`);
+  return native.map(name => join('node_modules', name));
+}
+
+/** @param {string[]} libraries */
+function checkNativeProjects(libraries) {
+  const app = { component: JSON.parse(read('app.json')).name, scheme: 'lawncalculator', libraries };
+  checkIos(app);
+  checkAndroid(app);
+  console.log('native projects: both parse, and all that they name exists');
 }
 
 function checkCodegen() {
@@ -94,16 +105,16 @@ function checkCodegen() {
   assert(providers && existsSync(join(output, 'android')), 'Codegen wrote nothing.');
   // Registered as a module provider, it crashes iOS at launch.
   assert(
-    !readFileSync(join(output, providers), 'utf8').includes('RNDatePicker'),
+    !read(join(output, providers)).includes('RNDatePicker'),
     'The date picker’s patch is not applied.',
   );
   console.log('codegen: ran for both phones');
 }
 
+checkNativeProjects(checkAutolinking());
 rmSync(OUT, { recursive: true, force: true });
 mkdirSync(OUT, { recursive: true });
 bundle('ios', 'index.js', 'ios');
 bundle('android', 'index.js', 'android');
 bundleMergedTree();
-checkAutolinking();
 checkCodegen();
