@@ -1,5 +1,6 @@
 import React, { type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { LiveRegion } from '../ui/LiveRegion';
 import { PanelText } from '../ui/PanelText';
 
 interface Props {
@@ -21,7 +22,7 @@ export function Instruction({ headline, byEye, line, answered }: Props): ReactEl
       ? styles.small
       : (!answered || headline.length > ROOM_FOR.full) && styles.medium;
   return (
-    <View aria-live="polite">
+    <LiveRegion text={[headline, byEye, line].filter(Boolean).join(', ')}>
       <PanelText variant="answer" tone={answered ? 'marking' : 'onEnamel'} style={size}>
         {`${headline} `}
       </PanelText>
@@ -29,7 +30,7 @@ export function Instruction({ headline, byEye, line, answered }: Props): ReactEl
         {byEye && <PanelText variant="title" tone="marking">{`${byEye} `}</PanelText>}
         {`${line} `}
       </PanelText>
-    </View>
+    </LiveRegion>
   );
 }
 

@@ -1,6 +1,7 @@
 import React, { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { measureWords } from '../../components/product/measureWords';
+import { LiveRegion } from '../../components/ui/LiveRegion';
 import { PanelText } from '../../components/ui/PanelText';
 import { space } from '../../components/ui/theme';
 import type { Row } from '../../utils/lawn/mix/rows';
@@ -21,34 +22,28 @@ export function Amounts({
   amounts: MixAmounts;
 }): ReactElement {
   const format = useFormat();
-  const { portions } = amounts;
+  const portions = amounts.portions.map(({ id, name, amount, material }) => {
+    // The second unit of a small measure is on its row and on the mix sheet.
+    const [measure] = measureWords(amount, material, format).split(' (');
+    return { id, measure, spoken: `${measure} of ${name}` };
+  });
   const large = portions.length <= MOST_LARGE;
   return (
-    <View aria-live="polite">
+    <LiveRegion text={portions.map(({ spoken }) => spoken).join(', ')}>
       <View style={styles.grid}>
-        {portions.map(({ id, name, amount, material }) => {
-          // The second unit of a small measure is on its row and on the mix sheet.
-          const [measure] = measureWords(amount, material, format).split(' (');
-          return (
-            <View
-              key={id}
-              accessible
-              role="group"
-              aria-label={`${measure} of ${name}`}
-              style={styles.cell}
-            >
-              <RowBadge index={rows.findIndex(row => row.id === id)} />
-              <PanelText
-                variant="title"
-                tone="marking"
-                style={large ? styles.large : styles.small}
-              >{` ${measure} `}</PanelText>
-            </View>
-          );
-        })}
+        {portions.map(({ id, measure, spoken }) => (
+          <View key={id} accessible role="group" aria-label={spoken} style={styles.cell}>
+            <RowBadge index={rows.findIndex(row => row.id === id)} />
+            <PanelText
+              variant="title"
+              tone="marking"
+              style={large ? styles.large : styles.small}
+            >{` ${measure} `}</PanelText>
+          </View>
+        ))}
       </View>
       <PanelText variant="small">{`${amountsLine(amounts, format)} `}</PanelText>
-    </View>
+    </LiveRegion>
   );
 }
 
