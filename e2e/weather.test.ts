@@ -1,4 +1,4 @@
-import { later, on } from '../test/watering';
+import { later, on, plannedSpray } from '../test/watering';
 import { MONDAY, rain, weatherWith } from '../test/weather';
 import { audit } from './support/audit';
 import { fill, pick } from './support/fields';
@@ -41,6 +41,8 @@ test('acceptance 7: offline with an 8-hour-old cache, weather is stale and the c
   await page.reload();
   await expect(page.getByText(/Stale, from 8 hours ago/)).toBeVisible();
   await expect(page.getByTestId('spray-answer')).toContainText('Best: today 2–7 pm');
+  await press(page, 'Retry');
+  await expect(page.getByText(/That didn’t help. The server can’t be reached/)).toBeVisible();
   await audit(page);
 
   await page.goto('/calculator?mode=granular&area=5000&n=24&p=0&k=6&by=n&value=1');
@@ -115,6 +117,22 @@ test('the job changes the verdict, and a planned spray holds the watering', asyn
   await expect(page.getByText('Water ½ inch this morning: 38 min')).toBeVisible();
 });
 
+test('a planned spray that turns poor is flagged on Home, and its move can be undone', async ({
+  page,
+  app,
+}) => {
+  await given(page, mild({ 2: rain(0.5) }));
+  await app.seed([...LAWN, { type: 'watering', data: plannedSpray(2, 'weedKiller') }]);
+  await app.open('/');
+  await expect(page.getByText(/Now poor: move the weed killer.*90% chance/)).toBeVisible();
+  await press(page, 'Pick another time');
+  await press(page, 'Move it to then');
+  const planned = page.getByRole('button', { name: /^Remove: Weed killer/ });
+  await expect(planned).toHaveAccessibleName(/today at 7 am/);
+  await press(page, 'Undo');
+  await expect(planned).toHaveAccessibleName(/Wednesday at 9 am/);
+});
+
 test('a watering and a gauge reading change the plan, and can be undone', async ({ page, app }) => {
   await given(page, mild({ [-1]: rain(0.1) }));
   await app.seed(LAWN);
@@ -128,7 +146,7 @@ test('a watering and a gauge reading change the plan, and can be undone', async 
 
   await press(page, 'Add a gauge reading');
   await press(page, 'Save');
-  await expect(page.getByText('Enter a depth.')).toBeVisible();
+  await expect(page.getByText('Enter a depth.', { exact: true })).toBeVisible();
   await page.getByRole('textbox', { name: 'Rain in the gauge' }).fill('1 1/4');
   await audit(page);
   await press(page, 'Save');

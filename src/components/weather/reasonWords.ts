@@ -32,10 +32,10 @@ function waitSentence(step: ZoneStep, today: Day, format: Format): string | unde
     freeze: `Wait out the freeze: it drops to ${format.temperature(FREEZING_F)} or below.`,
     rain: `Wait for now, and leave it to the rain ${onThatDay}.`,
     away: `You’re away through ${day}.`,
-    notAllowed: 'Today isn’t one of your watering days.',
+    notAllowed: `You can’t water ${onThatDay}.`,
     done: 'Today’s watering is done.',
-    enough: 'Nothing is needed today.',
-    damp: 'Wait for now: it’s still damp from its last soaking.',
+    enough: `Nothing is needed ${onThatDay}.`,
+    damp: `Wait for now: ${pause?.date === today ? 'it’s still' : `${day} it will be`} damp.`,
   };
   return pause && waits[pause.why];
 }
@@ -66,7 +66,7 @@ function needSentence({ plan: zone, day }: ZoneStep, today: Day, format: Format)
   }
   if (need.by === 'soil') {
     return date === today
-      ? `The soil is only ${levelWord(zone.soil.level)}, and grass suffers below half.`
+      ? `The soil’s water is down to ${percent(zone.soil.level * 100)}, and grass suffers below half.`
       : 'By then the soil will be running dry.';
   }
   const { wantedIn, needIn } = zone.sum;
@@ -132,7 +132,7 @@ export function idleReason({ zones }: WateringPlan, format: Format): string {
 }
 
 const SHORTFALL_CAUSES: Record<Obstacle, string> = {
-  away: 'while you’re away. Ask a neighbor to water, or run a timer longer',
+  away: 'while you’re away',
   notAllowed: 'because you can’t water on those days. Mow high, and expect some browning',
   held: 'while a product has to stay dry',
   freeze: 'during the freeze',
@@ -140,5 +140,11 @@ const SHORTFALL_CAUSES: Record<Obstacle, string> = {
 
 export function shortfallSentence(zone: ZonePlan, plan: WateringPlan, format: Format): string {
   const { from, inches, obstacle } = zone.shortfall!;
-  return `From ${dayWord(from, plan.today)}, ${plan.zones.length > 1 ? zone.zone.name : 'the soil'} falls up to ${format.depthInWords(inches)} short, ${SHORTFALL_CAUSES[obstacle]}.`;
+  const cure = zone.zone.timer
+    ? 'Lengthen the timer’s runs before you go.'
+    : 'Ask a neighbor to water.';
+  return sentences(
+    `From ${dayWord(from, plan.today)}, ${plan.zones.length > 1 ? zone.zone.name : 'the soil'} falls up to ${format.depthInWords(inches)} short, ${SHORTFALL_CAUSES[obstacle]}.`,
+    obstacle === 'away' && cure,
+  );
 }

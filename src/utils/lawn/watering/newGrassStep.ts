@@ -9,7 +9,7 @@ import { ZoneWater } from './zoneWater';
 
 const LIGHT_RUN_IN = 0.1;
 const LIGHT_RUNS = { least: 2, most: 4 };
-/** Seedlings left wet overnight invite disease. */
+/** Seedlings left wet overnight invite disease, so from then on only a day with no water gets any. */
 const EVENING_HOUR = 18;
 
 /** A day's runs in dry weather. Bare, wet soil loses about the whole of ET0. */
@@ -46,8 +46,10 @@ export function newGrassStep(water: ZoneWater, day: number, pace: NewGrassPace):
   if (pace === 'everyOtherDay' && wetYesterday) {
     return pause('damp');
   }
-  if (water.outlook.calendar.now >= timeOf(day, EVENING_HOUR) && wateredIn + rainIn > 0) {
-    return pause('morningOver');
+  if (water.outlook.calendar.now < timeOf(day, EVENING_HOUR)) {
+    return { action: 'newGrass', inches: hundredths(times * runIn), times };
   }
-  return { action: 'newGrass', inches: hundredths(times * runIn), times };
+  return wateredIn + rainIn > 0
+    ? pause('morningOver')
+    : { action: 'newGrass', inches: runIn, times: 1 };
 }

@@ -52,13 +52,16 @@ export function nextSteps(plan: WateringPlan): ZoneStep[] {
 
 const TELLING: readonly Pause[] = ['held', 'freeze', 'rain', 'away'];
 
-/** Why nothing is asked sooner than `step`: the last day of a telling reason, or else today's. */
+/** Why nothing is asked sooner than `step`: the last day of a telling reason, or else the first. */
 export function pauseBefore({ plan, day: step }: ZoneStep): { why: Pause; date: Day } | undefined {
   const pauses = plan.days.flatMap(day =>
     day.date < step.date && day.action === 'none' ? [{ why: day.why, date: day.date }] : [],
   );
   const telling = TELLING.find(reason => pauses.some(({ why }) => why === reason));
-  return pauses.filter(({ why }) => why === telling).at(-1) ?? pauses[0];
+  return (
+    pauses.filter(({ why }) => why === telling).at(-1) ??
+    pauses.find(({ why }) => why !== 'morningOver')
+  );
 }
 
 /** A change to the timer can be told ahead. A watering can be told only once it might be done. */

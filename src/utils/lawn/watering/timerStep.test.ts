@@ -57,6 +57,12 @@ test('while its owner is away it runs as it is set', () => {
   expect(runs({ zone: timer(36), profile, weather })[1]).toEqual(['timerRun', 36]);
 });
 
+test('the soil is filled before a trip that its runs won’t cover', () => {
+  const profile = { away: { from: on(3), to: on(12) } };
+  const weather = weatherWith({ every: { et0In: 0.3 }, days: { [-1]: rain(2) } });
+  expect(actionsOf(planWith({ zone: timer(36), profile, weather }))[2]).toBe('water');
+});
+
 test('a run that was lost to a spray is made up before the soil is half dry', () => {
   const plan = planWith({ zone: timer(36), applications: [applied('weeds', -1)] });
   expect(actionsOf(plan).slice(0, 2)).toEqual(['timerSkip', 'water']);

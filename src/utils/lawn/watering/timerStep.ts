@@ -66,8 +66,9 @@ export function timerStep(water: ZoneWater, day: number, need: Need, owedIn: num
 
 /** A day between the timer's runs. It gets an extra one if the soil won't last to the next. */
 export function offDayStep(water: ZoneWater, day: number, need: Need): WateringStep {
-  const tooDry = water.facts.rate && need.missingIn > water.soil.dueIn + TOO_SHORT_IN;
-  if (tooDry) {
+  const tooDry = need.missingIn > water.soil.dueIn + TOO_SHORT_IN;
+  const leaving = water.days[day + 1]!.away && need.leastIn > 0;
+  if (water.facts.rate && (tooDry || leaving)) {
     return handStep(water, day, need);
   }
   if (water.givenIn[day]! > 0) {
