@@ -7,8 +7,8 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 export function onReconnect(listener: () => void): () => void {
   let last: string | undefined;
   // The library also reports the present state at once, and each change of signal strength.
-  return NetInfo.addEventListener(({ type, isConnected, isInternetReachable }) => {
-    const network = [type, isConnected, isInternetReachable].join();
+  return NetInfo.addEventListener(({ type, isConnected }) => {
+    const network = isConnected ? type : 'none';
     if (isConnected && last !== undefined && network !== last) {
       listener();
     }
