@@ -1,15 +1,6 @@
-import React, { memo } from 'react';
+import React from 'react';
 import { View } from 'react-native';
 import type * as Native from './OptionPicker';
-
-// A library can hold hundreds of products.
-const Options = memo(({ options }: { options: readonly Native.Option[] }) =>
-  options.map(option => (
-    <option key={option.value} value={option.value}>
-      {option.label}
-    </option>
-  )),
-);
 
 export const OptionPicker: typeof Native.OptionPicker = ({
   label,
@@ -30,7 +21,11 @@ export const OptionPicker: typeof Native.OptionPicker = ({
           Choose…
         </option>
       )}
-      <Options options={options} />
+      {options.map(option => (
+        <option key={option.value} value={option.value}>
+          {option.label}
+        </option>
+      ))}
     </select>
     <View aria-hidden>{children}</View>
   </View>
