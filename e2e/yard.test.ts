@@ -1,28 +1,9 @@
-import { readFile } from 'node:fs/promises';
 import Papa from 'papaparse';
 import { log, ONE_OF_EACH, product, tree, zone } from '../test/records';
-import { newAccount } from './support/account';
 import { audit } from './support/audit';
 import { fill, pick, press, tab } from './support/fields';
-import { expect, signIn, test } from './support/fixtures';
-
-const PHOTO = 'ios/LawnCalculator/Images.xcassets/AppIcon.appiconset/icon.png';
-
-async function download(page, name) {
-  const [file] = await Promise.all([page.waitForEvent('download'), press(page, name)]);
-  return readFile(await file.path(), 'utf8');
-}
-
-async function choose(page, name, file) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, name)]);
-  await chooser.setFiles(file);
-}
-
-const asFile = text => ({
-  name: 'backup.json',
-  mimeType: 'application/json',
-  buffer: Buffer.from(text),
-});
+import { choose, download, PHOTO } from './support/files';
+import { expect, test } from './support/fixtures';
 
 test('acceptance 8: three pH readings plot as three points with the 6.0–7.0 band', async ({
   app,
@@ -67,11 +48,11 @@ test('acceptance 10: closing a season of 5 logs exports 5 rows, empties it and k
   await app.seed([zone('front'), product('food'), ...logs]);
   await app.open('/seasons');
   await press(page, `Close ${year} and export`);
-  const csv = await download(page, 'Close the season');
+  const csv = String(await download(page, 'Close the season'));
   expect(Papa.parse(csv, { header: true }).data.map(row => row.Date)).toEqual(
     logs.map(({ data }) => data.date),
   );
-  expect(await download(page, `Export CSV of ${year}`)).toBe(csv);
+  expect(String(await download(page, `Export CSV of ${year}`))).toBe(csv);
   await expect(page.getByRole('button', { name: `Close ${year + 1} and export` })).toBeDisabled();
 
   await press(page, `View logs of ${year}`);
@@ -80,43 +61,6 @@ test('acceptance 10: closing a season of 5 logs exports 5 rows, empties it and k
   await expect(page.getByText('Nothing logged here')).toBeVisible();
   await page.goto('/products');
   await expect(page.getByRole('button', { name: /^Turf Food 24-0-6/ })).toBeVisible();
-});
-
-test('acceptance 11: a backup restores into an empty account on a cleared device', async ({
-  app,
-  page,
-  browser,
-  server,
-}) => {
-  await app.makePro();
-  await app.seed(ONE_OF_EACH);
-  await app.open('/tree/maple');
-  await choose(page, 'Choose a photo', PHOTO);
-  await expect(page.getByRole('img', { name: /^Photo of/ }).first()).toBeAttached();
-  await page.goto('/backup');
-  const text = await download(page, 'Create a backup');
-
-  const empty = await newAccount(server.url);
-  await empty.makePro();
-  const cleared = await (await browser.newContext()).newPage();
-  await signIn(cleared, empty);
-  await cleared.goto('/backup');
-  await choose(cleared, 'Restore from a file', asFile(text.slice(0, 900)));
-  await expect(cleared.getByText(/cut short.*Nothing was changed/)).toBeVisible();
-  await choose(cleared, 'Restore from a file', asFile(`\ufeff${text}\r\n`));
-  await expect(cleared.getByRole('dialog')).toContainText(
-    /on all your devices.*Logs: 1 in the file, 0 now/s,
-  );
-  await press(cleared, 'Restore');
-  await expect(cleared.getByText('Restored.')).toBeVisible();
-
-  for (const { type } of ONE_OF_EACH) {
-    const byId = records => records.sort((a, b) => a.id.localeCompare(b.id));
-    await expect.poll(async () => byId(await empty.held(type))).toEqual(byId(await app.held(type)));
-  }
-  await cleared.goto('/tree/maple');
-  await expect(cleared.getByRole('img', { name: /^Photo of/ }).first()).toBeAttached();
-  await expect(cleared.getByText('isn’t on this device')).toHaveCount(1);
 });
 
 test('acceptance 12: a photo identified at 0.3 opens the species list', async ({ app, page }) => {

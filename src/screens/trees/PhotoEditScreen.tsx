@@ -6,13 +6,13 @@ import { useEdited } from '../../components/form/useEdited';
 import { useRecordForm } from '../../components/form/useRecordForm';
 import { treePhotoSchema } from '../../types/records/tree';
 import type { ScreenProps } from '../../types/routes';
-import { removePhoto } from '../../utils/device/files';
 import { useToday } from '../../utils/device/useNow';
-import { useAccountId } from '../../utils/store/session/selectors';
+import { discardPhotos } from '../../utils/store/backup/photos';
+import { useAppDispatch } from '../../utils/store/hooks';
 import { Photo } from './Photo';
 
 export function PhotoEditScreen({ route }: ScreenProps<'PhotoEdit'>): ReactElement {
-  const accountId = useAccountId()!;
+  const dispatch = useAppDispatch();
   const today = useToday();
   const { record, screen } = useEdited('treePhoto', route.params.id, 'this photo');
   const form = useRecordForm(
@@ -23,7 +23,7 @@ export function PhotoEditScreen({ route }: ScreenProps<'PhotoEdit'>): ReactEleme
   const removeWithFile = async (): Promise<boolean> => {
     const removed = await screen.onDelete!();
     if (removed) {
-      await removePhoto(accountId, record!.storagePath);
+      await dispatch(discardPhotos([record!.storagePath]));
     }
     return removed;
   };

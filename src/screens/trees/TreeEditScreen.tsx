@@ -11,11 +11,11 @@ import { Text } from '../../components/ui/Text';
 import { useNavigate } from '../../components/useNavigate';
 import { careTypeSchema, treeSchema, type Tree } from '../../types/records/tree';
 import type { ScreenProps } from '../../types/routes';
-import { removePhoto } from '../../utils/device/files';
 import { useToday } from '../../utils/device/useNow';
 import { startingCareDays } from '../../utils/lawn/trees/species';
+import { discardPhotos } from '../../utils/store/backup/photos';
+import { useAppDispatch } from '../../utils/store/hooks';
 import { useRecords } from '../../utils/store/records/selectors';
-import { useAccountId } from '../../utils/store/session/selectors';
 import { numberOf } from '../../utils/units/entries';
 import { CARE_LABELS } from './careWords';
 
@@ -25,7 +25,7 @@ export function TreeEditScreen({ route: { params = {} } }: ScreenProps<'TreeEdit
   const navigation = useNavigate();
   const today = useToday();
   const remove = useRemove();
-  const accountId = useAccountId()!;
+  const dispatch = useAppDispatch();
   const { id, record, screen } = useEdited('tree', params.id, 'this tree');
   const logs = useRecords('treeCareLog');
   const journal = useRecords('treePhoto');
@@ -69,9 +69,9 @@ export function TreeEditScreen({ route: { params = {} } }: ScreenProps<'TreeEdit
         .map(data => ({ type: 'treeCareLog' as const, data })),
       ...photos.map(data => ({ type: 'treePhoto' as const, data })),
     );
-    await Promise.all(
-      removed ? photos.map(photo => removePhoto(accountId, photo.storagePath)) : [],
-    );
+    if (removed) {
+      await dispatch(discardPhotos(photos.map(photo => photo.storagePath)));
+    }
     return removed;
   };
 

@@ -75,8 +75,13 @@ export async function savePhoto(accountId: string, path: string, jpeg: string): 
   const folder = folderOf(accountId);
   await RNFS.mkdir(`${folder}/photos`).catch(explainFailedWrite);
   // Moved into place once whole, so that an interruption never leaves half a photo.
-  await RNFS.writeFile(`${folder}/unfinished`, jpeg, 'base64').catch(explainFailedWrite);
-  await RNFS.moveFile(`${folder}/unfinished`, `${folder}/${path}`);
+  const unfinished = `${folder}/unfinished`;
+  try {
+    await RNFS.writeFile(unfinished, jpeg, 'base64').catch(explainFailedWrite);
+    await RNFS.moveFile(unfinished, `${folder}/${path}`);
+  } finally {
+    await removeIfThere(unfinished);
+  }
 }
 
 /** Null on a device that doesn't have the file. */

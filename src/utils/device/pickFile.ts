@@ -1,29 +1,23 @@
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
-import { readOnce } from './files';
+import type { PickedFile } from '../../types/file';
+import { explainFailedWrite, openIncoming } from './files';
 
-export interface PickedFile {
-  /** Known before it is read, so that an oversized file never is. */
-  bytes: number;
-  text(): Promise<string>;
-}
-
-async function textAt(uri: string): Promise<string> {
-  // Android hands over a content:// address, which only a copy makes readable.
+async function open(uri: string): Promise<PickedFile> {
+  // Android hands over a content:// address, which only a copy makes readable at any position.
   const [copy] = await keepLocalCopy({
-    files: [{ uri, fileName: 'picked.json' }],
+    files: [{ uri, fileName: 'picked' }],
     destination: 'cachesDirectory',
   });
-  if (copy.status === 'error') {
-    throw new Error(copy.copyError);
-  }
-  return readOnce(copy.localUri, 'utf8');
+  return copy.status === 'success'
+    ? openIncoming(copy.localUri)
+    : explainFailedWrite(new Error(`That file couldn’t be opened (${copy.copyError}).`));
 }
 
-/** Null when it is cancelled. Any type is offered, since cloud drives mislabel JSON. */
+/** Null when it is canceled. Any type is offered, since cloud drives mislabel files. */
 export async function pickFile(): Promise<PickedFile | null> {
   try {
-    const [{ uri, size }] = await pick();
-    return { bytes: size ?? 0, text: () => textAt(uri) };
+    const [{ uri }] = await pick();
+    return await open(uri);
   } catch (error) {
     if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
       return null;
