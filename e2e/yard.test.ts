@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { log, ONE_OF_EACH, product, tree, zone } from '../test/records';
+import { log, product, tree, zone } from '../test/records';
 import { audit } from './support/audit';
 import { fill, pick, press, tab } from './support/fields';
 import { choose, download, PHOTO } from './support/files';

@@ -10,7 +10,6 @@ const { RNFSManager: disk, RNShare, RNDocumentPicker } = NativeModules;
 const ios = Platform.OS === 'ios';
 const LEAF = { 'photos/leaf.jpg': jpegOf('leaf') };
 
-const find = text => screen.findByText(text, {}, { timeout: 20_000 });
 const open = records => renderApp({ path: '/backup', pro: true, records });
 
 async function press(name) {
@@ -51,7 +50,7 @@ test('a shared backup holds this device’s photos, and the screen names those t
   await savePhoto('user-1', 'photos/leaf.jpg', LEAF['photos/leaf.jpg']);
   await open([...ONE_OF_EACH, treePhoto('a', '2026-07-04'), treePhoto('b', '2025-05-02')]);
   await press('Create a backup');
-  await find(/\.zip is ready/);
+  await screen.findByText(/\.zip is ready/);
   expect(screen.getByText(/Red maple: 2 photos, May 2, 2025 to Jul 4, 2026/)).toBeOnTheScreen();
 
   const [{ url, urls, type }] = RNShare.open.mock.lastCall;
@@ -67,7 +66,7 @@ test('canceling the share sheet says that no backup was saved, and leaves no fil
   RNShare.open.mockResolvedValueOnce({ success: false, message: ios ? '' : 'CANCELED' });
   await open(ONE_OF_EACH);
   await press('Create a backup');
-  await find(/The backup wasn’t saved/);
+  await screen.findByText(/The backup wasn’t saved/);
   expect([screen.queryByText(/is ready/), disk.files.size]).toEqual([null, 0]);
 });
 
@@ -75,7 +74,7 @@ test('a disk too full for the backup is named, and half a file is never offered'
   disk.capacity = 500;
   await open(ONE_OF_EACH);
   await press('Create a backup');
-  await find(/out of storage space/);
+  await screen.findByText(/out of storage space/);
   expect([RNShare.open.mock.calls, disk.files.size]).toEqual([[], 0]);
 });
 
@@ -83,15 +82,15 @@ test('a picked backup is previewed, restored and undone, and its copy is removed
   userPicks((await backupOf(ONE_OF_EACH, LEAF)).bytes);
   await open([]);
   await press('Restore from a file');
-  await find(/pH readings: 1 in the file, 0 now.*Tree photos: 1 in the file, 0 now/);
+  await screen.findByText(/pH readings: 1 in the file, 0 now.*Tree photos: 1 in the file, 0 now/);
   await press('Restore');
-  await find('Restored.');
+  await screen.findByText('Restored.');
   expect([...disk.files.keys()]).toEqual(['/documents/user-1/photos/leaf.jpg']);
 
   await press('Undo restore');
-  await find(/Trees: 0 then, 1 now/);
+  await screen.findByText(/Trees: 0 then, 1 now/);
   await press('Undo it');
-  await find('The restore is undone.');
+  await screen.findByText('The restore is undone.');
   expect(disk.files.size).toBe(0);
 });
 
@@ -99,9 +98,9 @@ test('the preview says what is wrong with a version 1 file, whose photos can be 
   userPicks(VERSION_1.replace('"id":"maple"', '"id":"mapel"'));
   await open(ONE_OF_EACH);
   await press('Restore from a file');
-  await find('The file is missing the tree for 1 tree care entry.');
+  await screen.findByText('The file is missing the tree for 1 tree care entry.');
   await press('Add missing photos only');
-  await find('Added 1 photo.');
+  await screen.findByText('Added 1 photo.');
   expect(await readPhoto('user-1', 'photos/leaf.jpg')).toBe(
     JSON.parse(VERSION_1).photos['photos/leaf.jpg'],
   );
@@ -118,6 +117,6 @@ test('canceling the picker says nothing, and an empty file is refused', async ()
 
   userPicks('');
   await press('Restore from a file');
-  await find(ios ? /isn’t a Lawn Calculator backup/ : /couldn’t be opened/);
+  await screen.findByText(ios ? /isn’t a Lawn Calculator backup/ : /couldn’t be opened/);
   expect(disk.files.size).toBe(0);
 });

@@ -6,7 +6,7 @@ import { Text } from '../../components/ui/Text';
 import { plural } from '../../utils/base/text';
 import type { RestorePreview } from '../../utils/store/backup/preview';
 import { useFormat } from '../../utils/store/records/profile';
-import { flawWords, restoreWords } from './backupWords';
+import { countLines, flawWords, restoreWords } from './backupWords';
 
 export type RestoreChoice = 'everything' | 'missingPhotos' | 'nothing';
 
@@ -29,6 +29,7 @@ export function RestoreSheet({ preview, onChoose }: RestoreQuestion): ReactEleme
         </>
       }
     >
+      <Text>{restoreWords(preview)}</Text>
       {flawWords(preview).map(text => (
         <Notice key={text} tone="caution" text={text} />
       ))}
@@ -44,7 +45,7 @@ export function RestoreSheet({ preview, onChoose }: RestoreQuestion): ReactEleme
           />
         </Notice>
       )}
-      <Text>{restoreWords(preview, format)}</Text>
+      <Text>{countLines(preview, 'in the file', format)}</Text>
     </Sheet>
   );
 }

@@ -15,7 +15,7 @@ function counted(count: number, type: RecordType): string {
   return plural(count, RECORDS[type].label.one, RECORDS[type].label.many);
 }
 
-function countLines({ counts, synced }: Preview, where: string, format: Format): string {
+export function countLines({ counts, synced }: Preview, where: string, format: Format): string {
   const lines = counts.map(({ type, incoming, now }) => {
     // "pH" keeps its small p.
     const label = RECORDS[type].label.many.replace(/^[a-z]+\b/, capital);
@@ -24,12 +24,9 @@ function countLines({ counts, synced }: Preview, where: string, format: Format):
   return [...lines, ...(synced ? [] : ['', NOT_SYNCED])].join('\n');
 }
 
-export function restoreWords(preview: RestorePreview, format: Format): string {
-  const day = formatDay(deviceDay(Date.parse(preview.createdAt)));
-  return [
-    `The backup of ${day} replaces your records and settings, on all your devices.`,
-    countLines(preview, 'in the file', format),
-  ].join('\n\n');
+export function restoreWords({ createdAt }: RestorePreview): string {
+  const day = formatDay(deviceDay(Date.parse(createdAt)));
+  return `The backup of ${day} replaces your records and settings, on all your devices.`;
 }
 
 export function undoWords(preview: Preview, format: Format): string {

@@ -12,10 +12,6 @@ export async function shareTextFile(name: string, type: string, text: string): P
   return offer(await writeOutgoing(name, text, 'utf8'), type);
 }
 
-export async function shareFile(name: string, type: string, text: string): Promise<void> {
-  await shareTextFile(name, type, text);
-}
-
 /** The same for a file that `write` makes a piece at a time. */
 export async function shareLargeFile(
   name: string,

@@ -13,10 +13,6 @@ function download(name: string, file: Blob): boolean {
 export const shareTextFile: typeof Native.shareTextFile = async (name, type, text) =>
   download(name, new Blob([text], { type }));
 
-export const shareFile: typeof Native.shareFile = async (name, type, text) => {
-  await shareTextFile(name, type, text);
-};
-
 export const shareLargeFile: typeof Native.shareLargeFile = async (name, type, write) => {
   // A blob's bytes leave the page's memory, and the browser moves them to disk as it needs to.
   const blobs: Blob[] = [];

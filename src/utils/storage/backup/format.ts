@@ -25,22 +25,32 @@ export const fromNewerApp = (): Error =>
   new Error('This backup is from a newer app. Update the app to restore it.');
 export const damaged = (how: string): Error => new Error(`This backup is damaged: ${how}.`);
 
-const headSchema = z.object({ app: z.literal(APP), version: z.int().positive() });
+/** The words for the keys at the top of either version. */
+const PARTS: Record<PropertyKey, string> = {
+  version: 'version number',
+  createdAt: 'date',
+  records: 'records',
+  photos: 'photos',
+  checksums: 'list of contents',
+};
+
+function parseParts<Parts>(json: unknown, schema: z.ZodType<Parts>): Parts {
+  const parts = schema.safeParse(json);
+  if (!parts.success) {
+    throw damaged(`its ${PARTS[parts.error.issues[0]!.path[0]!]} can’t be read`);
+  }
+  return parts.data;
+}
 
 /** Checks whose file it is and its version, and only then the rest, which a newer app may change. */
 export function parseContents<Contents>(json: unknown, schema: z.ZodType<Contents>): Contents {
-  const head = headSchema.safeParse(json);
-  if (!head.success) {
+  if (!z.object({ app: z.literal(APP) }).safeParse(json).success) {
     throw notABackup();
   }
-  if (head.data.version > VERSION) {
+  if (parseParts(json, z.object({ version: z.int().positive() })).version > VERSION) {
     throw fromNewerApp();
   }
-  const contents = schema.safeParse(json);
-  if (!contents.success) {
-    throw damaged('part of it is missing');
-  }
-  return contents.data;
+  return parseParts(json, schema);
 }
 
 /** Undefined if it isn't JSON. */

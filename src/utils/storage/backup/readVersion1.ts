@@ -41,9 +41,13 @@ export async function readVersion1(file: ReadableFile): Promise<Backup> {
     throw notABackup();
   }
   const text = await textOf(file);
+  // Other encodings leave these marks when they are read as UTF-8. The app itself wrote neither.
+  if (/[\0\ufffd]/.test(text) && text.replaceAll('\0', '').includes(APP)) {
+    throw damaged('it isn’t UTF-8 text. If you saved it from an editor, save it again as UTF-8');
+  }
   const json = parseJson(text);
   if (json === undefined && text.includes(APP)) {
-    throw damaged('it is cut short or was changed');
+    throw damaged('it is cut short, or an edit broke its JSON format');
   }
   const contents = parseContents(json, contentsSchema);
   // Every list was always written. Reading a lost one as empty would erase those records.

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {
+  descriptionOf,
   isRecordType,
   RECORDS,
   referencesOf,
@@ -26,7 +27,9 @@ export function wordsFor(type: RecordType, data: Data): string {
   if (called) {
     return `the ${one} “${called}”`;
   }
-  return date ? `the ${one} of ${formatDay(date)}` : `one ${one}`;
+  return date
+    ? `the ${one} of ${formatDay(date)}`
+    : `${RECORDS[type].onlyId ? 'the' : 'one'} ${one}`;
 }
 
 /** A list from a backup file as records of that type. Throws at the first that isn't one. */
@@ -41,7 +44,11 @@ export function checkRecords(type: string, json: unknown): RecordChange[] {
   return list.map(data => {
     const checked = checkNewRecord(type, type === 'profile' ? { ...data, id: 'owner' } : data);
     if (checked.fields) {
-      throw damaged(`${wordsFor(type, data)} has a missing or impossible value`);
+      const [field = ''] = Object.keys(checked.fields)[0]!.split('.');
+      const label = descriptionOf(type).fieldLabels[field];
+      throw damaged(
+        `${label ? `“${label}”` : 'a value'} is missing or wrong in ${wordsFor(type, data)}`,
+      );
     }
     return { type, data: checked.data } as RecordChange;
   });

@@ -22,20 +22,23 @@ test('re-saved with a byte-order mark, indents, accents and other line ends, it 
 
 test.each([
   ['cut short', VERSION_1.slice(0, -20)],
+  ['save it again as UTF-8', Buffer.from(`\ufeff${VERSION_1}`, 'utf16le')],
+  ['save it again as UTF-8', Buffer.from(VERSION_1.replace('\\u00e9', 'é'), 'latin1')],
+  ['its date can’t be read', JSON.stringify({ ...SAVED, createdAt: 'Monday' })],
   ['isn’t a Lawn Calculator backup', ''],
   ['isn’t a Lawn Calculator backup', 'Date,Product\n'],
   ['isn’t a Lawn Calculator backup', '{"name":"package"}'],
   ['from a newer app', JSON.stringify({ ...SAVED, version: 3 })],
   ['from a newer app', withRecords({ mowing: [] })],
-  ['the zone “Front” has a missing or impossible value', VERSION_1.replace(':5000', ':-1')],
-  ['the pH reading of Mar 10, 2026 has a missing', VERSION_1.replace('"ph":6.4', '"ph":64')],
+  ['“Area” is missing or wrong in the zone “Front”', VERSION_1.replace(':5000', ':-1')],
+  ['wrong in the pH reading of Mar 10, 2026', VERSION_1.replace('"ph":6.4', '"ph":64')],
   ['its list of products can’t be read', withRecords({ product: undefined })],
   [
     'the log entry of Apr 1, 2026 repeats another',
     withRecords({ application: Array(2).fill(SAVED.records.application[0]) }),
   ],
   ['the tree photo of Jun 1, 2026 was changed', VERSION_1.replace('SkZJRg', 'SkZJR')],
-  ['the tree photo of Jun 1, 2026 has a missing', VERSION_1.replaceAll('photos/leaf', '../leaf')],
+  ['wrong in the tree photo of Jun 1, 2026', VERSION_1.replaceAll('photos/leaf', '../leaf')],
 ])('a refusal says %j', async (cause, text) => {
   await expect(openBackup(text)).rejects.toThrow(cause);
 });
