@@ -16,7 +16,7 @@ const environment = z.object({
   OPEN_METEO_URL: origin.optional(),
   OPEN_METEO_ARCHIVE_URL: origin.optional(),
   OPEN_METEO_KEY: z.string().optional(),
-  PLANTNET_URL: origin.optional(),
+  PLANTNET_URL: origin.default('https://my-api.plantnet.org'),
   PLANTNET_KEY: z.string().optional(),
 });
 

@@ -1,10 +1,9 @@
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
-import { databaseDown, diskFull } from './failures';
+import { databaseDown, DISK_FULL, diskFull } from './failures';
 
 // PostgreSQL's error codes. Class 08 is a lost connection, 53 a lack of resources, 57 a shutdown.
 const OUTAGE = /^(08|53|57)/;
-const DISK_FULL = '53100';
 
 type Failure = Error & { code?: string };
 

@@ -26,7 +26,7 @@ async function photoOf(request: FastifyRequest): Promise<Blob> {
 }
 
 export const treeRoutes: FastifyPluginAsync<Settings> = async (app, settings) => {
-  const { demo, PLANTNET_KEY, PLANTNET_URL = 'https://my-api.plantnet.org' } = settings;
+  const { demo, PLANTNET_KEY, PLANTNET_URL } = settings;
   const identify = demo
     ? sample
     : PLANTNET_KEY && plantNet(PLANTNET_URL, PLANTNET_KEY, problem => app.log.warn(problem));
