@@ -1,5 +1,5 @@
-import { fill, result, tab } from './support/fields';
-import { expect, test } from './support/fixtures';
+import { fill, press, result, tab } from './support/fields';
+import { expect, signIn, test } from './support/fixtures';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -23,6 +23,26 @@ test('the browser build can be installed, and then opens with no network', async
 
 test.describe('with no service worker, as over plain http', () => {
   test.use({ serviceWorkers: 'block' });
+
+  test('in a tab left open through a release, “Try again” finds the new code', async ({
+    app,
+    context,
+  }) => {
+    // A page of its own, since React reports the missing file on the console.
+    const page = await context.newPage();
+    await signIn(page, app);
+    await page.route('**/PasswordEditScreen-*', route => route.fulfill({ status: 404 }));
+    await page.getByRole('button', { name: 'Set a password' }).click();
+    await expect(page.getByText('This screen didn’t open')).toBeVisible();
+
+    // Only a page that is loaded anew knows the file's new name.
+    await page.route('**/settings/password', async route => {
+      await page.unroute('**/PasswordEditScreen-*');
+      await route.continue();
+    });
+    await press(page, 'Try again');
+    await expect(page.getByLabel('New password')).toBeVisible();
+  });
 
   test('a tab opens for the first time after the network has gone', async ({
     app,

@@ -1,5 +1,6 @@
 import React, { Component, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { reloadApp } from '../../utils/device/reload';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { space, themedStyles } from './theme';
@@ -16,7 +17,7 @@ interface Props {
 export function ErrorScreen({ title, text, action, onPress, children }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView role="main" style={styles.ground} contentContainerStyle={styles.centred}>
+    <ScrollView role="main" style={styles.ground} contentContainerStyle={styles.centered}>
       <EmptyState icon="alert-circle-outline" title={title} text={text}>
         <Button kind="main" label={action} onPress={onPress} />
         {children}
@@ -33,6 +34,12 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { error?: 
     return { error };
   }
 
+  /** A tab left open through a release asks for code that the server no longer has. */
+  private async tryAgain(): Promise<void> {
+    await reloadApp();
+    this.setState({ error: undefined });
+  }
+
   render(): ReactNode {
     const { error } = this.state;
     return error ? (
@@ -40,7 +47,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { error?: 
         title="This screen didn’t open"
         text={`Your records are safe. ${error.message}`}
         action="Try again"
-        onPress={() => this.setState({ error: undefined })}
+        onPress={() => this.tryAgain()}
       />
     ) : (
       this.props.children
@@ -50,5 +57,5 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { error?: 
 
 const useStyles = themedStyles(colors => ({
   ground: { backgroundColor: colors.ground },
-  centred: { flexGrow: 1, justifyContent: 'center', padding: space.xl },
+  centered: { flexGrow: 1, justifyContent: 'center', padding: space.xl },
 }));
