@@ -8,11 +8,11 @@ import { signOut, start } from '../utils/store/session/account';
 import { useSession } from '../utils/store/session/selectors';
 import { GuestTabs } from './GuestTabs';
 import { GUEST_LINKING, LINKING } from './linking';
+import { MagicLinks } from './MagicLinks';
 import { Navigator } from './Navigator';
 import { onDemand } from './onDemand';
 import { GUEST_ROUTES, STACKED_ROUTES } from './routes';
 import { Tabs } from './Tabs';
-import { useStartAndMagicLinks } from './useMagicLinks';
 
 const SignIn = onDemand(
   'Lawn Calculator',
@@ -41,14 +41,13 @@ function SignedIn(): ReactElement {
   );
 }
 
-/** The gate: Sign in, Onboarding on the first run, and then Home or the link that was opened. */
-export function RootNavigator(): ReactNode {
+/** Sign in, Onboarding on the first run, and then Home or the link that was opened. */
+function Gate(): ReactNode {
   const dispatch = useAppDispatch();
   const session = useSession();
-  const checkingLink = useStartAndMagicLinks();
 
   const restart = (): void => void dispatch(start());
-  switch (checkingLink ? 'starting' : session.status) {
+  switch (session.status) {
     case 'starting':
       return null;
     case 'signedOut':
@@ -70,7 +69,7 @@ export function RootNavigator(): ReactNode {
       return (
         <ErrorScreen
           title="Your records can’t be read"
-          text={`Nothing has been changed. ${'reason' in session && session.reason}`}
+          text={`Nothing has been changed. ${session.reason}`}
           action="Try again"
           onPress={restart}
         >
@@ -78,4 +77,12 @@ export function RootNavigator(): ReactNode {
         </ErrorScreen>
       );
   }
+}
+
+export function RootNavigator(): ReactElement {
+  return (
+    <MagicLinks>
+      <Gate />
+    </MagicLinks>
+  );
 }

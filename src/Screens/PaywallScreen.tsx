@@ -1,6 +1,7 @@
-import React, { useEffect, useState, type ReactElement } from 'react';
+import React, { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../components/ui/Button';
+import { useConfirm } from '../components/ui/Confirm';
 import { Section } from '../components/ui/Layout';
 import { ListRow } from '../components/ui/ListRow';
 import { Notice } from '../components/ui/Notice';
@@ -11,8 +12,9 @@ import type { BillingStatus, Plan } from '../types/billing';
 import { deviceDay, formatDay } from '../utils/base/dates';
 import { TRIAL } from '../utils/store/billing/localBilling';
 import { useBillingStatus } from '../utils/store/billing/proAccess';
+import { checkForDemo, loadPlans, purchase, restorePurchases } from '../utils/store/billing/slice';
+import { useAppDispatch, useAppSelector } from '../utils/store/hooks';
 import { useFormat } from '../utils/store/records/profile';
-import { useBilling } from './PaywallBilling';
 
 const FEATURES = [
   ['clipboard-text', 'Log and reminders', 'What went down, and when it is due again'],
@@ -32,15 +34,33 @@ function statusWords({ state, proUntil }: BillingStatus): string {
 
 export function PaywallScreen(): ReactElement {
   const format = useFormat();
-  const billing = useBilling();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
   const status = useBillingStatus();
   const attempt = useAttempt();
   const toast = useToast();
-  const [plans, setPlans] = useState<Plan[]>([]);
-  useEffect(() => void billing.getPlans().then(setPlans), [billing, status.proUntil]);
+  const { demo, plans, buying } = useAppSelector(state => state.billing);
+  useEffect(() => void dispatch(checkForDemo()), [dispatch]);
+  useEffect(() => void dispatch(loadPlans()), [dispatch, demo, status.proUntil]);
 
+  const approve = (plan: Plan): Promise<boolean> =>
+    confirm({
+      title: 'Sandbox purchase',
+      text: `${plan.name}, ${format.money(plan.price)}. No money is taken.`,
+      confirm: 'Buy',
+    });
+  const buy = async (planId: string): Promise<void> => {
+    const outcome = await dispatch(purchase({ planId, approve }));
+    if (purchase.fulfilled.match(outcome)) {
+      if (planId === TRIAL.id && outcome.payload.state === 'lapsed') {
+        toast('This account has already had Pro, so it has no free trial left.');
+      }
+    } else if (!outcome.meta.condition) {
+      toast(outcome.error.message ?? 'The purchase didn’t go through.');
+    }
+  };
   const restore = async (): Promise<void> => {
-    const restored = await billing.restore();
+    const restored = await dispatch(restorePurchases()).unwrap();
     toast(
       restored.state === 'lapsed' ? 'This account has no running purchase.' : statusWords(restored),
     );
@@ -74,7 +94,8 @@ export function PaywallScreen(): ReactElement {
                   ? `${plan.name}: ${format.money(plan.price)}`
                   : plan.name
             }
-            onPress={() => attempt(() => billing.startPurchase(plan.id))}
+            busy={buying === plan.id}
+            onPress={() => buy(plan.id)}
           />
         ))}
         <Notice tone="water" text="This is a sandbox. No money is taken, and nothing renews." />

@@ -9,11 +9,12 @@ import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
 import { addressSchema, signInSchema, signUpSchema } from '../types/auth';
 import { fieldsOf } from '../types/records/check';
-import { askForLink, isServerReachable, signInWithPassword } from '../utils/api/auth';
+import { askForLink, readHealth, signInWithPassword } from '../utils/api/auth';
 import type { ApiFailure } from '../utils/api/client';
 import { useAppDispatch } from '../utils/store/hooks';
 import { enter, enterAsGuest } from '../utils/store/session/account';
 import { useSession } from '../utils/store/session/selectors';
+import { SignInStoredAccounts } from './SignInStoredAccounts';
 
 const SENT = {
   mail: 'Check your e-mail. The link works once, for 15 minutes.',
@@ -23,6 +24,13 @@ const SENT = {
 
 type Way = 'signin' | 'signup' | 'link';
 
+function isServerWorking(): Promise<boolean> {
+  return readHealth().then(
+    () => true,
+    () => false,
+  );
+}
+
 export function SignInScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const session = useSession();
@@ -30,7 +38,7 @@ export function SignInScreen(): ReactElement {
   const [busy, setBusy] = useState<Way>();
   const [said, setSaid] = useState<{ tone: 'good' | 'danger'; text: string }>();
   const [reachable, setReachable] = useState(true);
-  useEffect(() => void isServerReachable().then(setReachable), []);
+  useEffect(() => void isServerWorking().then(setReachable), []);
 
   const showFields = (fields: Record<string, string>): void =>
     Object.entries(fields).forEach(([name, message]) =>
@@ -40,7 +48,7 @@ export function SignInScreen(): ReactElement {
   async function submit<Given>(
     way: Way,
     schema: z.ZodType<Given>,
-    send: (given: Given) => Promise<void>,
+    send: (given: Given) => Promise<unknown>,
   ): Promise<void> {
     form.clearErrors();
     setSaid(undefined);
@@ -50,7 +58,12 @@ export function SignInScreen(): ReactElement {
     }
     setBusy(way);
     await send(given.data).catch((failure: ApiFailure) => {
-      setReachable(failure.kind !== 'unreachable' && failure.kind !== 'server');
+      // A server that only lacks mail, or is busy, can still be reached.
+      if (failure.kind === 'server') {
+        void isServerWorking().then(setReachable);
+      } else {
+        setReachable(failure.kind !== 'unreachable');
+      }
       return failure.fields
         ? showFields(failure.fields)
         : setSaid({ tone: 'danger', text: failure.message });
@@ -59,7 +72,7 @@ export function SignInScreen(): ReactElement {
   }
   const withPassword = (way: 'signin' | 'signup'): Promise<void> =>
     submit(way, way === 'signin' ? signInSchema : signUpSchema, async given =>
-      dispatch(enter(await signInWithPassword(way, given))),
+      dispatch(enter(await signInWithPassword(way, given))).unwrap(),
     );
   const withLink = (): Promise<void> =>
     submit('link', addressSchema, async ({ email }) =>
@@ -136,6 +149,7 @@ export function SignInScreen(): ReactElement {
           in Settings.
         </Text>
       </Stack>
+      <SignInStoredAccounts />
     </Screen>
   );
 }

@@ -41,3 +41,10 @@ export type SignedIn = z.infer<typeof signedInSchema>;
 
 export const linkSentSchema = z.object({ delivery: z.enum(['mail', 'console']) });
 export type LinkSent = z.infer<typeof linkSentSchema>;
+
+export type Session =
+  /** `guest` is the calculator alone, with no account. `elsewhere` is in another browser tab. */
+  | { status: 'starting' | 'guest' | 'elsewhere' }
+  | { status: 'signedOut'; notice?: string }
+  | { status: 'unreadable'; reason: string }
+  | { status: 'signedIn'; userId: string; email: string };

@@ -16,7 +16,11 @@ export function ZipEditScreen(): ReactElement {
   const save = async (edited: Profile): Promise<boolean> => {
     const place = await placeOrAskAgain(edited.zip, form.setError);
     if (place) {
-      await write({ type: 'profile', data: { ...edited, lat: place.lat, lon: place.lon } });
+      await write({
+        type: 'profile',
+        data: { ...edited, lat: place.lat, lon: place.lon },
+        from: profile,
+      });
     }
     return place !== null;
   };

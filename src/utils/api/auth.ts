@@ -1,7 +1,15 @@
 import * as z from 'zod';
-import { linkSentSchema, signedInSchema, type LinkSent, type SignedIn } from '../../types/auth';
+import { healthSchema, type Health } from '../../types/api';
+import {
+  linkDetailsSchema,
+  linkSentSchema,
+  signedInSchema,
+  type LinkDetails,
+  type LinkSent,
+  type SignedIn,
+} from '../../types/auth';
 import { placeSchema, type Place } from '../../types/place';
-import { bearer, callApi } from './client';
+import { bearer, callApi, type ApiFailure } from './client';
 
 const NO_REPLY = z.unknown();
 
@@ -22,12 +30,24 @@ export function askForLink(email: string): Promise<LinkSent> {
   );
 }
 
-/** Sent with the device's own token, which tells the server that the account is already this user's. */
-export function redeemLink(token: string): Promise<SignedIn> {
+// These two go with the device's own token, which tells the server that the account is already this user's.
+
+export function checkLink(token: string): Promise<LinkDetails> {
   return callApi(
-    { url: '/auth/magic-link/verify', method: 'POST', data: { token } },
+    { url: '/auth/magic-link/check', method: 'POST', data: { token } },
+    linkDetailsSchema,
+  );
+}
+
+export function redeemLink(token: string, password?: string): Promise<SignedIn> {
+  return callApi(
+    { url: '/auth/magic-link/verify', method: 'POST', data: { token, password } },
     signedInSchema,
   );
+}
+
+export function linkPathOf(token: string): string {
+  return `sign-in#token=${token}`;
 }
 
 export function linkTokenIn(url: string): string | undefined {
@@ -38,23 +58,29 @@ export async function setPassword(password: string): Promise<void> {
   await callApi({ url: '/auth/password', method: 'PUT', data: { password } }, NO_REPLY);
 }
 
-/** Offline it can't be told, and the token then expires unused. */
-export function revoke(token: string): void {
-  callApi(
-    { url: '/auth/signout', method: 'POST', data: {}, headers: bearer(token) },
-    NO_REPLY,
-  ).catch(() => {});
+/** Resolves once the token is of no more use, which it may already have been. */
+export async function revoke(token: string): Promise<{ accountDeleted: boolean }> {
+  try {
+    await callApi(
+      { url: '/auth/signout', method: 'POST', data: {}, headers: bearer(token) },
+      NO_REPLY,
+    );
+    return { accountDeleted: false };
+  } catch (error) {
+    const { status } = error as ApiFailure;
+    if (status !== 401 && status !== 410) {
+      throw error;
+    }
+    return { accountDeleted: status === 410 };
+  }
 }
 
 export async function deleteOnServer(): Promise<void> {
   await callApi({ url: '/account', method: 'DELETE' }, NO_REPLY);
 }
 
-export function isServerReachable(): Promise<boolean> {
-  return callApi({ url: '/health', headers: NO_TOKEN }, NO_REPLY).then(
-    () => true,
-    () => false,
-  );
+export function readHealth(): Promise<Health> {
+  return callApi({ url: '/health', headers: NO_TOKEN }, healthSchema);
 }
 
 export function findPlace(zip: string): Promise<Place> {

@@ -15,10 +15,6 @@ export class ApiFailure extends Error {
   ) {
     super(message);
   }
-
-  get worthRetrying(): boolean {
-    return this.kind !== 'refused' || this.status === 429;
-  }
 }
 
 function failureOf(error: unknown): ApiFailure {
@@ -31,6 +27,10 @@ function failureOf(error: unknown): ApiFailure {
   const { status, data } = error.response;
   const reply = errorReplySchema.safeParse(data).data;
   const message = reply?.message ?? `The server answered with an error (${status}).`;
+  // A 410 wipes the device, so it is believed only from our own server, and not from a proxy's page.
+  if (status === 410 && !reply) {
+    return new ApiFailure('server', message);
+  }
   return new ApiFailure(status >= 500 ? 'server' : 'refused', message, status, reply?.fields);
 }
 

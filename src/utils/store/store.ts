@@ -9,16 +9,18 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { DeviceRecords } from '../storage/DeviceRecords';
+import { billingReducer } from './billing/slice';
 import { addCalculatorListeners } from './calculator/listeners';
 import { addPersistedListeners, persistedReducer } from './persistedStorage';
 import { recordsReducer } from './records/reducer';
 import { addSyncListeners, syncReducer } from './records/sync';
-import { sessionSlice } from './session/slice';
+import { addSessionListeners, sessionReducer } from './session/slice';
 import { weatherReducer } from './weather/request';
 import { addYearListeners } from './year/myYear';
 
 const reducer = combineReducers({
-  session: sessionSlice.reducer,
+  session: sessionReducer,
+  billing: billingReducer,
   records: recordsReducer,
   sync: syncReducer,
   persisted: persistedReducer,
@@ -40,6 +42,7 @@ export function createStore(): AppStore {
   const running: Running = { account: null };
   const listeners = createListenerMiddleware<AppState, AppDispatch, Running>({ extra: running });
   addPersistedListeners(listeners.startListening);
+  addSessionListeners(listeners.startListening);
   addSyncListeners(listeners.startListening);
   addCalculatorListeners(listeners.startListening);
   addYearListeners(listeners.startListening);

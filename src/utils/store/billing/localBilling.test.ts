@@ -13,7 +13,7 @@ function sandbox() {
     now: () => world.now,
     read: () => world.held,
     write: async entitlement => void (world.held = entitlement),
-    pull: async () => void (world.held = world.elsewhere),
+    pull: async () => void (world.held = world.elsewhere ?? world.held),
     approve: async () => world.approves,
   });
   return { world, billing };

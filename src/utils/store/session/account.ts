@@ -1,120 +1,114 @@
-import { credentialsSchema, type Credentials, type SignedIn } from '../../../types/auth';
-import { deleteOnServer, revoke } from '../../api/auth';
+import type { Credentials, Session, SignedIn } from '../../../types/auth';
+import { deleteOnServer } from '../../api/auth';
 import { actAs } from '../../api/client';
-import { removeFilesOf } from '../../device/files';
-import { readSecret, writeSecret } from '../../device/keychain';
 import { claimWindow } from '../../device/onlyWindow';
-import { storage } from '../../device/storage';
-import { keysUnder } from '../../storage/Pages';
+import { createAppAsyncThunk } from '../hooks';
 import { cancelNotifications } from '../notifications/schedule';
 import { closeAccount, openAccount, openGuest } from '../records/open';
-import { accountOf } from '../records/write';
-import type { AppThunk } from '../store';
-import { sessionSlice, type Session } from './slice';
+import type { AppDispatch } from '../store';
+import { addSignedOut, readCredentials, saveCredentials } from './credentials';
+import { selectAccountId } from './selectors';
+import { removeFromDevice } from './signedOut';
 
-// Opening and closing accounts. Closing never removes records; only deletion does.
+// The ways into and out of an account. Each resolves to the session that follows it.
 
-const { changed } = sessionSlice.actions;
-
-function close(next: Session): AppThunk<Promise<void>> {
-  return async dispatch => {
-    actAs(null);
-    dispatch(changed({ status: 'starting' }));
-    await dispatch(closeAccount());
-    dispatch(changed(next));
-  };
+interface SignOut {
+  removeRecords?: boolean;
+  /** Why, where the user didn't ask for it. */
+  notice?: string;
 }
 
-function leave(notice?: string): AppThunk<Promise<void>> {
-  return async dispatch => {
-    await dispatch(close({ status: 'signedOut', notice }));
-    await writeSecret(null);
-    await cancelNotifications();
-  };
+const EXPIRED: SignOut = { notice: 'Sign in again. Your records are safe on this device.' };
+const DELETED: SignOut = {
+  removeRecords: true,
+  notice: 'The account and everything in it has been deleted.',
+};
+
+async function close(dispatch: AppDispatch): Promise<void> {
+  actAs(null);
+  await dispatch(closeAccount());
 }
 
-/** The token goes last: if this is interrupted, the server's 410 starts it again. */
-function wipe(accountId: string): AppThunk<Promise<void>> {
-  return async dispatch => {
-    await dispatch(close({ status: 'starting' }));
-    await removeFilesOf(accountId);
-    await storage.removeMany(await keysUnder(storage, `${accountId}/`));
-    await dispatch(leave('The account and everything in it has been deleted.'));
-  };
-}
-
-function open(
+async function open(
+  dispatch: AppDispatch,
   { token, userId, email }: Credentials,
   profile?: SignedIn['profile'],
-): AppThunk<Promise<void>> {
-  return async dispatch => {
-    try {
-      actAs({
-        token,
-        onEnded: status =>
-          void dispatch(
-            status === 410
-              ? wipe(userId)
-              : leave('Sign in again. Your records are safe on this device.'),
-          ),
-      });
-      await dispatch(openAccount({ userId, token, profile })).unwrap();
-      dispatch(changed({ status: 'signedIn', userId, email }));
-    } catch (error) {
-      await dispatch(close({ status: 'unreadable', reason: (error as Error).message }));
-    }
-  };
+): Promise<Session> {
+  actAs({ token, onEnded: status => void dispatch(signOut(status === 410 ? DELETED : EXPIRED)) });
+  try {
+    await dispatch(openAccount({ userId, token, profile })).unwrap();
+    return { status: 'signedIn', userId, email };
+  } catch (error) {
+    await close(dispatch);
+    return { status: 'unreadable', reason: (error as Error).message };
+  }
 }
+
+export const yieldToOtherTab = createAppAsyncThunk(
+  'session/yieldToOtherTab',
+  async (_, { dispatch }): Promise<Session> => {
+    await close(dispatch);
+    return { status: 'elsewhere' };
+  },
+);
 
 /** Opens the saved sign-in, with no network. */
-export function start(): AppThunk<Promise<void>> {
-  return async dispatch => {
-    await dispatch(close({ status: 'starting' }));
-    try {
-      claimWindow(() => void dispatch(close({ status: 'elsewhere' })));
-      const secret = await readSecret();
-      await dispatch(
-        secret === null
-          ? close({ status: 'signedOut' })
-          : open(credentialsSchema.parse(JSON.parse(secret))),
-      );
-    } catch (error) {
-      dispatch(changed({ status: 'unreadable', reason: (error as Error).message }));
-    }
-  };
+export const start = createAppAsyncThunk(
+  'session/start',
+  async (_, { dispatch }): Promise<Session> => {
+    await close(dispatch);
+    claimWindow(() => void dispatch(yieldToOtherTab()));
+    const credentials = await readCredentials();
+    return credentials ? open(dispatch, credentials) : { status: 'signedOut' };
+  },
+);
+
+/** Puts the saved token on the list to be revoked. One that can't be read is left to expire. */
+async function retireCredentials(): Promise<void> {
+  const credentials = await readCredentials().catch(() => null);
+  if (credentials) {
+    await addSignedOut(credentials);
+  }
 }
 
-export function enter({ profile, ...credentials }: SignedIn): AppThunk<Promise<void>> {
-  return async (dispatch, _, { account: previous }) => {
-    await writeSecret(JSON.stringify(credentials));
-    await dispatch(close({ status: 'starting' }));
-    if (previous) {
-      revoke(previous.token);
-    }
-    await dispatch(open(credentials, profile));
-  };
-}
+export const enter = createAppAsyncThunk(
+  'session/enter',
+  async ({ profile, ...credentials }: SignedIn, { dispatch }): Promise<Session> => {
+    await retireCredentials();
+    await saveCredentials(credentials);
+    await close(dispatch);
+    return open(dispatch, credentials, profile);
+  },
+);
 
-export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, _, { account }) => {
-    await dispatch(leave());
-    if (account) {
-      revoke(account.token);
-    }
-  };
-}
-
-export function deleteAccount(): AppThunk<Promise<void>> {
-  return async (dispatch, _, running) => {
-    const { accountId } = accountOf(running).deviceRecords;
-    await deleteOnServer();
-    await dispatch(wipe(accountId));
-  };
-}
-
-export function enterAsGuest(): AppThunk<Promise<void>> {
-  return async dispatch => {
+export const enterAsGuest = createAppAsyncThunk(
+  'session/enterAsGuest',
+  async (_, { dispatch }): Promise<Session> => {
     await dispatch(openGuest()).unwrap();
-    dispatch(changed({ status: 'guest' }));
-  };
-}
+    return { status: 'guest' };
+  },
+);
+
+/** The token goes after the records, so that the server's 410 can finish an interrupted deletion. */
+export const signOut = createAppAsyncThunk(
+  'session/signOut',
+  async (how: SignOut | undefined, { dispatch, getState }): Promise<Session> => {
+    const userId = selectAccountId(getState());
+    await close(dispatch);
+    if (userId && how?.removeRecords) {
+      // If this fails, Sign in lists the records and offers it again.
+      await dispatch(removeFromDevice(userId));
+    }
+    await retireCredentials().finally(() => saveCredentials(null));
+    await cancelNotifications();
+    return { status: 'signedOut', notice: how?.notice };
+  },
+);
+
+export const deleteAccount = createAppAsyncThunk(
+  'session/deleteAccount',
+  async (_, { dispatch }): Promise<Session> => {
+    await deleteOnServer();
+    return dispatch(signOut(DELETED)).unwrap();
+  },
+);

@@ -1,6 +1,6 @@
+import type { Session } from '../../../types/auth';
 import { useAppSelector } from '../hooks';
 import type { AppState } from '../store';
-import type { Session } from './slice';
 
 export function useSession(): Session {
   return useAppSelector(state => state.session.now);
