@@ -23,10 +23,8 @@ export async function choosePhoto(): Promise<Taken> {
   // Below full quality, Android's picker has already redrawn it, keeping only the orientation,
   // which nitro-image would lose there.
   const ready = Platform.OS === 'android' && type === 'image/jpeg';
-  return {
-    kind: 'photo',
-    jpeg: ready
-      ? await readOnce(uri, 'base64')
-      : await shrinkToJpeg(await Images.loadFromFileAsync(uri)),
-  };
+  const redrawn = ready ? null : await shrinkToJpeg(await Images.loadFromFileAsync(uri));
+  // This also removes the picker's copy.
+  const asPicked = await readOnce(uri, 'base64');
+  return { kind: 'photo', jpeg: redrawn ?? asPicked };
 }
