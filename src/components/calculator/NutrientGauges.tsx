@@ -10,7 +10,7 @@ import { PALETTES, space, themedStyles } from '../ui/theme';
 
 export interface Delivered {
   total: Nutrients;
-  /** Each product's part, in the order of the theme's series colors. Null for a row that has none. */
+  /** Each row's part, or null for one that has none. A year has no parts, since no limit applies to it. */
   parts: readonly (Nutrients | null)[];
   /** Left blank on the label, so shown as unknown and not as 0. */
   unstated?: readonly Nutrient[];
@@ -61,7 +61,7 @@ export function NutrientGauges({ total, parts, unstated }: Delivered): ReactElem
                 {` ${NUTRIENT_NAMES[nutrient]} `}
               </PanelText>
             </PanelText>
-            {major && <Gauge nutrient={major} parts={parts} />}
+            {major && parts.length > 0 && <Gauge nutrient={major} parts={parts} />}
           </View>
         );
       })}

@@ -113,7 +113,7 @@ export function warningWords(warning: Warning, material: Material, format: Forma
       const text = `With a rate per gallon, the water sets the dose: ${formatCarrier(warning.carrierGalPer1k, format)} puts down ${rate(warning.per1k)}.`;
       return material.pesticide
         ? caution(
-            'The water sets the dose',
+            `${rate(warning.per1k)}, set by water`,
             `${text} Spray only as much as the label says for the area.`,
           )
         : note(text);

@@ -95,7 +95,13 @@ function StartField({
         hint={hint}
         error={errors.target}
       />
-      {field === 'lime' && <CceField draft={draft} edit={edit} errors={errors} />}
+      {field === 'lime' && (
+        <CceField
+          draft={draft}
+          edit={change => update(old => ({ ...change(old), start: 'lime' }))}
+          errors={errors}
+        />
+      )}
     </>
   );
 }

@@ -29,6 +29,17 @@ test.each([
 });
 
 test.each([
+  ['oz', true, 2 / 16],
+  ['gal', false, 2 * 128],
+])('rates that were saved in %s keep their size', (rateUnit, dry, amount) => {
+  const record = { ...saved({ dry }), rateUnit, defaultRatePer1k: 2, yearlyMaxPer1k: 2 };
+  expect(recordOf(valuesOf(record), 'id')).toMatchObject({
+    defaultRatePer1k: amount,
+    yearlyMaxPer1k: amount,
+  });
+});
+
+test.each([
   ['rate', { rate: entry('4', null) }],
   ['name', { name: ' ' }],
   ['analysis', { category: 'fertilizer' }],

@@ -7,8 +7,10 @@ import { PanelText } from '../../components/ui/PanelText';
 import { Screen } from '../../components/ui/Screen';
 import { useNavigate } from '../../components/useNavigate';
 import type { Zone } from '../../types/records/zone';
-import { persistedArea } from '../../utils/store/calculator/drafts';
+import { persistedMode } from '../../utils/store/calculator/drafts';
 import { measureDrafts, persistedShapes } from '../../utils/store/calculator/shapes';
+import { shownAreas } from '../../utils/store/calculator/worksheets';
+import { useAppSelector } from '../../utils/store/hooks';
 import { usePersisted, useSetPersisted } from '../../utils/store/persisted';
 import { useFormat, useProfile } from '../../utils/store/records/profile';
 import { entryOf } from '../../utils/units/entries';
@@ -19,7 +21,7 @@ export function MeasureAreaScreen(): ReactElement {
   const format = useFormat();
   const hasAccount = useProfile() !== undefined;
   const [shapes, update] = usePersisted(persistedShapes);
-  const setArea = useSetPersisted(persistedArea);
+  const setArea = useSetPersisted(shownAreas[useAppSelector(persistedMode.select)]);
   const [naming, setNaming] = useState(false);
 
   const measurement = measureDrafts(shapes);

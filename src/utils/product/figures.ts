@@ -24,11 +24,11 @@ import { readableAmountUnit } from './fieldUnits';
 import {
   blankRate,
   inLabelUnit,
-  isSavedInSpoons,
   labelRateEntry,
   rateFromRecord,
   rateInLink,
   rateToRecord,
+  savedRateEntry,
   savedRateFromRecord,
 } from './labelRate';
 import {
@@ -158,7 +158,7 @@ export const FIGURES = {
   yearlyMax: {
     blank: kind => yearlyMaxEntry(kind),
     fromRecord: product =>
-      yearlyMaxEntry(product, product.yearlyMaxPer1k, isSavedInSpoons(product)),
+      savedRateEntry(product, product.yearlyMaxPer1k) ?? yearlyMaxEntry(product),
     toRecord: draft => ({ yearlyMaxPer1k: yearlyMaxAmount(draft) ?? undefined }),
     fromLink: (params, kind) =>
       yearlyMaxEntry(kind, linkNumber(params, 'max'), linkFlag(params, 'spoons')),

@@ -53,20 +53,25 @@ function written(kind: ProductKind, entry: Entry): WrittenRate {
   };
 }
 
-export function isSavedInSpoons(product: ProductLabel): boolean {
-  return product.form === 'liquid' && isDry(product) && !isWeight(product.rateUnit);
+/** One of a record's rates. Null too where `rateUnit` measures the wrong thing, such as lb of a liquid. */
+export function savedRateEntry(
+  product: ProductLabel,
+  amount: number | null | undefined,
+  perGallon = false,
+): Entry | null {
+  const amountUnit = product.rateUnit;
+  const spooned = product.form === 'liquid' && isDry(product) && !isWeight(amountUnit);
+  return amount && (spooned || isWeight(amountUnit) === isDry(product))
+    ? rateEntry(product, storedAmount({ amount, amountUnit }), { perGallon, spooned })
+    : null;
 }
 
 export function rateFromRecord(product: ProductLabel & ProductKind): Entry {
-  const spooned = isSavedInSpoons(product);
-  const fits = spooned || isWeight(product.rateUnit) === isDry(product);
-  const amount = product.ratePerGal ?? product.defaultRatePer1k;
-  return amount && fits
-    ? rateEntry(product, storedAmount({ amount, amountUnit: product.rateUnit }), {
-        perGallon: Boolean(product.ratePerGal),
-        spooned,
-      })
-    : blankRate(product);
+  return (
+    savedRateEntry(product, product.ratePerGal, true) ??
+    savedRateEntry(product, product.defaultRatePer1k) ??
+    blankRate(product)
+  );
 }
 
 /** A label that gives no rate still caps the dose by what its bag covers. */

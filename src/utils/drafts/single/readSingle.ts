@@ -31,7 +31,8 @@ export function typedStartOf(draft: SingleDraft): 'n' | 'lime' | 'rate' {
   if (isFilledIn(draft.rate) || isPesticide(draft)) {
     return 'rate';
   }
-  return draft.cce !== '' ? 'lime' : startsFor(draft).includes('n') ? 'n' : 'rate';
+  // Only a picked lime, or the field for its CCE would leave the fold at the first digit typed.
+  return typeof draft.cce === 'number' ? 'lime' : startsFor(draft).includes('n') ? 'n' : 'rate';
 }
 
 /** The user's own choice, then a typed rate, then the bag's rate, and last the usual target. */
