@@ -17,7 +17,7 @@ export function StorageNotices(): ReactElement {
       {unreadable && (
         <Notice
           tone="caution"
-          text={`Your saved ${unreadable.label} can’t be read, so check the figures before you use them. The old copy stays on this device until you type over it. Your records are safe.`}
+          text={`Your saved ${unreadable.label} can’t be read, so you’ll need to enter it again. The old copy stays on this device until you type over it. Your records are safe.`}
         >
           <Button
             kind="plain"

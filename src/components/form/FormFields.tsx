@@ -11,9 +11,7 @@ import { TextField } from '../fields/TextField';
 type Bound<Props> = Omit<Props, 'value' | 'onChange'> & { name: string };
 
 /** Ties a field to the form around it, by name. */
-export function bind<Props extends object>(
-  Field: ComponentType<Props>,
-): ComponentType<Bound<Props>> {
+function bind<Props extends object>(Field: ComponentType<Props>): ComponentType<Bound<Props>> {
   return function BoundField({ name, ...props }): ReactElement {
     const { field, fieldState } = useController({ name });
     const bound = {

@@ -18,13 +18,13 @@ interface Options {
 }
 
 /** A persisted value that the user would miss. */
-interface Valued {
+interface Reportable {
   label: string;
   isUnreadable(state: AppState): boolean;
   discard(): ReturnType<typeof persistedChanged>;
 }
 
-const valued: Valued[] = [];
+const reportable: Reportable[] = [];
 
 function parse<Value>(schema: z.ZodType<Value>, json: string): { value: Value } | null {
   try {
@@ -52,7 +52,7 @@ export function definePersisted<Value>(
   const select = (state: AppState): Value => (held(state) ?? { value: initial }).value;
 
   if (!cache) {
-    valued.push({
+    reportable.push({
       label,
       isUnreadable: state => held(state) === null,
       discard: () => persistedChanged({ [key]: initial }),
@@ -71,8 +71,8 @@ export function definePersisted<Value>(
 }
 
 /** The first stored value that can't be read, and that the user hasn't replaced yet. */
-export function selectUnreadable(state: AppState): Valued | undefined {
-  return valued.find(({ isUnreadable }) => isUnreadable(state));
+export function selectUnreadable(state: AppState): Reportable | undefined {
+  return reportable.find(({ isUnreadable }) => isUnreadable(state));
 }
 
 export function usePersisted<Value>(
