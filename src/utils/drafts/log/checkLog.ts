@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { applicationSchema } from '../../../types/records/application';
 import { id, intervalDays, name } from '../../../types/records/fields';
-import { isSameGrade, isSameName } from '../../lawn/log/identity';
+import { isNamed, isSameGrade, isSameName } from '../../lawn/log/identity';
 import { numberOf, requiredIn } from '../../units/entries';
 import { AREA_UNITS } from '../../units/units';
 import { NEW_PRODUCT, type LogContext, type LogRowValues, type LogValues } from './logValues';
@@ -34,13 +34,13 @@ export const logSchema = z.object({
   notes,
 });
 
-/** Two new rows may share a name if they are the same product, which is then saved once. */
+/** Two new rows that the user names alike are one product, saved once, if their figures allow it. */
 function isNameTaken(row: LogRowValues, { rows }: LogValues, { products }: LogContext): boolean {
   const own = productOfRow(row, products)!;
   const rivals = rows
-    .filter(other => other.productId === NEW_PRODUCT && !other.leftOut)
+    .filter(other => other !== row && other.productId === NEW_PRODUCT && !other.leftOut)
     .map(other => productOfRow(other, products)!)
-    .filter(other => !isSameGrade(other, own) || other.category !== own.category);
+    .filter(other => !isNamed(own) || !isSameGrade(other, own) || other.category !== own.category);
   return [...products.values(), ...rivals].some(
     other => !other.archived && isSameName(other.name, own.name),
   );

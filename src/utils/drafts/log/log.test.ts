@@ -187,6 +187,12 @@ describe('which product is logged', () => {
     ]);
   });
 
+  test('two rows of one grade have to be named before they are taken for one product or two', () =>
+    expect(fromDraft(draftOf(calculated(GRADE), calculated(GRADE)), contextOf()).errors).toEqual([
+      'rows.0.name',
+      'rows.1.name',
+    ]));
+
   test('a picked product that has been corrected since is logged as corrected', () =>
     expect(
       fromDraft(

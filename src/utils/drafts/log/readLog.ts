@@ -5,7 +5,7 @@ import { groupBy, unique } from '../../base/lists';
 import { zonesAreaSqFt } from '../../lawn/calculator/zoneShares';
 import { isWeight, storedAmount } from '../../lawn/log/amounts';
 import { deliveredBy, rescaled } from '../../lawn/log/delivered';
-import { asCalculated, isSameGrade } from '../../lawn/log/identity';
+import { asCalculated, isNamed, isSameGrade } from '../../lawn/log/identity';
 import { perThousand } from '../../lawn/nutrients';
 import { isDry } from '../../lawn/products';
 import { requiredIn, storedOf } from '../../units/entries';
@@ -110,6 +110,6 @@ export function readLog(values: LogValues, context: LogContext): LogReading {
 /** Rows are one product if they are the same one of the library's, or are given the same new name. */
 export function rowsByProduct(rows: readonly LogRow[]): LogRow[][] {
   const keyOf = ({ libraryId, product, index }: LogRow): string | number =>
-    libraryId ?? (product.name ? `${product.category} ${product.name.toLowerCase()}` : index);
+    libraryId ?? (isNamed(product) ? `named ${product.name.toLowerCase()}` : index);
   return [...groupBy(rows, keyOf).values()];
 }

@@ -8,6 +8,10 @@ import { storedAmount } from './amounts';
 /** What a product typed without a name is called. Many products share one. */
 const ONLY_A_GRADE = /^[\d\s.,\u2010-\u2015\u2060-]*$/;
 
+export function isNamed({ name }: LoggedProduct): boolean {
+  return !ONLY_A_GRADE.test(name);
+}
+
 export function isSameName(a: string, b: string): boolean {
   return a.trim().toLowerCase() === b.trim().toLowerCase();
 }
@@ -31,14 +35,14 @@ export function namedInLibrary(
   typed: LoggedProduct,
   library: readonly Product[],
 ): Product | undefined {
-  return ONLY_A_GRADE.test(typed.name)
-    ? undefined
-    : library.find(saved => isSameName(saved.name, typed.name) && couldBe(typed, saved));
+  return isNamed(typed)
+    ? library.find(saved => isSameName(saved.name, typed.name) && couldBe(typed, saved))
+    : undefined;
 }
 
 /** What a product typed without a name might be. Only the user can say. */
 export function lookalikes(typed: LoggedProduct, library: readonly Product[]): Product[] {
-  return ONLY_A_GRADE.test(typed.name) ? library.filter(saved => couldBe(typed, saved)) : [];
+  return isNamed(typed) ? [] : library.filter(saved => couldBe(typed, saved));
 }
 
 /** A library product with what the calculator had for it. Its own label rate still caps it. */
