@@ -4,6 +4,7 @@ import { plural, saidOnce } from '../../utils/base/text';
 import { allowanceOf, summedPer1k } from '../../utils/drafts/log/logWarnings';
 import { rowsByProduct, type LogRow } from '../../utils/drafts/log/readLog';
 import type { ZoneYear } from '../../utils/drafts/log/zoneYears';
+import { asMeasured } from '../../utils/lawn/log/asMeasured';
 import { yearlyAllowance } from '../../utils/lawn/log/yearly';
 import { isDry } from '../../utils/lawn/products';
 import { useFormat } from '../../utils/store/records/profile';
@@ -43,7 +44,7 @@ function zoneLine(
         ];
   const leftOut =
     uncounted > 0 &&
-    `That leaves out ${plural(uncounted, 'log')} measured by ${isDry(product) ? 'volume' : 'weight'}.`;
+    `That leaves out ${plural(uncounted, 'log')} measured by ${isDry(asMeasured(product)) ? 'volume' : 'weight'}.`;
   return {
     name: zone.name,
     text: [...sentences, leftOut].filter(Boolean).join(' '),

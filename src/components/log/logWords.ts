@@ -1,6 +1,8 @@
 import type { LoggedProduct } from '../../types/logDraft';
 import { NUTRIENTS } from '../../types/nutrients';
 import { exceeds } from '../../utils/base/numbers';
+import { listOf } from '../../utils/base/text';
+import { asMeasured } from '../../utils/lawn/log/asMeasured';
 import type { TotalDelivered } from '../../utils/lawn/log/delivered';
 import type { Allowance } from '../../utils/lawn/log/yearly';
 import { materialOfProduct } from '../../utils/lawn/productRecord';
@@ -18,6 +20,10 @@ export function deliveredLine(lbPer1k: TotalDelivered['lbPer1k'], format: Format
   return each.length > 0 ? `${each.join(', ')} per ${format.nutrientBasis}` : '';
 }
 
+export function namesOf(records: readonly { name: string }[]): string {
+  return listOf(records.map(({ name }) => name));
+}
+
 export function productName({ name }: LoggedProduct): string {
   return name || 'this product';
 }
@@ -29,7 +35,7 @@ export function rateAndLimit(
   product: LoggedProduct,
   format: Format,
 ): [rate: string, limit: string] {
-  const unit = rateUnitFor(limitPer1k, materialOfProduct(product), format);
+  const unit = rateUnitFor(limitPer1k, materialOfProduct(asMeasured(product)), format);
   const digits = exceeds(per1k, limitPer1k)
     ? digitsToDiffer(fromStored(per1k, unit), fromStored(limitPer1k, unit))
     : undefined;

@@ -2,8 +2,9 @@ import type { Day } from '../../types/records/fields';
 import type { CareType, Tree } from '../../types/records/tree';
 import { daysBetween, formatDay } from '../../utils/base/dates';
 import { unique } from '../../utils/base/lists';
-import { listOf, plural } from '../../utils/base/text';
+import { plural } from '../../utils/base/text';
 import { productsDue, stateOf, waitingParts, type Due } from '../../utils/lawn/log/reminders';
+import { namesOf } from '../log/logWords';
 
 const CARE_VERBS: Record<CareType, string> = {
   water: 'Water',
@@ -15,9 +16,6 @@ const CARE_VERBS: Record<CareType, string> = {
 export function treeName({ nickname, commonName }: Tree): string {
   return nickname || commonName;
 }
-
-const namesOf = (records: readonly { name: string }[]): string =>
-  listOf(records.map(({ name }) => name));
 
 /** More of a mix falls due as the days pass. */
 export function dueTitleOn(due: Due, day: Day): string {

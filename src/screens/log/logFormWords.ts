@@ -1,5 +1,4 @@
-import { overYearlyMaxWords, rateAndLimit } from '../../components/log/logWords';
-import type { Zone } from '../../types/records/zone';
+import { namesOf, overYearlyMaxWords, rateAndLimit } from '../../components/log/logWords';
 import { formatDay } from '../../utils/base/dates';
 import { listOf, plural } from '../../utils/base/text';
 import type { LogQuestion } from '../../utils/drafts/log/logQuestions';
@@ -8,8 +7,6 @@ import { materialOfProduct } from '../../utils/lawn/productRecord';
 import { isDry } from '../../utils/lawn/products';
 import type { Format } from '../../utils/units/format';
 import { formatRate } from '../../utils/units/measures';
-
-const namesOf = (zones: readonly Zone[]): string => listOf(zones.map(zone => zone.name));
 
 export function productWarningWords(
   warning: ProductWarning,
@@ -39,7 +36,7 @@ export function productWarningWords(
     case 'labelRateUnknown':
       return {
         tone: 'caution',
-        text: `${product.name} has no label rate by area in your library, so this amount isn’t checked against one.`,
+        text: `Your library has no rate by area for ${product.name} that this amount can be checked against. Check its label.`,
       };
     case 'nutrientsUnknown':
       return {

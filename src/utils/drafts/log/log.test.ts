@@ -220,6 +220,11 @@ describe('the label caps a pesticide', () => {
     expect(['7.5', '7.6'].map(flOz => byHand(library, entry(flOz, 'floz')).warnings)).toMatchObject(
       [[], above(1.52)],
     ));
+  test('by volume, for a powder whose label is in spoons', () =>
+    expect(
+      byHand(contextOf(product('food', { ...WEED_KILLER, dry: true })), entry('20', 'tbsp'))
+        .warnings,
+    ).toMatchObject(above(2)));
   test('summed over rows', () =>
     expect(fromDraft(draftOf(row(7.5), row(7.5)), library).warnings).toMatchObject(above(3)));
   test('whatever rate was typed in the calculator', () =>

@@ -4,6 +4,7 @@ import type { Zone } from '../../../types/records/zone';
 import { exceeds, sum } from '../../base/numbers';
 import { knownWeightLb } from '../../lawn/calculator/material';
 import { LIMIT_LB_PER_1K, limitsPassed, type LimitPassed } from '../../lawn/limits';
+import { asMeasured } from '../../lawn/log/asMeasured';
 import { hasUnknownNutrients, totalDelivered } from '../../lawn/log/delivered';
 import { loggedInYear, yearlyAllowance, type Allowance } from '../../lawn/log/yearly';
 import { materialOfProduct, storedRatePer1k } from '../../lawn/productRecord';
@@ -27,7 +28,9 @@ export function otherLogs({ values }: LogReading, { logs }: LogContext): Applica
 
 /** The rate of one product over all of its rows, in the measure that its label uses. */
 export function summedPer1k(rows: readonly LogRow[]): number {
-  return sum(rows.filter(row => row.weighed === isDry(row.product)).map(row => row.per1k));
+  return sum(
+    rows.filter(row => row.weighed === isDry(asMeasured(row.product))).map(row => row.per1k),
+  );
 }
 
 export function allowanceOf(
@@ -49,7 +52,7 @@ export function productWarnings(reading: LogReading, context: LogContext): Produ
   return rowsByProduct(reading.rows).flatMap(rows => {
     const { index, product, delivered, values } = rows.at(-1)!;
     const per1k = summedPer1k(rows);
-    const labelPer1k = Math.max(...rows.map(row => storedRatePer1k(row.product) ?? 0));
+    const labelPer1k = Math.max(...rows.map(row => storedRatePer1k(asMeasured(row.product)) ?? 0));
     const warnings: ProductWarning[] = [];
     if (isPesticide(product) && labelPer1k > 0 && exceeds(per1k, labelPer1k)) {
       warnings.push({
@@ -62,7 +65,7 @@ export function productWarnings(reading: LogReading, context: LogContext): Produ
       });
     }
     // The calculator has already held its own rows against their labels.
-    if (isPesticide(product) && labelPer1k === 0 && !values.calculated) {
+    if (isPesticide(product) && (labelPer1k === 0 || per1k === 0) && !values.calculated) {
       warnings.push({ kind: 'labelRateUnknown', index, product });
     }
     if (
@@ -87,7 +90,7 @@ export function productWarnings(reading: LogReading, context: LogContext): Produ
 export function limitsPassedBy(rows: readonly LogRow[]): LimitPassed[] {
   return limitsPassed(
     rows.map(row => ({
-      material: materialOfProduct(row.product),
+      material: materialOfProduct(asMeasured(row.product)),
       per1k: summedPer1k([row]),
       nutrients: totalDelivered([row.delivered]).lbPer1k,
     })),

@@ -4,6 +4,7 @@ import type { Zone } from '../../../types/records/zone';
 import { groupBy, unique } from '../../base/lists';
 import { zonesAreaSqFt } from '../../lawn/calculator/zoneShares';
 import { isWeight, storedAmount } from '../../lawn/log/amounts';
+import { asMeasured } from '../../lawn/log/asMeasured';
 import { deliveredBy, rescaled } from '../../lawn/log/delivered';
 import { asCalculated, isNamed, isSameGrade } from '../../lawn/log/identity';
 import { perThousand } from '../../lawn/nutrients';
@@ -53,11 +54,18 @@ export function productOfRow(row: LogRowValues, products: Products): LoggedProdu
 /** A row keeps the measure that it came with, though its product has since become dry or liquid. */
 export function unitsOfRow(row: LogRowValues, products: Products): readonly UnitId[] {
   const product = productOfRow(row, products);
+  if (!product) {
+    return WEIGHT_UNITS;
+  }
+  const { saved, calculated } = row;
   const origin =
-    row.saved?.productId === row.productId
-      ? row.saved
-      : product && row.calculated && isSameGrade(row.calculated.product, product) && row.calculated;
-  const weighed = [!product || isDry(product), ...(origin ? [isWeight(origin.amountUnit)] : [])];
+    (saved?.productId === row.productId && saved) ||
+    (calculated && isSameGrade(calculated.product, product) && calculated);
+  const weighed = [
+    isDry(asMeasured(product)),
+    isDry(product),
+    ...(origin ? [isWeight(origin.amountUnit)] : []),
+  ];
   return unique(weighed).flatMap(byWeight => (byWeight ? WEIGHT_UNITS : VOLUME_UNITS));
 }
 

@@ -3,7 +3,8 @@ import { NUTRIENTS } from '../../../types/nutrients';
 import type { Product } from '../../../types/records/product';
 import { materialOfProduct, storedRatePer1k } from '../productRecord';
 import { isDry, isPesticide } from '../products';
-import { storedAmount } from './amounts';
+import { isWeight, storedAmount } from './amounts';
+import { asMeasured } from './asMeasured';
 
 /** What a product typed without a name is called. Many products share one. */
 const ONLY_A_GRADE = /^[\d\s.,\u2010-\u2015\u2060-]*$/;
@@ -48,14 +49,20 @@ export function lookalikes(typed: LoggedProduct, library: readonly Product[]): P
 /** A library product with what the calculator had for it. Its own label rate still caps it. */
 export function asCalculated(saved: Product, typed: LoggedProduct): LoggedProduct {
   const given = NUTRIENTS.filter(nutrient => typed[nutrient] !== undefined);
-  const inRateUnit = (stored: number | null): number | null =>
-    stored && stored / storedAmount({ amount: 1, amountUnit: saved.rateUnit });
+  const label = asMeasured(typed);
+  const inSavedUnit = (stored: number | null): number | undefined =>
+    stored && isDry(label) === isWeight(saved.rateUnit)
+      ? stored / storedAmount({ amount: 1, amountUnit: saved.rateUnit })
+      : undefined;
+  const hasRate = storedRatePer1k(asMeasured(saved)) !== null;
   return {
     ...saved,
     ...Object.fromEntries(given.map(nutrient => [nutrient, typed[nutrient]])),
     pesticide: isPesticide(saved) ? saved.pesticide : isPesticide(typed),
     densityLbPerGal: typed.densityLbPerGal ?? saved.densityLbPerGal,
-    defaultRatePer1k: inRateUnit(storedRatePer1k(saved) ?? storedRatePer1k(typed)),
-    yearlyMaxPer1k: inRateUnit(materialOfProduct(typed).yearlyMaxPer1k) ?? saved.yearlyMaxPer1k,
+    defaultRatePer1k: hasRate
+      ? saved.defaultRatePer1k
+      : (inSavedUnit(storedRatePer1k(label)) ?? null),
+    yearlyMaxPer1k: inSavedUnit(materialOfProduct(label).yearlyMaxPer1k) ?? saved.yearlyMaxPer1k,
   };
 }

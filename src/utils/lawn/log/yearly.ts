@@ -7,8 +7,8 @@ import { exceeds, sum } from '../../base/numbers';
 import type { Grass } from '../grasses';
 import { perThousand } from '../nutrients';
 import { materialOfProduct } from '../productRecord';
-import { isDry } from '../products';
 import { isWeight, storedAmount } from './amounts';
+import { asMeasured } from './asMeasured';
 import { totalDelivered } from './delivered';
 
 /** By calendar date, and not by season. */
@@ -70,12 +70,12 @@ export function yearlyAllowance(
   addedPer1k: number,
   year?: { zone: Zone; logs: readonly Application[] },
 ): Allowance | null {
-  const max = materialOfProduct(product).yearlyMaxPer1k;
+  const { dry, yearlyMaxPer1k: max } = materialOfProduct(asMeasured(product));
   if (max === null) {
     return null;
   }
   const rates = (year?.logs ?? []).map(log =>
-    isWeight(log.amountUnit) === isDry(product) ? loggedPer1k(log, year!.zone) : null,
+    isWeight(log.amountUnit) === dry ? loggedPer1k(log, year!.zone) : null,
   );
   const used = sum(rates.map(rate => rate ?? 0));
   const total = used + addedPer1k;
