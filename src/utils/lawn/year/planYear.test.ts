@@ -135,6 +135,12 @@ describe('part of a year', () => {
 
   test('a late start plans what fits and crams nothing', () => {
     expect(nitrogenByDate(from('2027-10-25'))).toEqual([['2027-10-25', 1]]);
+    // Three dates are left, but they are under half of the season.
+    const texas = plan('houston', 'stAugustine', [FOOD], {}, { today: '2027-08-01' });
+    expect(nitrogenByDate(texas)).toEqual([
+      ['2027-08-01', 1],
+      ['2027-09-19', 1],
+    ]);
   });
 
   test('after the season, the plan is next year’s', () => {

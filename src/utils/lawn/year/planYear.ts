@@ -2,16 +2,24 @@ import type { Target } from '../../../types/nutrients';
 import type { Day } from '../../../types/records/fields';
 import { yearOf } from '../../base/dates';
 import { compareDays } from '../../base/lists';
-import { sum } from '../../base/numbers';
+import { sum, wholeNeeded } from '../../base/numbers';
 import { ifGiven, type Given } from '../calculator/problems';
 import type { Grass } from '../grasses';
+import { LIMIT_LB_PER_1K } from '../limits';
 import type { Row } from '../mix/rows';
 import type { Goal } from '../mix/solve';
-import { feedingPeriods, limingPeriods, periodsFrom, type Period, type Site } from './calendar';
+import {
+  feedingPeriods,
+  feedsThatFit,
+  limingPeriods,
+  periodsFrom,
+  type Period,
+  type Site,
+} from './calendar';
 import { capsFor } from './caps';
 import { periodsAfter, planFeeds, type Feed } from './feeds';
 import { fertilizerOf, type Fertilizer, type Unfit } from './fertilizers';
-import { limeOf, type PastFeed } from './history';
+import { isFeed, limeOf, type Fed, type PastFeed } from './history';
 import { isLime, planLime } from './lime';
 import { totalOf } from './npk';
 
@@ -68,6 +76,23 @@ function whyUnused(row: Row, fit: Fertilizer | Unfit, goal: YearPlan['goal']): W
   return fit.needsSlowRelease ? 'tooQuick' : 'notNeeded';
 }
 
+/**
+ * A first feed late in the season doesn't make up for the months gone by. It leaves the part of the
+ * year's N that belongs to the dates still open, rounded up to whole feeds.
+ */
+function nitrogenFor(
+  goalN: number,
+  periods: readonly Period[],
+  from: Day,
+  fed: readonly Fed[],
+): number {
+  const datesIn = (some: readonly Period[]): number => sum(some.map(feedsThatFit));
+  const share = datesIn(periodsFrom(periods, from)) / datesIn(periods);
+  const underWay = fed.some(feed => isFeed(feed) && feed.date < from);
+  const { n: fullFeed } = LIMIT_LB_PER_1K;
+  return underWay ? goalN : Math.min(goalN, wholeNeeded((goalN * share) / fullFeed) * fullFeed);
+}
+
 export function planYear(question: YearQuestion): YearPlan {
   const { rows, grass, rules, history, today, from } = question;
   const site = { ...question, season: grass.season };
@@ -84,7 +109,9 @@ export function planYear(question: YearQuestion): YearPlan {
   const periods = feedingPeriods(site, year);
   const fed = history.filter(({ date }) => yearOf(date) === year);
   const openPeriods = periodsAfter(periodsFrom(periods, from), fed);
-  const feeds = planFeeds({ fertilizers, caps, goal, mindsSpareK: k !== null }, openPeriods, fed);
+  const aim = { ...goal, n: nitrogenFor(goal.n, periods, from, fed) };
+  const supply = { fertilizers, caps, goal: aim, mindsSpareK: k !== null };
+  const feeds = planFeeds(supply, openPeriods, fed);
 
   const limeRow = rows.find(isLime);
   const limed = history.filter(one => one.lime > 0 && yearOf(one.date) >= question.limeGoalYear);

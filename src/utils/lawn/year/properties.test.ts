@@ -149,7 +149,7 @@ test('logging a planned feed leaves the rest standing', () => {
   forAnyYear(({ feeds, year }, question) => {
     feeds.forEach(({ date }, index) => {
       const history = [...question.history, ...feeds.slice(0, index + 1)];
-      const again = planYear({ ...question, history, today: date, from: date });
+      const again = planYear({ ...question, history, today: date });
       // Fall lime can come after the last day for feeding, when the plan has moved on a year.
       const rest = again.feeds.filter(feed => yearOf(feed.date) <= year);
       expect(rest).toEqual(feeds.slice(index + 1));
