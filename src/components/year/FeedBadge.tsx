@@ -42,7 +42,7 @@ const useStyles = themedStyles(colors => ({
     borderWidth: shape.edge,
     borderColor: colors.action,
   },
-  done: { backgroundColor: colors.action },
+  done: { backgroundColor: colors.action, borderColor: colors.enamel },
   next: { backgroundColor: colors.marking, borderColor: colors.onMarking },
   later: { backgroundColor: colors.surface },
 }));

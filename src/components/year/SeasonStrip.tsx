@@ -86,7 +86,7 @@ const useStyles = themedStyles(colors => ({
   stage: { justifyContent: 'center' },
   band: { height: BAND, borderRadius: shape.radius / 2, overflow: 'hidden' },
   span: { position: 'absolute', top: 0, bottom: 0 },
-  closed: { backgroundColor: PALETTES.dark.series[2] },
+  closed: { backgroundColor: colors.edge },
   open: { backgroundColor: colors.rule },
   feeding: { backgroundColor: PALETTES.dark.series[0] },
   today: {

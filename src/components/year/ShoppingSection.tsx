@@ -1,6 +1,5 @@
 import React, { type ReactElement } from 'react';
 import { View } from 'react-native';
-import { dotted } from '../../utils/base/text';
 import type { YearPlan } from '../../utils/lawn/year/planYear';
 import { shoppingListFor } from '../../utils/lawn/year/shopping';
 import { useFormat } from '../../utils/store/records/profile';
@@ -31,10 +30,7 @@ export function ShoppingSection({
             <ListRow
               key={row.id}
               title={row.name}
-              detail={dotted([
-                `${measure(amount)} needed`,
-                buying?.leftOver && `${measure(buying.leftOver)} left over`,
-              ])}
+              detail={`${measure(amount)} needed${buying?.leftOver ? `\n${measure(buying.leftOver)} left over` : ''}`}
               trailing={<Text variant="heading">{purchaseWords(item, format)}</Text>}
             />
           );

@@ -90,7 +90,7 @@ export function Timeline({ year }: { year: LiveYear }): ReactElement {
             <FeedBadge stop={stop} size={BADGE} />
             {index < stops.length - 1 && <View style={styles.track} />}
           </View>
-          <View style={styles.body}>
+          <View style={[styles.body, index < stops.length - 1 && styles.spaced]}>
             {stop.state === 'done' ? (
               <Done feed={stop.feed} today={year.question.today} />
             ) : (
@@ -108,7 +108,8 @@ const useStyles = themedStyles(colors => ({
   stop: { flexDirection: 'row', gap: space.m },
   rail: { alignItems: 'center' },
   track: { flex: 1, width: shape.edge, backgroundColor: colors.edge },
-  body: { flex: 1, gap: space.xs, paddingTop: 2, paddingBottom: space.l },
+  body: { flex: 1, gap: space.xs, paddingTop: 2 },
+  spaced: { paddingBottom: space.l },
   entry: { flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1, gap: 2 },
   when: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.s },

@@ -34,11 +34,17 @@ export function YearDetails({ year }: { year: LiveYear }): ReactElement {
   return (
     <Stack gap="l">
       {!isMine && <NotMyPlan />}
-      <Section title={`Feeding plan for ${plan.year}`}>
+      <Section title={`Feeds in ${plan.year}`}>
         <Notices notices={notices} />
         <RuleLine conflicts={conflictsIn(plan.feeds, rules)} zones={zones} />
         <SeasonStrip plan={plan} question={question} />
         <Timeline year={year} />
+        {plan.feeds.length > 0 && (
+          <Text
+            variant="small"
+            tone="muted"
+          >{`Tap a feed to work it out. Its nutrients are per ${format.nutrientBasis}.`}</Text>
+        )}
       </Section>
       <YearTotals plan={plan} gaps={gapsOf(year)} />
       {areaSqFt !== null && plan.feeds.length > 0 && (

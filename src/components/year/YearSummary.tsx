@@ -1,5 +1,6 @@
 import React, { type ReactElement } from 'react';
-import { NPK } from '../../types/nutrients';
+import { keyed } from '../../types/keyed';
+import { NPK, NUTRIENTS } from '../../types/nutrients';
 import { dotted, plural } from '../../utils/base/text';
 import type { Lacking } from '../../utils/drafts/year/yearDraft';
 import { useFormat } from '../../utils/store/records/profile';
@@ -7,8 +8,6 @@ import type { LiveYear } from '../../utils/store/year/plan';
 import type { Format } from '../../utils/units/format';
 import { Instruction } from '../calculator/Instruction';
 import { PinnedAnswer } from '../calculator/PinnedAnswer';
-import { NUTRIENT_NAMES } from '../product/nutrientWords';
-import { PanelText } from '../ui/PanelText';
 import { dueWords, feedWords, headlineWords } from './feedWords';
 import { LACKING } from './planWords';
 import { useYearNotices } from './useYearNotices';
@@ -31,20 +30,14 @@ function lineOf({ plan, question, areaSqFt }: LiveYear, format: Format): string 
 function Summary({ year }: { year: LiveYear }): ReactElement {
   const format = useFormat();
   const { plan } = year;
-  const totals = NPK.map(
-    nutrient => `${format.nutrient(plan.total[nutrient])} ${NUTRIENT_NAMES[nutrient]}`,
-  );
+  const total = { ...keyed(NUTRIENTS, () => 0), ...keyed(NPK, nutrient => plan.total[nutrient]) };
   return (
-    <PinnedAnswer delivered={null} notices={useYearNotices(year)}>
+    <PinnedAnswer delivered={{ total, parts: [] }} notices={useYearNotices(year)}>
       <Instruction
         answered={plan.feeds.length + plan.done.length > 0}
         headline={headlineWords(plan)}
         line={lineOf(year, format)}
       />
-      <PanelText variant="heading">
-        {dotted(totals)}
-        <PanelText variant="small" tone="onEnamelMuted">{` a year`}</PanelText>
-      </PanelText>
     </PinnedAnswer>
   );
 }

@@ -9,7 +9,7 @@ import type { YearPlan } from '../../utils/lawn/year/planYear';
 import type { ShoppingItem } from '../../utils/lawn/year/shopping';
 import type { LiveYear } from '../../utils/store/year/plan';
 import type { Format } from '../../utils/units/format';
-import { formatMeasure, formatRate } from '../../utils/units/measures';
+import { formatBagShare, formatMeasure, formatRate } from '../../utils/units/measures';
 import { NUTRIENT_NAMES } from '../product/nutrientWords';
 
 export const GOAL_NAMES: Record<Target, string> = {
@@ -51,8 +51,13 @@ export function instructionWords(
   areaSqFt: number | null,
   format: Format,
 ): string {
-  const verb = portion.row.material.form === 'granular' ? 'Spread' : 'Spray';
-  return `${verb} ${portionWords(portion, areaSqFt, format)}`;
+  const { form, bag } = portion.row.material;
+  const amount = portionWords(portion, areaSqFt, format);
+  if (form !== 'granular') {
+    return `Spray ${amount}`;
+  }
+  const bags = areaSqFt && bag && forArea(portion.per1k, areaSqFt) / bag;
+  return `Spread ${amount}${bags ? `, ${formatBagShare(bags, 'bag', format)}` : ''}`;
 }
 
 export function feedWords({ portions }: Feed, areaSqFt: number | null, format: Format): string {
@@ -65,9 +70,9 @@ export function deliveredWords({ nutrients, lime }: Fed, format: Format): string
     ...NPK.map(
       nutrient =>
         nutrients[nutrient] > 0 &&
-        `${format.nutrient(nutrients[nutrient], 2)} ${NUTRIENT_NAMES[nutrient]}`,
+        `${format.nutrient(nutrients[nutrient], 2)}\u00a0${NUTRIENT_NAMES[nutrient]}`,
     ),
-    lime > 0 && `${format.nutrient(lime)} of the lime goal`,
+    lime > 0 && `${format.nutrient(lime)}\u00a0lime`,
   ]);
 }
 
