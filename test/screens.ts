@@ -14,6 +14,8 @@ export const SCREENS = [
   ],
   [`/combined?area=5000&tank=4&rows=${MIX}`, 'split over 2 fills'],
   ['/combined/sheet', 'Mix sheet'],
+  ['/combined?area=5000&rows=24-0-6,0-0-50&goal=3-0.7-1.5&year=1&grass=cool', 'Shopping list'],
+  ['/year', 'Feeding plan'],
   ['/calculator/measure', 'Shape 1'],
   ['/calculator/sprayer', 'Spray a test patch'],
   ['/calculator/spreader', 'Weigh a test strip'],
