@@ -49,7 +49,7 @@ test('a free user plans tall fescue in New Jersey from a soil test, and follows 
 
   await press(page, 'Start over');
   await openHomeOn(page, '2027-05-03');
-  await button(page, 'Feed was due Apr 28').click();
+  await button(page, 'Feed was due Apr 27').click();
   await audit(page);
   await press(page, 'Not yet');
   await button(page, /^Today/).click();
@@ -69,7 +69,7 @@ test('a free user plans tall fescue in New Jersey from a soil test, and follows 
   ]);
 
   await openHomeOn(page, '2027-12-01');
-  await expect(button(page, 'Next feed: Apr 28, 2028')).toBeVisible();
+  await expect(button(page, 'Next feed: Apr 27, 2028')).toBeVisible();
 });
 
 test('a Pro user plans St. Augustine in Texas from the library, and logs a feed', async ({
@@ -110,7 +110,7 @@ test('on Long Island in January, the calculator names the county’s ban and cha
 }) => {
   await app.open('/calculator?area=5000&n=24&p=0&k=6&by=n&value=1');
   await expect(result(page)).toContainText('Spread 20.8 lb');
-  await button(page, 'Suffolk County bans lawn fertilizer').click();
+  await button(page, /^Suffolk County bans lawn fertilizer/).click();
   await expect(page.getByText(/Local Law 41.*Our sources date from 2007/)).toBeVisible();
   await press(page, 'Close');
 

@@ -27,6 +27,6 @@ const ROUTES: Route[] = [
 
 export const TAB_ROUTES = TAB_NAMES.flatMap(tab => ROUTES.filter(({ name }) => name === tab));
 export const STACKED_ROUTES = ROUTES.filter(({ name }) => !TAB_NAMES.includes(name));
-export const GUEST_ROUTES = [...calculatorRoutes, ...toolRoutes].filter(
+export const GUEST_ROUTES = [...calculatorRoutes, ...toolRoutes, ...yearRoutes].filter(
   ({ name }) => !TAB_NAMES.includes(name),
 );

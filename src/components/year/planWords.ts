@@ -57,7 +57,8 @@ export const UNUSED: Record<WhyUnused, string> = {
   pesticide: 'Weed, insect and disease controls go by their labels, so they are never planned.',
   incomplete: 'Its row isn’t filled in yet.',
   noNutrients: 'It has no N, P or K to plan with.',
-  noRateFits: 'Its rate is too light or too heavy for a feed. If its row is locked, unlock it.',
+  noRateFits:
+    'At its own rate it doesn’t make a feed. To let the plan choose one, unlock its row and clear its rate.',
   hasPhosphate:
     'It has more phosphate than the goal allows. If your soil needs phosphate, enter a P₂O₅ goal.',
   tooQuick: 'It has less slow-release nitrogen than your state requires.',

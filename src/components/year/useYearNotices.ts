@@ -1,6 +1,7 @@
 import { hasRoom } from '../../utils/drafts/mix/editMix';
 import { genericWithId } from '../../utils/lawn/calculator/generics';
 import type { Row } from '../../utils/lawn/mix/rows';
+import { lockedRowsIn } from '../../utils/lawn/year/feeds';
 import { addBuiltIn } from '../../utils/store/calculator/mix';
 import { useAppDispatch } from '../../utils/store/hooks';
 import { useFormat } from '../../utils/store/records/profile';
@@ -32,6 +33,11 @@ export function useYearNotices(year: LiveYear): Worded[] {
       text: gapWords(gap, format),
       actions:
         gap.why === 'products' && hasRoom(year.source.draft) ? [add(gap.builtIn)] : undefined,
+    })),
+    ...lockedRowsIn(year.plan.feeds).map((row): Worded => ({
+      tone: 'water',
+      flag: '',
+      text: `${row.name} keeps its own rate. Unlock its row to let the plan choose one.`,
     })),
     ...year.plan.unused
       .filter(({ why }) => why !== 'notNeeded')

@@ -22,12 +22,16 @@ export function grassFor(draft: MixDraft, zones: readonly Zone[]): Grass | undef
   return grassWithId(draft.grass) ?? grassOfZones(zones);
 }
 
+export function hasProduct(rows: readonly Row[]): boolean {
+  return rows.some(row => !('kind' in orBlocked(() => nutrientsPerUnit(row))));
+}
+
 export function readYear(
   draft: MixDraft,
   zones: readonly Zone[],
 ): Pick<YearQuestion, 'rows' | 'goal' | 'grass'> | Lacking {
   const [rows, goal, grass] = [readRows(draft), goalOf(draft), grassFor(draft, zones)];
-  if (rows.every(row => 'kind' in orBlocked(() => nutrientsPerUnit(row)))) {
+  if (!hasProduct(rows)) {
     return 'product';
   }
   if (Object.values(goal).some(Number.isNaN)) {
@@ -43,16 +47,13 @@ export function newYearMix(library: readonly Product[], inCalculator: ProductDra
     .filter(product => product.ccePct || poundsOf(product) > 0)
     .sort((a, b) => Number(b.form === 'granular') - Number(a.form === 'granular'))
     .map(productFromLibrary);
+  const blank = blankProduct({ form: 'granular' });
+  // A rate that was typed for one feed would lock the row for the whole year.
   const bag = isPesticide(inCalculator)
-    ? blankProduct({ form: 'granular' })
-    : productDraftSchema.parse(inCalculator);
-  const { rows } = (owned.length > 0 ? owned : [bag]).reduce(withProductAdded, {
-    ...BLANK_MIX,
-    rows: [],
-  });
-  // A rate that was typed for one feed in the calculator is no order for the whole year.
-  const unlocked = rows.map(row => (row.form === 'granular' ? { ...row, locked: false } : row));
-  return { ...BLANK_MIX, rows: unlocked, solving: true, goalFor: 'year' };
+    ? blank
+    : { ...productDraftSchema.parse(inCalculator), rate: blank.rate };
+  const empty: MixDraft = { ...BLANK_MIX, rows: [], solving: true, goalFor: 'year' };
+  return (owned.length > 0 ? owned : [bag]).reduce(withProductAdded, empty);
 }
 
 /** Whether two drafts ask for the same plan, however their fields were filled in. */

@@ -106,3 +106,8 @@ export function conflictsIn(feeds: readonly Feed[], rules: readonly LocalRule[])
   });
   return [...new Set(met)];
 }
+
+export function lockedRowsIn(feeds: readonly Feed[]): Row[] {
+  const rows = feeds.flatMap(feed => feed.portions.map(({ row }) => row));
+  return [...new Set(rows)].filter(row => row.locked);
+}

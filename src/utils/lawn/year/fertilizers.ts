@@ -26,10 +26,10 @@ export interface Fertilizer {
 /** Why a row can be part of no plan. */
 export type Unfit = 'pesticide' | 'incomplete' | 'noNutrients' | 'noRateFits';
 
-/** Twice the lightest, so that a planned spray still counts as a feed when it is logged a bit short. */
-const LIGHTEST_PORTION_LB_PER_1K = 2 * LIGHTEST_FEED_LB_PER_1K;
+/** Enough over the lightest feed that a planned spray still counts as one when it is logged short. */
+const LIGHTEST_PORTION_LB_PER_1K = 1.2 * LIGHTEST_FEED_LB_PER_1K;
 
-/** A locked row is used at its own rate or not at all. */
+/** A locked row is used at its own rate or not at all. A liquid is never planned above its own rate. */
 export function fertilizerOf(
   row: Row,
   caps: readonly Cap[],
@@ -40,22 +40,26 @@ export function fertilizerOf(
     return 'pesticide';
   }
   const nutrients = orBlocked(() => nutrientsPerUnit(row));
-  const locked = row.locked ? doseRow(row, carrierGalPer1k) : null;
+  const dosed = doseRow(row, carrierGalPer1k);
+  const ownPer1k = dosed.kind === 'dosed' ? dosed.per1k : null;
   if (!('kind' in nutrients) && poundsOf(nutrients) === 0) {
     return 'noNutrients';
   }
-  if ('kind' in nutrients || locked?.kind === 'blocked') {
+  if ('kind' in nutrients) {
     return 'incomplete';
+  }
+  if (row.locked && ownPer1k === null) {
+    return 'noRateFits';
   }
   const spread = material.form === 'granular';
   const towardCaps = caps.map(cap => cap.countOf(material, nutrientsIn(material, 1)));
   const least = Math.max(
-    locked?.per1k ?? 0,
+    row.locked ? ownPer1k! : 0,
     spread ? LIGHTEST_SPREAD_LB_PER_1K : 0,
     LIGHTEST_PORTION_LB_PER_1K / poundsOf(nutrients),
   );
   const most = Math.min(
-    locked?.per1k ?? Infinity,
+    row.locked || !material.dry ? (ownPer1k ?? Infinity) : Infinity,
     material.dry && !spread ? solubilityOf(material) * carrierGalPer1k : Infinity,
     ...caps.map((cap, index) => (cap.most > 0 ? cap.most / towardCaps[index]! : Infinity)),
   );

@@ -123,6 +123,13 @@ describe('choosing among products', () => {
     ]);
   });
 
+  test('a liquid goes no higher than its own rate, or than the leaf can take', () => {
+    const jug = liquid(20, 0, 0, 10);
+    const galPer1k = row => new Set(ratesOf(plan('atlanta', 'warm', [row])));
+    expect(galPer1k(jug)).toEqual(new Set([0.25]));
+    expect(galPer1k([jug, rate(0.125)])).toEqual(new Set([0.125]));
+  });
+
   test('a label’s yearly maximum is never passed', () => {
     expect(ratesOf(plan('columbus', 'cool', [dry(24, 0, 6, { yearlyMaxPer1k: 8 })]))).toEqual([
       4, 4,

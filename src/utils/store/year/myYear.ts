@@ -12,8 +12,8 @@ import {
 import { deviceDay, yearOf } from '../../base/dates';
 import { pickedArea, pickedZones } from '../../drafts/area';
 import { BLANK_MIX } from '../../drafts/mix/editMix';
-import { goalOf, isPlanningYear, mixFollowing } from '../../drafts/mix/readRows';
-import { isSameYear, newYearMix } from '../../drafts/year/yearDraft';
+import { goalOf, isPlanningYear, mixFollowing, readRows } from '../../drafts/mix/readRows';
+import { hasProduct, isSameYear, newYearMix } from '../../drafts/year/yearDraft';
 import type { Feed } from '../../lawn/year/feeds';
 import type { PastFeed } from '../../lawn/year/history';
 import type { YearPlan } from '../../lawn/year/planYear';
@@ -145,8 +145,10 @@ export function addYearListeners(startListening: AppStartListening): void {
       const year = persistedYear.select(state);
       const [shown, saved] = [selectShownDraft(state), selectSavedDraft(state)];
       const isYear = isPlanningYear(shown.draft);
-      const saves = saved ? year.isShown && isEdit(getOriginalState(), state) : !year.wasRemoved;
-      if (isYear && saves && persistedChanged.match(action)) {
+      const saves = saved
+        ? isYear && year.isShown && isEdit(getOriginalState(), state)
+        : isYear && !year.wasRemoved && hasProduct(readRows(shown.draft));
+      if (saves && persistedChanged.match(action)) {
         dispatch(saveShownYear());
         return;
       }
