@@ -36,7 +36,7 @@ export function SettingsScreen(): ReactElement {
             options={UNIT_OPTIONS}
             value={profile.units}
             onChange={units =>
-              attempt(() => write({ type: 'profile', data: { ...profile, units } }))
+              attempt(() => write({ type: 'profile', data: { ...profile, units }, from: profile }))
             }
           />
         </Section>
