@@ -9,7 +9,7 @@ const TIMEOUT_MS = 8000;
 
 export type LinkPurpose = 'signIn' | 'verify';
 
-export interface LinkSender extends LinkSent {
+interface LinkSender extends LinkSent {
   send(email: string, token: string, purpose: LinkPurpose): Promise<void>;
 }
 

@@ -24,7 +24,7 @@ export function hashPassword(password: string): Promise<string> {
   return whenFree(() => hash(normalized(password)));
 }
 
-export type PasswordCheck = (
+type PasswordCheck = (
   request: FastifyRequest,
   attempt: { email: string; password: string; passwordHash: string | null },
 ) => Promise<boolean>;

@@ -1,6 +1,6 @@
 import type { Day } from '../../src/types/records/fields';
 
-export type LocalClock = (at: number) => { date: Day; hour: number };
+type LocalClock = (at: number) => { date: Day; hour: number };
 
 const clocks = new Map<string, LocalClock>();
 

@@ -3,7 +3,7 @@ import { profileSchema } from './records/profile';
 
 const BAD_ADDRESS = 'Enter an e-mail address, such as name@example.com.';
 
-export const emailSchema = z
+const emailSchema = z
   .string(BAD_ADDRESS)
   .trim()
   .toLowerCase()
@@ -17,7 +17,7 @@ export const newPasswordSchema = z.object({
   password: password.min(8, 'Use at least 8 characters.'),
 });
 export const signUpSchema = addressSchema.extend(newPasswordSchema.shape);
-export const passwordSchema = z.object({ password: password.min(1, 'Enter your password.') });
+const passwordSchema = z.object({ password: password.min(1, 'Enter your password.') });
 export const signInSchema = addressSchema.extend(passwordSchema.shape);
 export const openedLinkSchema = passwordSchema
   .partial()

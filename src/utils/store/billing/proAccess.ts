@@ -7,7 +7,7 @@ import type { AppState } from '../store';
 import { statusOf } from './localBilling';
 
 /** `readOnly` follows a real lapse; `locked` is for an account that never had Pro. */
-export type ProAccess = 'full' | 'readOnly' | 'locked';
+type ProAccess = 'full' | 'readOnly' | 'locked';
 
 export function selectEntitlement(state: AppState): Entitlement | undefined {
   return selectRecord(state, 'entitlement', ENTITLEMENT_ID);
