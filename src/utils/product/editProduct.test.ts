@@ -133,6 +133,17 @@ test('ferrous sulfate with another N still holds iron', () =>
     carried: expect.arrayContaining(['fe', 'ingredients']),
   }));
 
+test('a fertilizer typed over lime isn’t dosed as lime', () => {
+  const lime = withTarget(
+    after('granular', picking(generic('lime'))),
+    'lime',
+    entry('40', 'lb_1k'),
+  );
+  expect(
+    [lime, after(lime, grade('35', '0', '0'))].map(draft => answerTo(draft, 1000).amount),
+  ).toEqual([40, 2]);
+});
+
 test('a bottle’s figures don’t become a bag’s', () => {
   const bottle = after(
     'liquid',

@@ -13,10 +13,12 @@ import { readSprayer, sprayerKindOf } from '../sprayer';
 
 const isFilledIn = ({ typed }: Entry): boolean => typed !== '';
 
-/** A pesticide takes only its label's rate, and a target needs some of its nutrient. */
+/** A pesticide takes only its label's rate, a target needs some of its nutrient, and no lime has N. */
 export function startsFor(draft: SingleDraft): Start[] {
   const couldMeet = (target: Target): boolean =>
-    target === 'lime' ? draft.cce !== '' || gradeOf(draft) === '' : numberOf(draft[target]) !== 0;
+    target === 'lime'
+      ? gradeOf(draft) === '' || (draft.cce !== '' && !numberOf(draft.n))
+      : numberOf(draft[target]) !== 0;
   return [
     ...(isPesticide(draft) ? [] : TARGETS.filter(couldMeet)),
     'rate',
@@ -32,7 +34,8 @@ export function typedStartOf(draft: SingleDraft): 'n' | 'lime' | 'rate' {
     return 'rate';
   }
   // Only a picked lime, or the field for its CCE would leave the fold at the first digit typed.
-  return typeof draft.cce === 'number' ? 'lime' : startsFor(draft).includes('n') ? 'n' : 'rate';
+  const usual = typeof draft.cce === 'number' ? (['lime', 'n'] as const) : (['n'] as const);
+  return usual.find(start => startsFor(draft).includes(start)) ?? 'rate';
 }
 
 /** The user's own choice, then a typed rate, then the bag's rate, and last the usual target. */
