@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import React, { type ComponentType, type ReactElement } from 'react';
-import { useScheme } from '../components/ui/theme';
+import { useTheme } from 'react-native-paper';
 import { ProScreens } from '../screens/more/ProScreens';
 import type { RootRoutes } from '../types/routes';
 
@@ -31,11 +31,9 @@ interface Props {
 }
 
 export function Navigator({ screens, linking }: Props): ReactElement {
+  const { dark } = useTheme();
   return (
-    <NavigationContainer
-      linking={linking}
-      theme={useScheme() === 'dark' ? DarkTheme : DefaultTheme}
-    >
+    <NavigationContainer linking={linking} theme={dark ? DarkTheme : DefaultTheme}>
       <ProScreens value={screens.filter(({ pro }) => pro).map(({ name }) => name)}>
         <Stack.Navigator screenOptions={OPTIONS}>
           {screens.map(({ name, title, component }) => (

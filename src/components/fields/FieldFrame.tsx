@@ -8,7 +8,7 @@ export interface FieldWords {
   /** Shown above the field, and its accessible name. */
   label: string;
   hint?: string;
-  /** Says how to mend it. */
+  /** Says how to fix it. */
   error?: string;
 }
 

@@ -62,7 +62,7 @@ export function TextField({
       {beside === undefined ? (
         field
       ) : (
-        <View style={styles.row}>
+        <View style={[styles.row, styles.centered]}>
           {field}
           {beside}
         </View>
@@ -73,6 +73,7 @@ export function TextField({
 
 const useStyles = themedStyles(colors => ({
   row: { flexDirection: 'row', gap: space.xs },
+  centered: { alignItems: 'center' },
   grow: { flex: 1 },
   input: {
     flex: 1,

@@ -1,5 +1,6 @@
 import React, { type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { IconButton as PaperIconButton } from 'react-native-paper';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text, type Tone } from './Text';
@@ -59,15 +60,18 @@ export function IconButton({
   tone = 'action',
   disabled,
 }: IconButtonProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
   return (
-    <Tappable
-      aria-label={label}
+    <PaperIconButton
+      icon={icon}
+      iconColor={colors[tone]}
+      rippleColor={colors.ripple}
+      accessibilityLabel={label}
       disabled={disabled}
       onPress={() => void onPress()}
-      style={useStyles().square}
-    >
-      <Icon name={icon} tone={tone} size={24} />
-    </Tappable>
+      style={styles.square}
+    />
   );
 }
 
@@ -87,5 +91,5 @@ const useStyles = themedStyles(colors => ({
   danger: { borderColor: colors.danger },
   plain: { borderWidth: 0, paddingHorizontal: 0, alignSelf: 'flex-start' },
   label: { flexShrink: 1, textAlign: 'center' },
-  square: { alignItems: 'center' },
+  square: { width: shape.target, height: shape.target, margin: 0, borderRadius: shape.radius },
 }));

@@ -1,6 +1,5 @@
 import React, {
   createContext,
-  useCallback,
   useContext,
   useState,
   type ReactElement,
@@ -24,10 +23,7 @@ const ConfirmContext = createContext<Confirm>(async () => false);
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
   const [asked, setAsked] = useState<Question & { resolve(yes: boolean): void }>();
-  const confirm = useCallback<Confirm>(
-    question => new Promise(resolve => setAsked({ ...question, resolve })),
-    [],
-  );
+  const confirm: Confirm = question => new Promise(resolve => setAsked({ ...question, resolve }));
   const answer = (yes: boolean): void => {
     setAsked(undefined);
     asked?.resolve(yes);

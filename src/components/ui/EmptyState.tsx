@@ -16,10 +16,10 @@ export function EmptyState({ icon, title, text, children }: Props): ReactElement
   return (
     <View style={styles.empty}>
       <Icon name={icon} tone="action" size={48} />
-      <Text variant="title" style={styles.centred}>
+      <Text variant="title" style={styles.centered}>
         {title}
       </Text>
-      <Text tone="muted" style={styles.centred}>
+      <Text tone="muted" style={styles.centered}>
         {text}
       </Text>
       {children}
@@ -29,5 +29,5 @@ export function EmptyState({ icon, title, text, children }: Props): ReactElement
 
 const styles = StyleSheet.create({
   empty: { alignItems: 'center', gap: space.m, paddingVertical: space.xl },
-  centred: { textAlign: 'center' },
+  centered: { textAlign: 'center' },
 });

@@ -1,4 +1,4 @@
-import React, { memo, useState, type ReactElement, type ReactNode } from 'react';
+import React, { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
@@ -12,34 +12,23 @@ interface Props {
   children: ReactNode;
 }
 
-interface HeadProps extends Pick<Props, 'title' | 'summary'> {
-  open: boolean;
-  setOpen(open: boolean): void;
-}
-
-const Head = memo(({ title, summary, open, setOpen }: HeadProps) => {
-  const styles = useStyles();
-  return (
-    <Tappable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.head}>
-      <View style={styles.words}>
-        <Text variant="heading">{title}</Text>
-        {!open && summary ? (
-          <Text variant="small" tone="muted">
-            {summary}
-          </Text>
-        ) : null}
-      </View>
-      <Icon name={open ? 'chevron-up' : 'chevron-down'} tone="action" size={26} />
-    </Tappable>
-  );
-});
-
+// Paper's List.Accordion measures its summary whenever it changes, which here is on each keystroke.
 export function Fold({ title, summary, children }: Props): ReactElement {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
   return (
     <View style={styles.fold}>
-      <Head title={title} summary={summary} open={open} setOpen={setOpen} />
+      <Tappable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.head}>
+        <View style={styles.words}>
+          <Text variant="heading">{title}</Text>
+          {!open && summary ? (
+            <Text variant="small" tone="muted">
+              {summary}
+            </Text>
+          ) : null}
+        </View>
+        <Icon name={open ? 'chevron-up' : 'chevron-down'} tone="action" size={26} />
+      </Tappable>
       {open && <View style={styles.body}>{children}</View>}
     </View>
   );

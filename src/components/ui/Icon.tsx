@@ -1,7 +1,7 @@
 import MaterialDesignIcons, {
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons';
-import React, { memo } from 'react';
+import React, { type ReactElement } from 'react';
 import type { Tone } from './Text';
 import { useColors } from './theme';
 
@@ -15,6 +15,7 @@ interface Props {
 }
 
 /** Decoration. The words beside it, or its button's label, carry the meaning. */
-export const Icon = memo(({ name, tone = 'text', size = 22 }: Props) => (
-  <MaterialDesignIcons aria-hidden name={name} size={size} color={useColors()[tone]} />
-));
+export function Icon({ name, tone = 'text', size = 22 }: Props): ReactElement {
+  const colors = useColors();
+  return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[tone]} />;
+}

@@ -1,4 +1,4 @@
-import React, { Children, memo, type ReactElement, type ReactNode } from 'react';
+import React, { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
 import { shape, space, themedStyles } from './theme';
@@ -55,7 +55,7 @@ export function Card({ children }: Parent): ReactElement {
 }
 
 /** A named figure, on one line where it fits. */
-export const Figure = memo(({ label, value }: { label: string; value: string }) => {
+export function Figure({ label, value }: { label: string; value: string }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.figure}>
@@ -67,7 +67,7 @@ export const Figure = memo(({ label, value }: { label: string; value: string }) 
       </Text>
     </View>
   );
-});
+}
 
 const useStyles = themedStyles(colors => ({
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m },

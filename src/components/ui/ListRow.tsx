@@ -16,6 +16,7 @@ interface Props {
   children?: ReactNode;
 }
 
+// Paper's List.Item announces a row that can't be tapped as disabled, and its buttons with it.
 export function ListRow({ title, detail, icon, onPress, trailing, children }: Props): ReactElement {
   const styles = useStyles();
   const content = (

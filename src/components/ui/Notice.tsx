@@ -1,4 +1,4 @@
-import React, { memo, type ReactNode } from 'react';
+import React, { type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -15,11 +15,11 @@ interface Props {
   /** `water` is the neutral, informing tone. */
   tone: keyof typeof ICONS;
   text: string;
-  /** A button that mends it. */
+  /** A button that fixes it. */
   children?: ReactNode;
 }
 
-export const Notice = memo(({ tone, text, children }: Props) => {
+export function Notice({ tone, text, children }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View role={tone === 'danger' ? 'alert' : undefined} style={[styles.notice, styles[tone]]}>
@@ -30,7 +30,7 @@ export const Notice = memo(({ tone, text, children }: Props) => {
       </View>
     </View>
   );
-});
+}
 
 const useStyles = themedStyles(colors => ({
   notice: { flexDirection: 'row', gap: space.s, padding: space.s + 2, borderRadius: shape.radius },

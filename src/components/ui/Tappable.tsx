@@ -1,25 +1,26 @@
-import React, { type ReactElement } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
-import { shape } from './theme';
+import React, { type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { TouchableRipple, type TouchableRippleProps } from 'react-native-paper';
+import { shape, useColors } from './theme';
 
-interface Props extends Omit<PressableProps, 'style'> {
+interface Props extends Omit<TouchableRippleProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
 }
 
 /** Anything that can be tapped: large enough for a thumb, and showing that it was pressed. */
-export function Tappable({ style, role = 'button', ...rest }: Props): ReactElement {
+export function Tappable({ style, role = 'button', children, ...rest }: Props): ReactElement {
+  const { ripple } = useColors();
   return (
-    <Pressable
+    <TouchableRipple
       {...rest}
       role={role}
-      style={({ pressed }) => [styles.target, style, (pressed || rest.disabled) && styles.dimmed]}
-    />
+      borderless
+      rippleColor={ripple}
+      style={[styles.target, style, rest.disabled && styles.dimmed]}
+    >
+      <>{children}</>
+    </TouchableRipple>
   );
 }
 

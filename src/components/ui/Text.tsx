@@ -1,17 +1,10 @@
 import React, { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import type { TextProps } from 'react-native';
+import { customText } from 'react-native-paper';
 import { unbroken } from '../../utils/device/unbroken';
-import { DISPLAY_FONT, themedStyles } from './theme';
+import { themedStyles, type TextVariant } from './theme';
 
-const variants = StyleSheet.create({
-  answer: { fontFamily: DISPLAY_FONT, fontSize: 36, lineHeight: 40 },
-  title: { fontFamily: DISPLAY_FONT, fontSize: 24, lineHeight: 28 },
-  heading: { fontFamily: DISPLAY_FONT, fontSize: 19, lineHeight: 24 },
-  body: { fontSize: 16, lineHeight: 22 },
-  strong: { fontSize: 16, lineHeight: 22, fontWeight: '700' },
-  label: { fontSize: 14, lineHeight: 19, fontWeight: '600' },
-  small: { fontSize: 14, lineHeight: 19 },
-});
+const PaperText = customText<TextVariant>();
 
 const useTones = themedStyles(colors => ({
   text: { color: colors.text },
@@ -31,7 +24,7 @@ const useTones = themedStyles(colors => ({
 export type Tone = keyof ReturnType<typeof useTones>;
 
 interface Props extends TextProps {
-  variant?: keyof typeof variants;
+  variant?: TextVariant;
   tone?: Tone;
 }
 
@@ -50,8 +43,8 @@ function withFiguresUnbroken({ children, selectable }: TextProps): ReactNode {
 export function Text({ variant = 'body', tone = 'text', style, ...rest }: Props): ReactElement {
   const tones = useTones();
   return (
-    <NativeText {...rest} style={[variants[variant], tones[tone], style]}>
+    <PaperText {...rest} variant={variant} style={[tones[tone], style]}>
       {withFiguresUnbroken(rest)}
-    </NativeText>
+    </PaperText>
   );
 }

@@ -1,5 +1,6 @@
-import { createContext, useContext } from 'react';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { StyleSheet } from 'react-native';
+import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
 const light = {
   enamel: '#14502C',
@@ -24,6 +25,8 @@ const light = {
   dangerGround: '#FBE2DE',
   water: '#14598C',
   waterGround: '#DCEBF6',
+  /** A gray that shows on enamel, on yellow and on either ground. */
+  ripple: '#80808059',
   /** For things that only need telling apart: products in a mix, categories. */
   series: ['#2C7A3F', '#1F6FAE', '#B4540A', '#7B4BB0', '#A8326B', '#5F6B62'],
 };
@@ -61,24 +64,80 @@ export const CHART_FONT = 'system-ui, sans-serif';
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
 export const shape = { radius: 8, edge: 2, target: 48, column: 640 } as const;
 
-/** One subscription to the system's setting, in AppShell, serves every piece of text. */
-export const SchemeContext = createContext<keyof typeof PALETTES>('light');
+const typeScale = StyleSheet.create({
+  answer: { fontFamily: DISPLAY_FONT, fontSize: 36, lineHeight: 40 },
+  title: { fontFamily: DISPLAY_FONT, fontSize: 24, lineHeight: 28 },
+  heading: { fontFamily: DISPLAY_FONT, fontSize: 19, lineHeight: 24 },
+  body: { fontSize: 16, lineHeight: 22 },
+  strong: { fontSize: 16, lineHeight: 22, fontWeight: '700' },
+  label: { fontSize: 14, lineHeight: 19, fontWeight: '600' },
+  small: { fontSize: 14, lineHeight: 19 },
+});
 
-export function useScheme(): keyof typeof PALETTES {
-  return useContext(SchemeContext);
+export type TextVariant = keyof typeof typeScale;
+
+interface AppTheme extends MD3Theme {
+  colors: MD3Theme['colors'] & Colors;
+  fonts: MD3Theme['fonts'] & typeof typeScale;
 }
+
+/** Adds our colors and type to Paper's theme, and gives Paper's own roles our colors. */
+function extend(base: MD3Theme, colors: Colors): AppTheme {
+  const { surface } = colors;
+  return {
+    ...base,
+    roundness: shape.radius / 4,
+    fonts: {
+      ...base.fonts,
+      ...typeScale,
+      headlineSmall: { ...base.fonts.headlineSmall, fontFamily: DISPLAY_FONT },
+    },
+    colors: {
+      ...base.colors,
+      ...colors,
+      primary: colors.action,
+      onPrimary: colors.onAction,
+      primaryContainer: colors.goodGround,
+      onPrimaryContainer: colors.text,
+      secondary: colors.action,
+      secondaryContainer: colors.goodGround,
+      onSecondaryContainer: colors.text,
+      background: colors.ground,
+      onBackground: colors.text,
+      onSurface: colors.text,
+      surfaceVariant: colors.rule,
+      onSurfaceVariant: colors.muted,
+      inverseSurface: colors.enamelInset,
+      inverseOnSurface: colors.onEnamel,
+      inversePrimary: colors.marking,
+      outline: colors.edge,
+      outlineVariant: colors.rule,
+      error: colors.danger,
+      backdrop: '#000000A0',
+      elevation: {
+        level0: 'transparent',
+        level1: surface,
+        level2: surface,
+        level3: surface,
+        level4: surface,
+        level5: surface,
+      },
+    },
+  };
+}
+
+export const THEMES = { light: extend(MD3LightTheme, light), dark: extend(MD3DarkTheme, dark) };
 
 export function useColors(): Colors {
-  return PALETTES[useScheme()];
+  return useTheme<AppTheme>().colors;
 }
 
-/** Returns the hook that gives the sheet in the present palette. Each is built when first used. */
+/** Returns the hook that gives the sheet in the present theme. Each is built when first used. */
 export function themedStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(
   build: (colors: Colors) => Sheet,
 ): () => Sheet {
-  const sheets: Partial<Record<keyof typeof PALETTES, Sheet>> = {};
+  const sheetFor = weakMapMemoize((colors: Colors) => StyleSheet.create(build(colors)));
   return function useStyles() {
-    const scheme = useScheme();
-    return (sheets[scheme] ??= StyleSheet.create(build(PALETTES[scheme])));
+    return sheetFor(useColors());
   };
 }
