@@ -10,6 +10,7 @@ import { ProScreens } from './ProScreens';
 
 const ROWS = [
   ['Zones', 'Zones', 'The parts of your lawn and their sizes', 'vector-square'],
+  ['Year', 'Feeding plan', 'A year of feeds from a soil test', 'calendar-month'],
   ['Products', 'Product Library', 'Your bags and bottles', 'sack'],
   ['SoilPh', 'Soil pH', 'Readings and their trend', 'test-tube'],
   ['Trees', 'Trees', 'Care log, reminders and photos', 'tree'],
