@@ -6,6 +6,7 @@ import { useFieldFormat } from '../fields/FieldUnits';
 import { QuantityField, type QuantityFieldProps } from '../fields/QuantityField';
 import { ReadOnlyFields } from '../fields/ReadOnlyFields';
 import { Button, IconButton } from '../ui/Button';
+import { LiveRegion } from '../ui/LiveRegion';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { measurementWords } from './measureWords';
@@ -19,15 +20,18 @@ interface SheetProps extends ShapeListProps {
 function MeasureSheet({ shapes, update, onUse, onClose }: SheetProps): ReactElement {
   const format = useFieldFormat();
   const measurement = measureDrafts(shapes);
+  const words = measurementWords(measurement, format);
   const measured = measurement.kind === 'area';
   return (
     <Sheet
       title="Measure by shapes"
       onDismiss={onClose}
       pinned={
-        <Text variant="heading" tone={measured ? 'action' : 'muted'} aria-live="polite">
-          {measurementWords(measurement, format)}
-        </Text>
+        <LiveRegion text={words}>
+          <Text variant="heading" tone={measured ? 'action' : 'muted'}>
+            {words}
+          </Text>
+        </LiveRegion>
       }
       buttons={
         <>

@@ -1,5 +1,6 @@
 import React, { type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { LiveRegion } from './LiveRegion';
 import { PanelText } from './PanelText';
 
 interface Props {
@@ -12,7 +13,7 @@ interface Props {
 /** The answer in a pinned panel. It is as tall with no answer, so that the fields don't jump. */
 export function Verdict({ headline, detail, answered }: Props): ReactElement {
   return (
-    <View aria-live="polite">
+    <LiveRegion text={`${headline}. ${detail}`}>
       <PanelText
         variant="answer"
         tone={answered ? 'marking' : 'onEnamel'}
@@ -23,7 +24,7 @@ export function Verdict({ headline, detail, answered }: Props): ReactElement {
       <PanelText variant="small" tone={answered ? 'onEnamel' : 'onEnamelMuted'}>
         {detail}
       </PanelText>
-    </View>
+    </LiveRegion>
   );
 }
 

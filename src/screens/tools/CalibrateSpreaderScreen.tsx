@@ -48,12 +48,11 @@ function Advice({ advice, hasZero }: { advice: SpreaderAdvice; hasZero: boolean 
     close: `Close it: ${share} less`,
     leave: 'Keep this setting',
   }[change.turn];
-  const again = change.turn === 'leave' ? '' : ' Move the dial a little and test again.';
   return (
     <Verdict
       answered
       headline={headline}
-      detail={`It puts down ${spreadRate(actualLbPer1k, format)}. ${aim}${again}`}
+      detail={`It puts down ${spreadRate(actualLbPer1k, format)}. ${aim}`}
     />
   );
 }
@@ -107,6 +106,7 @@ export function CalibrateSpreaderScreen({ route }: ScreenProps<'CalibrateSpreade
           'Weigh some product and put it in the hopper.',
           'Walk one measured strip at your usual pace. Its width is the distance between your passes.',
           'Weigh what is left. The difference is what the strip took.',
+          'If it is off, move the dial a little and test again.',
         ]}
       />
       <FieldOrder labels={['Rate wanted', 'Strip width', 'Strip length', 'The strip took']}>

@@ -2,6 +2,7 @@ import React, { useState, type ReactElement } from 'react';
 import { measurementWords } from '../../components/measure/measureWords';
 import { ShapeList } from '../../components/measure/ShapeList';
 import { Button } from '../../components/ui/Button';
+import { LiveRegion } from '../../components/ui/LiveRegion';
 import { Notice } from '../../components/ui/Notice';
 import { PanelText } from '../../components/ui/PanelText';
 import { Screen } from '../../components/ui/Screen';
@@ -23,10 +24,11 @@ export function MeasureAreaScreen(): ReactElement {
   const [shapes, update] = usePersisted(persistedShapes);
   const setArea = useSetPersisted(shownAreas[useAppSelector(persistedMode.select)]);
   const [naming, setNaming] = useState(false);
+  const [saved, setSaved] = useState<Zone>();
 
   const measurement = measureDrafts(shapes);
   const sqFt = measurement.kind === 'area' ? measurement.sqFt : null;
-  const [saved, setSaved] = useState<Zone>();
+  const words = measurementWords(measurement, format);
   const zone = saved?.areaSqFt === sqFt ? saved : undefined;
 
   const calculate = (): void => {
@@ -37,14 +39,15 @@ export function MeasureAreaScreen(): ReactElement {
     <Screen
       title="Measure the lawn"
       pinned={
-        <PanelText
-          testID="measured"
-          variant={sqFt === null ? 'heading' : 'answer'}
-          tone={sqFt === null ? 'onEnamel' : 'marking'}
-          aria-live="polite"
-        >
-          {measurementWords(measurement, format)}
-        </PanelText>
+        <LiveRegion text={words}>
+          <PanelText
+            testID="measured"
+            variant={sqFt === null ? 'heading' : 'answer'}
+            tone={sqFt === null ? 'onEnamel' : 'marking'}
+          >
+            {words}
+          </PanelText>
+        </LiveRegion>
       }
       footer={
         <Button kind="main" label="Use this area" disabled={sqFt === null} onPress={calculate} />
