@@ -51,6 +51,8 @@ test.each([
   ['24-0 6', []],
   ['Step 1 28 0', []],
   ['18 0 50 lb', []],
+  ['10-10-10,40 lb', []],
+  [`Nitrogen ${'.'.repeat(70)} 24%`, []],
   ['Lawn Food', []],
 ])('%j offers %j', (text, grades) => expect(gradesIn(text)).toEqual(grades));
 

@@ -44,7 +44,7 @@ const labeled = (part: (label: string) => string): RegExp =>
     String.raw`(?<![a-z\d.])${LABELS.map(part).join(String.raw`(?:[\s,;/]|${DASH})*`)}(?![a-z\d])`,
     'gi',
   );
-const LABEL_FIRST = labeled(label => String.raw`${label}(?:[\s:=-]|\.{2,})*${NUMBER}(?:\s*%)?`);
+const LABEL_FIRST = labeled(label => String.raw`${label}[\s:=-]*(?:\.{2,}\s*)?${NUMBER}(?:\s*%)?`);
 const NUMBER_FIRST = labeled(label => String.raw`${NUMBER}\s*%?\s*${label}`);
 
 /** The first that matches names the kind, so "weed preventer" is a pre-emergent. */
@@ -59,7 +59,7 @@ const CONTROLS: [Category, RegExp][] = [
   ],
   [
     'insecticide',
-    /\b(insect|grub|bugs?\b|ants?\b|pest|bifenthrin|imidacloprid|chlorantraniliprole|trichlorfon|acelepryn|dylox|merit\b)/i,
+    /\b(insect|grub|bugs?\b|ants?\b|pests?\b|pesticid|bifenthrin|imidacloprid|chlorantraniliprole|trichlorfon|acelepryn|dylox|merit\b)/i,
   ],
   ['fungicide', /\b(fungicid|fungus|disease|azoxystrobin|propiconazole)/i],
 ];
@@ -100,7 +100,8 @@ function joined(text: string, n: Token, p: Token, k: Token): (Found & { doubt: n
   const after = text.slice(k.end);
   const counted = COUNTED.test(text.slice(0, n.start));
   const measured = k.percent ? !p.percent : MEASURED.test(after);
-  const standsApart = (counted && /\s/.test(left)) || (measured && /\s/.test(right));
+  // A comma can set a weight apart too: "10-10-10,40 lb" has no K of 10.4.
+  const standsApart = (counted && /\s/.test(left)) || (measured && /[\s,]/.test(right + k.number));
   if (!kindOf(left) || kindOf(left) !== kindOf(right) || n.percent !== p.percent || standsApart) {
     return null;
   }

@@ -7,7 +7,8 @@ export type Reading =
   | { kind: 'number'; value: number; ambiguous?: boolean };
 
 const MAX_LENGTH = 24;
-const FRACTION = /^(?:(\d+)[ -])?(\d+)\/(\d+)$/;
+/** Not "2/1000", which people write for 2 per 1,000 sq ft. */
+const FRACTION = /^(?:(\d+)[ -])?(\d+)\/(\d{1,3})$/;
 const AMBIGUOUS = /^([1-9]\d{0,2})([.,])(\d{3})$/;
 const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
 const GROUPED = /^([1-9]\d{0,2}([ .,'])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
