@@ -7,6 +7,7 @@ test.each([
   ['1.5 fl oz per 1,000 sq ft', ['1.5 fl oz', '1,000 sq ft']],
   ['Add 1½ tsp (7.39 mL)', ['1½ tsp', '7.39 mL']],
   ['Water ½ inch at 45–85 °F', ['½ inch', '45–85 °F']],
+  ['From Jul 1, or Sep 5–19', ['Jul 1', 'Sep 5–19']],
   ['fl oz/gal', ['fl oz']],
   ['2 grasses and 3 logs', []],
 ])('%j keeps %j together', (text, figures) => {

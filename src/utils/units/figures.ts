@@ -9,13 +9,15 @@ const UNIT = [
   'bags?', 'bottles?',
 ].join('|');
 
+const DAY = String.raw`\b(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec) \d\d?(?:–\d\d?)?\b`;
+
 const FIGURE = new RegExp(
-  String.raw`(${NUMBER}(?:(?: [ap]m)?[-–]${NUMBER}){0,2}(?: (?:${UNIT})(?![A-Za-z]))?|fl oz|sq ft)`,
+  String.raw`(${NUMBER}(?:(?: [ap]m)?[-–]${NUMBER}){0,2}(?: (?:${UNIT})(?![A-Za-z]))?|fl oz|sq ft|${DAY})`,
 );
 
 export interface Run {
   text: string;
-  /** A grade, a range, or a number with its unit: no line may end inside it. */
+  /** A grade, a range, a day, or a number with its unit: no line may end inside it. */
   figure: boolean;
 }
 

@@ -61,10 +61,8 @@ const imperial = ({ number, fixed, inUnit }: NumberFormat): Omit<Format, keyof N
   depth: inches => `${number(Number(inches.toFixed(2)))} in`,
   depthInWords(inches) {
     const hundredths = Number(inches.toFixed(2));
-    const figure =
-      asFraction(hundredths, 'inch', { tolerance: 0 }) ?? number(hundredths, { digits: 2 });
-    const singular = figure === '1' || (hundredths > 0 && hundredths < 1);
-    return `${figure} ${singular ? 'inch' : 'inches'}`;
+    const figure = asFraction(hundredths, 'inch', { tolerance: 0 }) ?? number(hundredths);
+    return `${figure} ${hundredths > 0 && hundredths <= 1 ? 'inch' : 'inches'}`;
   },
   temperature: fahrenheit => `${fixed(fahrenheit, 0)} °F`,
   wind: mph => `${fixed(mph, 0)} mph`,

@@ -77,9 +77,10 @@ test('a pesticide’s share never reads as more than it is, nor a tenth less', (
 test.each([
   [0.5, '½ inch', '13 mm'],
   [0.3, '0.3 inch', '7.6 mm'],
-  [1.02, '1 inch', '26 mm'],
+  [1.002, '1 inch', '25 mm'],
+  [1.15, '1.15 inches', '29 mm'],
   [1.25, '1¼ inches', '32 mm'],
-  [1.87, '1.9 inches', '48 mm'],
+  [1.9, '1.9 inches', '48 mm'],
   [0, '0 inches', '0 mm'],
 ])('in a sentence, %d in is %s or %s', (inches, ...texts) => {
   expect([imperial.depthInWords(inches), metric.depthInWords(inches)]).toEqual(texts);
