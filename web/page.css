@@ -12,9 +12,10 @@ body {
 #root {
   display: flex;
 }
-/* Fields draw their own focus ring. */
+/* Fields draw their own focus ring, and a dialog's frame needs none. */
 input,
-textarea {
+textarea,
+[aria-modal] [tabindex='-1'] {
   outline: none;
 }
 /* A grade, a range, or a number and its unit. */

@@ -22,6 +22,7 @@ export function ZipField(): ReactElement {
       label="ZIP code"
       hint="For weather, spray days and watering."
       inputMode="numeric"
+      returnKeyType="done"
       autoComplete="postal-code"
     />
   );

@@ -18,7 +18,8 @@ export function Sheet({ title, onDismiss, pinned, buttons, children }: Props): R
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onDismiss}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={styles.fill}>
+        {/* A browser's first focus lands here, and not on the scrolling body. */}
+        <View tabIndex={-1} style={styles.fill}>
           <Dialog visible dismissable={false} style={styles.sheet}>
             <Dialog.Title>{title}</Dialog.Title>
             {pinned && <View style={styles.pinned}>{pinned}</View>}

@@ -2,8 +2,10 @@ import React, { useState, type ReactElement } from 'react';
 import { FormText } from '../../components/form/FormFields';
 import { FormSheet } from '../../components/form/FormSheet';
 import { useRecordForm } from '../../components/form/useRecordForm';
-import { zoneSchema, type Zone } from '../../types/records/zone';
+import { zoneSchemaAmong, type Zone } from '../../types/records/zone';
 import { newId } from '../../utils/base/ids';
+import { useAppSelector } from '../../utils/store/hooks';
+import { selectZones } from '../../utils/store/records/productsAndZones';
 import { useFormat } from '../../utils/store/records/profile';
 import { useWrite } from '../../utils/store/records/write';
 
@@ -17,7 +19,8 @@ export function NewZoneSheet({ areaSqFt, onSaved, onClose }: Props): ReactElemen
   const format = useFormat();
   const write = useWrite();
   const [id] = useState(newId);
-  const form = useRecordForm(zoneSchema, { name: '' }, ({ name }) => ({ id, name, areaSqFt }));
+  const schema = zoneSchemaAmong(useAppSelector(selectZones));
+  const form = useRecordForm(schema, { name: '' }, ({ name }) => ({ id, name, areaSqFt }));
   const save = async (zone: Zone): Promise<void> => {
     await write({ type: 'zone', data: zone });
     onSaved(zone);

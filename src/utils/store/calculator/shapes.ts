@@ -8,9 +8,12 @@ export function blankShape(id: string): ShapeDraft {
   return { id, kind: 'rectangle', subtract: false, a: entryOf(null, 'ft'), b: entryOf(null, 'ft') };
 }
 
-export const persistedShapes = definePersisted('calculator.shapes', z.array(shapeDraftSchema), [
-  blankShape('1'),
-]);
+export const persistedShapes = definePersisted(
+  'calculator.shapes',
+  z.array(shapeDraftSchema),
+  [blankShape('1')],
+  { label: 'lawn measurement' },
+);
 
 export function shapeOf({ kind, subtract, a, b }: ShapeDraft): Shape {
   return { kind, subtract, aFt: storedOf(a), bFt: storedOf(b) };
