@@ -37,10 +37,12 @@ const PLAIN_WORDS = { error: () => 'A value is missing or can’t be read.' };
 
 /** The record with its defaults filled in. Fields from a newer app are kept as they are. */
 export function checkRecord(type: RecordType, data: Data): Checked {
-  const parsed = RECORDS[type].schema.safeParse(data, PLAIN_WORDS);
+  const { schema } = RECORDS[type];
+  const parsed = schema.safeParse(data);
+  // Options make a parse several times slower, so only a failed one is run again with them.
   return parsed.success
     ? { data: { ...data, ...parsed.data } }
-    : refusal(type, fieldsOf(parsed.error));
+    : refusal(type, fieldsOf(schema.safeParse(data, PLAIN_WORDS).error!));
 }
 
 /** Deep nesting overflows the stack, and Fastify refuses a whole body that has such keys. */
