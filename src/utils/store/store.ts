@@ -29,7 +29,7 @@ const reducer = combineReducers({
 
 /** The open account's live objects, which only thunks and listeners reach. */
 export interface Running {
-  account: { deviceRecords: DeviceRecords; token: string; sync(): Promise<void> } | null;
+  account: { deviceRecords: DeviceRecords; sync(): Promise<void> } | null;
 }
 
 export type AppState = ReturnType<typeof reducer>;

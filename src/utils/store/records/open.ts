@@ -42,7 +42,7 @@ export const openAccount = createAppAsyncThunk(
       dispatch(recordsChanged({ tables, canUndoRestore: undo !== null, isNew, syncedAt }));
     };
     deviceRecords.onChange();
-    running.account = { deviceRecords, token, sync: createSync(deviceRecords, token) };
+    running.account = { deviceRecords, sync: createSync(deviceRecords, token) };
     dispatch(syncStarted());
   },
 );
