@@ -62,10 +62,6 @@ export function useRecords<T extends RecordType>(type: T): readonly RecordOf<T>[
   return useAppSelector(state => selectRecords(state, type));
 }
 
-export function useDeleted<T extends RecordType>(type: T): readonly RecordOf<T>[] {
-  return useAppSelector(state => selectDeleted(state, type));
-}
-
 export function useRecord<T extends RecordType>(
   type: T,
   id: string | undefined,
