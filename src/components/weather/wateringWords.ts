@@ -62,7 +62,7 @@ export function instruction(
   }
 }
 
-export interface WateringAnswer {
+interface WateringAnswer {
   answer: string;
   reason: string;
   steps: ZoneStep[];

@@ -52,7 +52,9 @@ export function SprinklerNotice({ zonePlan }: { zonePlan: ZonePlan }): ReactElem
         hint={explanation(zonePlan)}
         options={optionsOf(SPRINKLER_NAMES)}
         value={zone.sprinkler ?? null}
-        onChange={sprinkler => attempt(() => write({ type: 'zone', data: { ...zone, sprinkler } }))}
+        onChange={sprinkler =>
+          attempt(() => write({ type: 'zone', data: { ...zone, sprinkler }, from: zone }))
+        }
       />
       <Button
         kind="plain"

@@ -6,5 +6,5 @@ import { useWrite } from '../../../utils/store/records/write';
 export function useSaveProfile(): (change: Partial<Profile>) => Promise<void> {
   const profile = useProfile();
   const write = useWrite();
-  return change => write({ type: 'profile', data: { ...profile!, ...change } });
+  return change => write({ type: 'profile', data: { ...profile!, ...change }, from: profile! });
 }

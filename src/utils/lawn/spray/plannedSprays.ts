@@ -8,7 +8,7 @@ import { lawnTime } from '../weather/lawnTime';
 import { sprayDays } from './sprayDays';
 import type { Verdict } from './verdict';
 
-export type PlannedSpray = WateringOf<'plannedSpray'>;
+type PlannedSpray = WateringOf<'plannedSpray'>;
 
 export interface JudgedSpray {
   spray: PlannedSpray;
@@ -45,7 +45,7 @@ const covers = (whole: PlannedSpray, part: PlannedSpray): boolean =>
   part.jobs.every(job => whole.jobs.includes(job));
 
 /** How a spray that the user is looking at stands to those already planned. */
-export type SprayOffer =
+type SprayOffer =
   | { kind: 'planned' | 'new'; replaces?: undefined }
   /** It would take the place of a plan for another time, or for a part of the mix. */
   | { kind: 'move' | 'widen'; replaces: PlannedSpray };

@@ -33,7 +33,7 @@ export interface SprayWindow {
 }
 
 /** One thing that makes some of a day's hours poor, at its worst. */
-export interface Spoiler extends Breach {
+interface Spoiler extends Breach {
   /** From the first of those hours to the end of the last. Null where it spoils them all. */
   hours: { from: number; to: number } | null;
 }

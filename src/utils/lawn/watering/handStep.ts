@@ -28,7 +28,9 @@ function reasonToWait(water: ZoneWater, day: number): Pause | undefined {
 /** A day of a zone whose sprinkler is started by hand. */
 export function handStep(water: ZoneWater, day: number, need: Need): WateringStep {
   const obstacle = water.obstacleOn(day);
-  if (water.givenIn[day]! >= SMALLEST_SESSION_IN) {
+  const lastChance = need.nextChance.day > day + 1;
+  const needsTopUp = lastChance && need.leastIn >= SMALLEST_SESSION_IN;
+  if (water.givenIn[day]! >= SMALLEST_SESSION_IN && !needsTopUp) {
     return pause('done');
   }
   if (obstacle) {
@@ -39,7 +41,7 @@ export function handStep(water: ZoneWater, day: number, need: Need): WateringSte
   }
   const soilCanWait = need.leastIn === 0 || need.missingIn < SMALLEST_SESSION_IN;
   const wait = reasonToWait(water, day);
-  if (wait && (soilCanWait || need.nextChance.day === day + 1)) {
+  if (wait && (soilCanWait || !lastChance)) {
     return pause(wait);
   }
   if (soilCanWait && wasWet(water, day, { days: DAYS_APART - 1, inches: SMALLEST_SESSION_IN })) {

@@ -23,7 +23,7 @@ const ASKS: readonly PlanDay['action'][] = [
   'timerRun',
 ];
 
-export function asksAction({ action, changed }: PlanDay): boolean {
+function asksAction({ action, changed }: PlanDay): boolean {
   return action === 'timerRun' ? changed : ASKS.includes(action);
 }
 

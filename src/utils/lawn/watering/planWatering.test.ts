@@ -249,6 +249,16 @@ describe('the week’s plan in mild weather', () => {
     expect(mild(away(on(13))).zones[0].shortfall).toMatchObject({ from: on(10), obstacle: 'away' });
   });
 
+  test('a light watering on the last day before a trip is topped up', () => {
+    const profile = { away: { from: on(1), to: on(7) } };
+    const waterings = [watered(0, 0.3)];
+    const plan = mild({ profile, waterings });
+    expect(inchesOf(plan)[0]).toBe(0.7);
+    expect(actionsOf(mild({ profile, waterings: [...waterings, ...confirmed(plan)] }))[0]).toBe(
+      'done',
+    );
+  });
+
   test('each zone has its own water, and its own latest test or kind of sprinkler', () => {
     const { zones } = mild({
       zones: [

@@ -41,7 +41,7 @@ export interface ZonePlan {
   waterIns: WaterInReport[];
 }
 
-export interface Shortfall {
+interface Shortfall {
   from: Day;
   /** How far the soil falls below half full, at its worst. */
   inches: number;

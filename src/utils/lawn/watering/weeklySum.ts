@@ -1,6 +1,6 @@
 import { sum } from '../../base/numbers';
 import { span, WEEK } from './calendar';
-import { ZoneWater } from './zoneWater';
+import type { OutlookDay } from './outlook';
 
 export const WEEKLY_TARGET_IN = 1;
 
@@ -25,7 +25,10 @@ export function inSteps(terms: Omit<WeeklySum, 'needIn'>, stepsPerInch: number):
 }
 
 /** 1 in − rain in the last 7 days − forecast rain − watering in those days */
-export function weeklySum(water: ZoneWater, day: number): WeeklySum {
+export function weeklySum(
+  water: { days: readonly OutlookDay[]; wateredIn(day: number): number },
+  day: number,
+): WeeklySum {
   const week = span(day - (WEEK - 1), day);
   const terms = {
     wantedIn: WEEKLY_TARGET_IN,

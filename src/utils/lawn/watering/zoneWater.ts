@@ -123,10 +123,11 @@ export class ZoneWater {
     if (freezing) {
       return 'freeze';
     }
-    if (!allowed && !(zone.planting?.anyDay && newGrassStage(zone, date))) {
-      return 'notAllowed';
+    const barred = !allowed && !(zone.planting?.anyDay && newGrassStage(zone, date));
+    if (away && !(barred && zone.timer)) {
+      return 'away';
     }
-    return away ? 'away' : undefined;
+    return barred ? 'notAllowed' : undefined;
   }
 
   /** The next day on which the plan has a say: for a zone with a timer, one of the timer's own. */

@@ -4,7 +4,7 @@ import { addDays, deviceDay, HOUR_MS } from '../../base/dates';
 
 const STALE_AFTER_MS = 6 * HOUR_MS;
 
-export interface LawnTime {
+interface LawnTime {
   date: Day;
   hour: number;
 }

@@ -14,7 +14,7 @@ export type SoilHint = 'tooCold' | 'inRange' | 'tooWarm' | 'sprouting' | 'sprout
 
 const CRABGRASS_HINTS = { upcoming: undefined, active: 'sprouting', passed: 'sprouted' } as const;
 
-export interface SoilTemperature {
+interface SoilTemperature {
   nowF: Reading;
   meanF: Reading;
   /** Where the 5-day mean stands against each task's range. Null when the mean is unknown. */
