@@ -68,8 +68,10 @@ const imperial = ({ number, fixed, inUnit }: NumberFormat): Omit<Format, keyof N
   wind: mph => `${fixed(mph, 0)} mph`,
 });
 
-const millimeters = (inches: number, number: NumberFormat['number']): string =>
-  `${number(Number(fromStored(inches, 'mm').toFixed(1)), { digits: 2 })} mm`;
+function millimeters(inches: number, number: NumberFormat['number']): string {
+  const mm = fromStored(inches, 'mm');
+  return `${number(Number(mm.toFixed(Math.abs(mm) < 10 ? 1 : 0)))} mm`;
+}
 
 const metric = ({ number, fixed, inUnit }: NumberFormat): Omit<Format, keyof NumberFormat> => ({
   system: 'metric',
