@@ -89,7 +89,7 @@ function addFeeds(
 ): Unknown[] {
   const costs = costsOf(fertilizers);
   const shares = fertilizers.map((fertilizer, index) => {
-    const share = { fertilizer, per1k: model.amount(costs[index]!), trips: model.count(COST.trip) };
+    const share = { fertilizer, per1k: model.amount(costs[index]!), trips: model.count(0) };
     model.require([[share.per1k, 1], [share.trips, -fertilizer.least]], { min: 0 });
     model.require([[share.per1k, 1], [share.trips, -fertilizer.most]], { max: 0 });
     model.require([[share.trips, 1], [feeds, -1]], { max: 0 });
@@ -165,6 +165,7 @@ export function outlineOf(
     .filter(({ least, most }) => !exceeds(least, most));
   const shares = addFeeds(model, feeds, usable, need.caps);
   addNeed(model, shares, need);
+  model.discourageOver(trips(shares), 0, COST.trip);
   const values = model.solve();
   return { feeds: values[feeds]!, shares: solved(shares, values) };
 }
@@ -188,6 +189,8 @@ export function firstFeedOf(outline: Outline, need: Need, spring: SpringRoom | n
     const { p, k } = share.fertilizer.nutrients;
     const cost = p * COST.lbPutOff.p + k * COST.lbPutOff.k;
     model.aimAt([[first[index]!.per1k, 1]], share.per1k / share.trips, cost);
+    // Only trips beyond the outline's cost anything, so the solver needn't look for fewer again.
+    model.discourageOver(trips([first[index]!, rest[index]!]), share.trips, COST.trip);
   });
   if (spring) {
     model.require(firstN, { max: spring.mostN });
