@@ -36,7 +36,7 @@ export function distanceWords(date: Day, today: Day): string {
 }
 
 /** "15.6 lb of 24-0-6". Without an area it is the rate. */
-export function portionWords(
+function portionWords(
   { row, per1k }: FeedPortion,
   areaSqFt: number | null,
   format: Format,

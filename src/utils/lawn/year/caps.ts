@@ -48,5 +48,5 @@ export function capsFor(rules: readonly Rule[], carrierGalPer1k: number): Cap[] 
     most: carrierGalPer1k / 2,
     countOf: ({ form, dry }) => (form === 'liquid' && !dry ? 1 : 0),
   };
-  return [...LIMIT_CAPS, ...LEAF_CAPS, halfWater, ...rules.flatMap(localCap)];
+  return [...LIMIT_CAPS, ...LEAF_CAPS, WEIGHT_CAP, halfWater, ...rules.flatMap(localCap)];
 }

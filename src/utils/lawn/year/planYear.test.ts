@@ -117,6 +117,10 @@ describe('choosing among products', () => {
     expect(namesOf(plan('columbus', 'cool', bags))).toEqual(['2', '2', '2']);
   });
 
+  test('a weak product stops at 50 lb a feed', () => {
+    expect(ratesOf(plan('columbus', 'cool', [dry(1, 0, 0)]))).toEqual([50, 50, 50, 50, 50]);
+  });
+
   test('a locked row keeps its rate', () => {
     expect(ratesOf(plan('columbus', 'cool', [[FOOD, rate(3), { locked: true }]]))).toEqual([
       3, 3, 3, 3,
