@@ -259,14 +259,15 @@ test('a second 0.55 oz against a yearly 0.83 warns in the log and in the calcula
 });
 
 test('a mix is saved by name, opened after a restart, and deleted', async ({ app, page }) => {
-  await app.open('/combined?area=5000&rows=24-0-6:2,0-0-50:1.5');
+  await app.seed([LAWN[0]]);
+  await app.open('/combined?rows=24-0-6:2,0-0-50:1.5');
   await page.getByRole('button', { name: 'Saved mixes' }).click();
   await press(page, 'Save this mix');
   await fill(page, { 'Name of the mix': 'Fall feed' });
   await page.getByRole('button', { name: 'Save', exact: true }).dblclick();
   await expect.poll(() => app.held('savedMix')).toMatchObject([{ name: 'Fall feed' }]);
 
-  await page.goto('/combined?area=5000&rows=46-0-0:2');
+  await page.goto('/combined?rows=46-0-0:2');
   await page.getByRole('button', { name: 'Saved mixes' }).click();
   await press(page, 'Fall feed');
   await expectAmounts(page, ['10 lb of 24-0-6', '7.5 lb of 0-0-50']);

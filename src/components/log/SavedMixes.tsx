@@ -2,7 +2,6 @@ import React, { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { SavedMix } from '../../types/records/savedMix';
 import { byName } from '../../utils/base/search';
-import { listOf } from '../../utils/base/text';
 import { useProfile } from '../../utils/store/records/profile';
 import { useRecords } from '../../utils/store/records/selectors';
 import { useRemove } from '../form/useRemove';
@@ -10,6 +9,7 @@ import { Button, IconButton } from '../ui/Button';
 import { Fold } from '../ui/Fold';
 import { ListRow } from '../ui/ListRow';
 import { useAttempt } from '../ui/Toast';
+import { namesOf } from './logWords';
 import { SaveMixSheet } from './SaveMixSheet';
 
 interface Props {
@@ -31,10 +31,7 @@ export function SavedMixes({ query, onOpen }: Props): ReactNode {
     return null;
   }
   return (
-    <Fold
-      title="Saved mixes"
-      summary={listOf(mixes.map(mix => mix.name)) || 'Save this one to use again'}
-    >
+    <Fold title="Saved mixes" summary={namesOf(mixes) || 'Save this one to use again'}>
       <View>
         {mixes.map(mix => (
           <ListRow

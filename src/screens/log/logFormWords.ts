@@ -26,7 +26,7 @@ export function productWarningWords(
     case 'overYearlyMax':
       return {
         tone: 'danger',
-        text: `${warning.zone.name}: ${overYearlyMaxWords(warning.allowance, product, format)}`,
+        text: `${namesOf(warning.zones)}: ${overYearlyMaxWords(warning.allowance, product, format)}`,
       };
     case 'unlikelyRate':
       return {
@@ -51,11 +51,11 @@ export function productWarningWords(
 function questionLine(question: LogQuestion, format: Format): string {
   switch (question.kind) {
     case 'appliedTwice': {
-      const { product, zone, other } = question;
+      const { product, zones, date } = question;
       const interval = product.reapplyDays
         ? ` Its interval is ${plural(product.reapplyDays, 'day')}.`
         : '';
-      return `${product.name} was also logged on ${zone.name} on ${formatDay(other.date)}.${interval}`;
+      return `${product.name} was also logged on ${namesOf(zones)} on ${formatDay(date)}.${interval}`;
     }
     case 'overYearlyMax':
       return productWarningWords(question, format).text;

@@ -1,4 +1,6 @@
+import version1 from '../../../../test/fixtures/v1/calculations.json';
 import { log, product, season, zone } from '../../../../test/records';
+import { logDraftSchema } from '../../../types/logDraft';
 import { closedSeasonsOf } from '../../lawn/seasons';
 import { logSchema, logToCheck } from './checkLog';
 import { logChanges } from './logChanges';
@@ -96,6 +98,15 @@ describe('a new log', () => {
       limits: [],
       questions: [],
     }));
+
+  test('can be finished from a draft that version 1 saved', () => {
+    const [, text] = Object.entries(version1).find(([key]) => key.endsWith('/log.draft'));
+    const draft = logDraftSchema.parse(JSON.parse(text));
+    expect(fromDraft(draft, contextOf(), { zoneIds: ['front'] })).toMatchObject({
+      products: [{ name: '24-0-6', price: 32, slowNPct: 12 }],
+      logs: [{ amount: near(125 / 6), nDelivered: near(1), kDelivered: near(0.25) }],
+    });
+  });
 
   test('has iron and sulfur only where the label gives them', () => {
     const [saved] = byHand(contextOf(product('food', { fe: 2.5 })), entry('10', 'lb')).logs;
@@ -257,7 +268,7 @@ describe('a label’s yearly maximum of 0.83 oz', () => {
     const over = [
       {
         kind: 'overYearlyMax',
-        zone: { id: 'front' },
+        zones: [{ id: 'front' }],
         allowance: { left: near(0.28 / 16), total: near(1.1 / 16) },
       },
     ];
@@ -321,11 +332,11 @@ describe('the log asks', () => {
       log('b', { date: '2027-04-01' }),
     );
     expect(byHand(context, entry('10', 'lb')).questions).toMatchObject([
-      { kind: 'appliedTwice', other: { id: 'a' } },
+      { kind: 'appliedTwice', date: '2027-04-02' },
     ]);
     expect(edited(context, { rows: [{ amount: entry('11', 'lb') }] }).questions).toEqual([]);
     expect(edited(context, { date: '2027-04-03' }).questions).toMatchObject([
-      { other: { id: 'b' } },
+      { date: '2027-04-01' },
     ]);
   });
 });

@@ -1,7 +1,7 @@
 import type { LogDraft, LoggedProduct } from '../../../types/logDraft';
-import type { Application } from '../../../types/records/application';
 import type { Day } from '../../../types/records/fields';
 import type { Zone } from '../../../types/records/zone';
+import { groupBy } from '../../base/lists';
 import { exceeds } from '../../base/numbers';
 import { zonesAreaSqFt } from '../../lawn/calculator/zoneShares';
 import { storedAmount } from '../../lawn/log/amounts';
@@ -13,7 +13,7 @@ import { productOfRow, rowsByProduct, type LogReading, type LogRow } from './rea
 
 /** What the user is asked before a log is saved. */
 export type LogQuestion =
-  | { kind: 'appliedTwice'; product: LoggedProduct; zone: Zone; other: Application }
+  | { kind: 'appliedTwice'; product: LoggedProduct; zones: Zone[]; date: Day }
   | Extract<ProductWarning, { kind: 'overYearlyMax' }>
   | { kind: 'largerThanZones'; areaSqFt: number; zones: Zone[]; zonesSqFt: number }
   | { kind: 'zonesChanged'; planned: Zone[]; plannedSqFt: number; zones: Zone[]; areaSqFt: number }
@@ -33,13 +33,19 @@ function appliedTwice(reading: LogReading, context: LogContext): LogQuestion[] {
   const others = otherLogs(reading, context);
   return rowsByProduct(reading.rows).flatMap(([row]) => {
     const { libraryId: productId, product } = row!;
-    return reading.zones.flatMap(zone => {
+    const close = reading.zones.flatMap(zone => {
       const other =
         productId &&
         isMoved(row!, zone, date) &&
         tooCloseTo({ productId, zoneId: zone.id, date }, product.reapplyDays, others);
-      return other ? { kind: 'appliedTwice' as const, product, zone, other } : [];
+      return other ? { zone, day: other.date } : [];
     });
+    return [...groupBy(close, ({ day }) => day)].map(([day, alike]): LogQuestion => ({
+      kind: 'appliedTwice',
+      product,
+      zones: alike.map(({ zone }) => zone),
+      date: day,
+    }));
   });
 }
 

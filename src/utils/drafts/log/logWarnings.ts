@@ -1,6 +1,7 @@
 import type { LoggedProduct } from '../../../types/logDraft';
 import type { Application } from '../../../types/records/application';
 import type { Zone } from '../../../types/records/zone';
+import { groupBy } from '../../base/lists';
 import { exceeds, sum } from '../../base/numbers';
 import { knownWeightLb } from '../../lawn/calculator/material';
 import { LIMIT_LB_PER_1K, limitsPassed, type LimitPassed } from '../../lawn/limits';
@@ -15,7 +16,7 @@ import { rowsByProduct, type LogReading, type LogRow } from './readLog';
 /** About one product. It is shown under the last of that product's rows, whose place is `index`. */
 export type ProductWarning = { index: number; product: LoggedProduct } & (
   | { kind: 'aboveLabelRate'; per1k: number; labelPer1k: number; rows: number }
-  | { kind: 'overYearlyMax'; zone: Zone; allowance: Allowance }
+  | { kind: 'overYearlyMax'; zones: Zone[]; allowance: Allowance }
   | { kind: 'unlikelyRate'; per1k: number }
   | { kind: 'labelRateUnknown' | 'nutrientsUnknown' }
 );
@@ -41,6 +42,23 @@ export function allowanceOf(
   const { product, libraryId } = rows[0]!;
   const own = yearsLogs.filter(log => log.productId === libraryId);
   return yearlyAllowance(product, summedPer1k(rows), { zone, logs: own });
+}
+
+/** Zones that have had the same amount are named together. */
+function overYearlyMax(
+  rows: readonly LogRow[],
+  years: readonly { zone: Zone; logs: Application[] }[],
+): { zones: Zone[]; allowance: Allowance }[] {
+  const over = years.flatMap(({ zone, logs }) => {
+    const allowance = allowanceOf(rows, zone, logs);
+    return allowance?.over ? { zone, allowance } : [];
+  });
+  return [...groupBy(over, ({ allowance }) => allowance.total.toPrecision(6)).values()].map(
+    alike => ({
+      zones: alike.map(({ zone }) => zone),
+      allowance: alike[0]!.allowance,
+    }),
+  );
 }
 
 export function productWarnings(reading: LogReading, context: LogContext): ProductWarning[] {
@@ -74,11 +92,8 @@ export function productWarnings(reading: LogReading, context: LogContext): Produ
     ) {
       warnings.push({ kind: 'unlikelyRate', index, product, per1k });
     }
-    for (const { zone, logs } of years) {
-      const allowance = allowanceOf(rows, zone, logs);
-      if (allowance?.over) {
-        warnings.push({ kind: 'overYearlyMax', index, product, zone, allowance });
-      }
+    for (const over of overYearlyMax(rows, years)) {
+      warnings.push({ kind: 'overYearlyMax', index, product, ...over });
     }
     if (hasUnknownNutrients(delivered)) {
       warnings.push({ kind: 'nutrientsUnknown', index, product });
