@@ -31,7 +31,12 @@ export function SprayWindowLine({ jobs }: { jobs: readonly Job[] }): ReactElemen
     title = good
       ? `Good for ${name}: ${windowWord(good, today)}`
       : `No good day for ${name} this week`;
-    const reason = good ? '' : sprayAnswer(bestWindow(days), today, format).reason;
+    const best = bestWindow(days);
+    // The local rule has a line of its own beside this one.
+    const why = best?.verdict.closure
+      ? 'The season is closed.'
+      : sprayAnswer(best, today, format).reason;
+    const reason = good ? '' : why;
     detail = `${reason}${caveatOf(weather, now)} ${weather.sample ? '' : CREDIT}`.trim();
   }
   return (

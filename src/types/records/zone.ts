@@ -49,9 +49,9 @@ export type Zone = z.infer<typeof zoneSchema>;
 
 /** Zones are picked by name. Two that already share one can still be edited, or archived. */
 export function zoneSchemaAmong(zones: readonly Zone[]): z.ZodType<Zone> {
-  return zoneSchema.superRefine(({ id, name }, context) => {
-    const alike = zones.filter(zone => zone.name.toLowerCase() === name.toLowerCase());
-    if (alike[0] && !alike.some(zone => zone.id === id)) {
+  return zoneSchema.superRefine((saved, context) => {
+    const alike = zones.filter(zone => zone.name.toLowerCase() === saved.name.toLowerCase());
+    if (alike[0] && !alike.some(zone => zone.id === saved.id)) {
       const other = alike[0].archived ? 'An archived zone' : 'Another zone';
       const message = `${other} already has that name. Choose a different one.`;
       context.addIssue({ code: 'custom', path: ['name'], message });
