@@ -92,3 +92,22 @@ test('a free user’s spreader test is there on the next phone', async ({ app, p
   await expect(next.getByText('You need less now, so start lower.')).toBeVisible();
   await expect(next.getByText('Set it to')).toBeHidden();
 });
+
+test('a setting saved for one brand is never given as another’s', async ({ app, page }) => {
+  const link = '/calculator?area=5000&n=32&p=0&k=4&by=rate&value=2.5';
+  await app.open(link);
+  await expect(page.getByText('start low and cross the lawn in two directions')).toBeVisible();
+  await press(page, 'Save my setting');
+  await fill(page, { 'Product name': 'Turf Food', 'Spreader setting': '3½' });
+  await press(page, 'Save');
+  await expect(page.getByText('Setting 3½ is saved.')).toBeVisible();
+
+  await page.goto(link);
+  await expect(page.getByText('Turf Food 32-0-4 at 2.5 lb per 1,000 sq ft')).toBeVisible();
+  await expect(page.getByText('Set it to')).toBeHidden();
+  await page.goto(`${link}&name=Turf%20Food`);
+  await expect(page.getByText('Set it to 3½')).toBeVisible();
+  await page.goto(`${link}&name=Store%20Brand`);
+  await expect(page.getByRole('button', { name: 'Save my setting' })).toBeVisible();
+  await expect(page.getByText('3½')).toBeHidden();
+});

@@ -1,5 +1,5 @@
 import React, { type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { optionsOf } from '../../components/fields/options';
 import {
   FormDay,
@@ -53,7 +53,7 @@ export function CareEditScreen({ route: { params } }: ScreenProps<'CareEdit'>): 
     }),
   );
   const type = useWatch({ control: form.control, name: 'type' });
-  const error = form.formState.errors.value?.message;
+  const error = useFormState({ control: form.control }).errors.value?.message;
   return (
     <FormScreen title="Log care" form={form} {...screen} missing={screen.missing || !tree}>
       <FormOneOf name="type" label="What was done" options={optionsOf(CARE_LABELS)} />
