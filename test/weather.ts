@@ -2,7 +2,7 @@ import { sketchWeather } from '../server/weather/sample/sketchWeather';
 
 const PATCHOGUE = { zip: '11772', lat: 40.76, lon: -72.99, city: 'Patchogue', state: 'NY' };
 
-export const DRY_DAY = {
+const DRY_DAY = {
   tminF: 60,
   tmaxF: 78,
   windMph: [5, 5],

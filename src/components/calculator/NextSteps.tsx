@@ -1,17 +1,14 @@
 import React, { type ReactElement, type ReactNode } from 'react';
 import type { LogDraft } from '../../types/logDraft';
 import type { Zone } from '../../types/records/zone';
-import { useToday } from '../../utils/device/useNow';
 import { jobOf } from '../../utils/lawn/jobs';
 import type { Dose } from '../../utils/lawn/limits';
 import { useProfile } from '../../utils/store/records/profile';
 import { LocalRuleLine } from '../localRules/LocalRuleLine';
 import { useStartLog } from '../log/useStartLog';
-import { YearlyMaximum } from '../log/YearlyMaximum';
 import { YearlyNitrogen } from '../log/YearlyNitrogen';
 import { Button } from '../ui/Button';
 import { Columns, Stack } from '../ui/Layout';
-import { NewGrassNotice } from '../weather/NewGrassNotice';
 import { SprayWindowLine } from '../weather/SprayWindowLine';
 
 interface Props {
@@ -22,16 +19,13 @@ interface Props {
   children: ReactNode;
 }
 
-/** Joins a calculation to the lawn's own state, its local rules, the weather and the log. */
+/** Joins a calculation to the local rules, the weather and the log. */
 export function NextSteps({ draft, doses, zones, children }: Props): ReactElement {
   const startLog = useStartLog();
-  const today = useToday();
   const signedIn = useProfile() !== undefined;
   const jobs = draft.rows.map(({ product }) => jobOf(product));
   return (
     <Stack>
-      <NewGrassNotice zoneIds={draft.zoneIds} jobs={jobs} date={today} />
-      <YearlyMaximum draft={draft} />
       <LocalRuleLine
         applied={doses.flatMap(({ material, nutrients }) =>
           nutrients ? { material, nutrients } : [],

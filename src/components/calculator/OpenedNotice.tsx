@@ -12,7 +12,7 @@ import { Notices } from './Notices';
 import { useOpenMode } from './useOpenMode';
 
 const SOURCES: Record<Opened['source'], string> = {
-  link: 'This came from a link. Your own calculation and sprayer are unchanged.',
+  link: 'From a link. Your own figures are unchanged.',
   log: 'This is what you logged.',
   saved: 'This is one that you saved.',
   feed: 'This is one feed of your year.',

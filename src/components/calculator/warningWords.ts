@@ -10,13 +10,11 @@ import {
   formatCarrier,
   formatDensity,
   formatMeasure,
-  formatPer,
   formatRate,
   formatStrength,
-  rateUnitFor,
 } from '../../utils/units/measures';
-import { fromStored } from '../../utils/units/units';
 import { overdoseAdvice } from '../log/overdoseWords';
+import { aboveLabelWords, rateAndLimit } from '../product/labelWords';
 import { limitWords } from '../product/limitWords';
 import { measureWords, packageOf, rateWords, strengthWords } from '../product/measureWords';
 import { usualDensity } from './blockerWords';
@@ -34,10 +32,7 @@ const UNCHECKED = {
 };
 
 function aboveLabel(rate: string, label: string): Worded {
-  return danger(
-    'Above the label’s rate',
-    `${rate} is above the label’s ${label}. Never apply more than the label says.`,
-  );
+  return danger('Above the label’s rate', aboveLabelWords(rate, label));
 }
 
 /** `material` is the product that the warning is about, or any of the mix for one about all of it. */
@@ -73,15 +68,8 @@ export function warningWords(warning: Warning, material: Material, format: Forma
         'Water it in soon after',
         'This much sprayed N can scorch leaves. Water it in soon after.',
       );
-    case 'aboveLabelRate': {
-      const { per1k, labelPer1k } = warning;
-      const unit = rateUnitFor(labelPer1k, material, format);
-      const digits = digitsToDiffer(fromStored(per1k, unit), fromStored(labelPer1k, unit));
-      return aboveLabel(
-        formatPer(per1k, unit, format, digits),
-        formatPer(labelPer1k, unit, format, digits),
-      );
-    }
+    case 'aboveLabelRate':
+      return aboveLabel(...rateAndLimit(warning.per1k, warning.labelPer1k, material, format));
     case 'aboveLabelStrength': {
       const { perGal, labelPerGal } = warning;
       const digits = digitsToDiffer(perGal, labelPerGal) + 1;

@@ -1,15 +1,12 @@
 import type { LoggedProduct } from '../../types/logDraft';
 import { NUTRIENTS } from '../../types/nutrients';
-import { exceeds } from '../../utils/base/numbers';
 import { listOf } from '../../utils/base/text';
 import { asMeasured } from '../../utils/lawn/log/asMeasured';
 import type { TotalDelivered } from '../../utils/lawn/log/delivered';
 import type { Allowance } from '../../utils/lawn/log/yearly';
 import { materialOfProduct } from '../../utils/lawn/productRecord';
 import type { Format } from '../../utils/units/format';
-import { digitsToDiffer } from '../../utils/units/formatNumber';
-import { formatPer, rateUnitFor } from '../../utils/units/measures';
-import { fromStored } from '../../utils/units/units';
+import { rateAndLimit } from '../product/labelWords';
 import { NUTRIENT_NAMES } from '../product/nutrientWords';
 
 /** "0.6 lb N, 0.15 lb K₂O per 1,000 sq ft". Empty where nothing is known to have been delivered. */
@@ -28,18 +25,13 @@ export function productName({ name }: LoggedProduct): string {
   return name || 'this product';
 }
 
-/** A rate and the label's limit on it, in one unit and with enough digits to differ. */
-export function rateAndLimit(
+export function loggedRateAndLimit(
   per1k: number,
   limitPer1k: number,
   product: LoggedProduct,
   format: Format,
 ): [rate: string, limit: string] {
-  const unit = rateUnitFor(limitPer1k, materialOfProduct(asMeasured(product)), format);
-  const digits = exceeds(per1k, limitPer1k)
-    ? digitsToDiffer(fromStored(per1k, unit), fromStored(limitPer1k, unit))
-    : undefined;
-  return [formatPer(per1k, unit, format, digits), formatPer(limitPer1k, unit, format, digits)];
+  return rateAndLimit(per1k, limitPer1k, materialOfProduct(asMeasured(product)), format);
 }
 
 export function overYearlyMaxWords(
@@ -47,6 +39,6 @@ export function overYearlyMaxWords(
   product: LoggedProduct,
   format: Format,
 ): string {
-  const [rate, limit] = rateAndLimit(total, max, product, format);
+  const [rate, limit] = loggedRateAndLimit(total, max, product, format);
   return `This brings ${productName(product)} to ${rate} for the year, over the label’s yearly maximum of ${limit}.`;
 }

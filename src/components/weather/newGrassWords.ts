@@ -1,8 +1,14 @@
+import type { Job } from '../../types/job';
 import type { Day } from '../../types/records/fields';
-import type { Planting } from '../../types/records/zone';
+import type { Planting, Zone } from '../../types/records/zone';
 import { formatDay } from '../../utils/base/dates';
 import type { NewGrassPace, NewGrassStage } from '../../utils/lawn/watering/newGrass';
-import type { NewGrassRisk, WeedControl } from '../../utils/lawn/watering/newGrassRisks';
+import {
+  newGrassRisks,
+  type NewGrassRisk,
+  type WeedControl,
+} from '../../utils/lawn/watering/newGrassRisks';
+import type { Worded } from '../calculator/Notices';
 import { JOB_NAMES } from './sprayWords';
 
 const HARMS: Record<WeedControl, Record<Planting['kind'], string>> = {
@@ -18,14 +24,31 @@ export function plantingWord({ kind, date }: Planting): string {
   return `${kind === 'seed' ? 'Seeded' : 'Sodded'} ${shortDay(date)}`;
 }
 
-/** For someone about to put the weed control down. */
-export function riskOfTreating(risk: NewGrassRisk, zoneName: string): string {
+function riskOfTreating(risk: NewGrassRisk, zoneName: string): string {
   const { control, planting, first, safeFrom } = risk;
   const advice =
     first === 'planting'
       ? `Wait there until ${shortDay(safeFrom)} and three mowings`
       : `Skip it there, or put off planting until ${shortDay(safeFrom)}`;
   return `${zoneName} has new ${planting.kind} as of ${shortDay(planting.date)}, and ${JOB_NAMES[control]} ${HARMS[control][planting.kind]}. ${advice}, ${LABEL_WINS}.`;
+}
+
+/** For someone about to put weed control down. With no `zoneIds`, every zone with new grass is named. */
+export function newGrassNotices(
+  zones: readonly Zone[],
+  zoneIds: readonly string[],
+  jobs: readonly Job[],
+  date: Day,
+): Worded[] {
+  return zones
+    .filter(({ id }) => zoneIds.length === 0 || zoneIds.includes(id))
+    .flatMap(({ name, planting }) =>
+      newGrassRisks(planting, jobs, date).map(risk => ({
+        tone: 'danger',
+        flag: `This can harm new ${risk.planting.kind}`,
+        text: riskOfTreating(risk, name),
+      })),
+    );
 }
 
 /** For someone planting where it is already down. */

@@ -10,10 +10,10 @@ import { Text } from '../../components/ui/Text';
 import { SpreaderSection } from '../../components/spreader/SpreaderSection';
 import { productInUse } from '../../utils/drafts/single/readSingle';
 import { singleToLink } from '../../utils/drafts/single/singleLink';
-import { singleToLog } from '../../utils/drafts/toLog';
 import type { Answer, SpotAnswer } from '../../utils/lawn/calculator/calculate';
 import { gradeOf, nameOf } from '../../utils/product/readProduct';
-import { useCalculation } from '../../utils/store/calculator/calculation';
+import { selectSingleLog, useCalculation } from '../../utils/store/calculator/calculation';
+import { useAppSelector } from '../../utils/store/hooks';
 import { useFormat } from '../../utils/store/records/profile';
 import { answerWords } from './answerWords';
 import { Details } from './Details';
@@ -40,7 +40,8 @@ export function AnswerDetails(): ReactNode {
   const format = useFormat();
   const share = useShare('calculator');
   const notices = useAnswerNotices();
-  if (outcome.kind === 'blocked') {
+  const log = useAppSelector(selectSingleLog);
+  if (outcome.kind === 'blocked' || !log) {
     return null;
   }
   const answer = outcome.kind === 'answer' ? outcome : null;
@@ -61,11 +62,7 @@ export function AnswerDetails(): ReactNode {
     <>
       <Notices notices={notices} />
       {answer?.spray && <SprayTables answer={answer} spray={answer.spray} />}
-      <NextSteps
-        draft={singleToLog(draft, outcome, area.zones)}
-        doses={answer ? [answer] : []}
-        zones={area.zones}
-      >
+      <NextSteps draft={log} doses={answer ? [answer] : []} zones={area.zones}>
         <Button label="Share" icon="share-variant" onPress={shareAnswer} />
       </NextSteps>
       {answer && draft.form === 'granular' && (

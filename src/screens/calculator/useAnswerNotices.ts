@@ -1,6 +1,11 @@
 import type { Worded } from '../../components/calculator/Notices';
+import { useLawnNotices } from '../../components/calculator/useLawnNotices';
 import { packageOf } from '../../components/product/measureWords';
-import { selectForm, useCalculation } from '../../utils/store/calculator/calculation';
+import {
+  selectForm,
+  selectSingleLog,
+  useCalculation,
+} from '../../utils/store/calculator/calculation';
 import { selectOpened, shownSingles } from '../../utils/store/calculator/worksheets';
 import { useAppDispatch, useAppSelector } from '../../utils/store/hooks';
 import { useFormat } from '../../utils/store/records/profile';
@@ -14,6 +19,7 @@ export function useAnswerNotices(): Worded[] {
     const opened = selectOpened(state, selectForm(state));
     return opened?.source === 'log' && !opened.touched;
   });
+  const lawnNotices = useLawnNotices(useAppSelector(selectSingleLog));
   if (outcome.kind === 'blocked') {
     return [];
   }
@@ -21,10 +27,11 @@ export function useAnswerNotices(): Worded[] {
     label: `Use the ${packageOf(draft)}’s rate`,
     onPress: () => dispatch(shownSingles[draft.form].update(old => ({ ...old, start: 'covers' }))),
   };
-  return answerNotices(outcome, draft, reopened || question.start.by === 'amount', format).map(
-    (notice, index) =>
-      outcome.warnings[index]?.kind === 'bagRateUnused'
-        ? { ...notice, actions: [takeBagRate] }
-        : notice,
+  const applied = reopened || question.start.by === 'amount';
+  const notices = answerNotices(outcome, draft, applied, format).map((notice, index) =>
+    outcome.warnings[index]?.kind === 'bagRateUnused'
+      ? { ...notice, actions: [takeBagRate] }
+      : notice,
   );
+  return [...notices, ...lawnNotices];
 }

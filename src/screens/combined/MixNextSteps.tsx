@@ -1,24 +1,22 @@
-import React, { type ReactElement, type ReactNode } from 'react';
+import React, { type ReactNode } from 'react';
 import { NextSteps } from '../../components/calculator/NextSteps';
-import { mixToLog } from '../../utils/drafts/toLog';
 import type { MixAmounts } from '../../utils/lawn/mix/totals';
-import { useMix } from '../../utils/store/calculator/mix';
+import { selectMixLog, useMix } from '../../utils/store/calculator/mix';
+import { useAppSelector } from '../../utils/store/hooks';
 
-export function MixNextSteps({
-  amounts,
-  children,
-}: {
+interface Props {
   amounts: MixAmounts;
   children: ReactNode;
-}): ReactElement {
-  const { draft, totals, area } = useMix();
+}
+
+export function MixNextSteps({ amounts, children }: Props): ReactNode {
+  const { area } = useMix();
+  const log = useAppSelector(selectMixLog);
   return (
-    <NextSteps
-      draft={mixToLog(draft, amounts, totals.incomplete, area.zones)}
-      doses={amounts.portions}
-      zones={area.zones}
-    >
-      {children}
-    </NextSteps>
+    log && (
+      <NextSteps draft={log} doses={amounts.portions} zones={area.zones}>
+        {children}
+      </NextSteps>
+    )
   );
 }

@@ -1,7 +1,12 @@
 import { measureWords } from '../../components/product/measureWords';
 import type { Formulation } from '../../types/records/product';
 import { plural } from '../../utils/base/text';
-import { JAR_TEST_GAL, type Measure, type Sheet, type TankLoad } from '../../utils/lawn/mix/sheet';
+import {
+  JAR_TEST_GAL,
+  type Measure,
+  type MixSheet,
+  type TankLoad,
+} from '../../utils/lawn/mix/sheet';
 import { isInTank, type Portion } from '../../utils/lawn/mix/totals';
 import type { Format } from '../../utils/units/format';
 import { formatRate } from '../../utils/units/measures';
@@ -50,7 +55,7 @@ function fillTasks(load: TankLoad, format: Format): Task[] {
 }
 
 export function sheetWords(
-  { spread, readyToSpray, loads, areaSqFt }: Sheet,
+  { spread, readyToSpray, loads, areaSqFt }: MixSheet,
   format: Format,
 ): SheetWords {
   const passes = (title: string, verb: string, rows: Portion[]): Checklist => ({
@@ -86,7 +91,7 @@ export function checklistLines({ spread, tank, readyToSpray }: SheetWords): stri
     ]);
 }
 
-export function jarTestSteps({ jarTest }: Sheet, format: Format): string[] {
+export function jarTestSteps({ jarTest }: MixSheet, format: Format): string[] {
   const pint = format.system === 'metric' ? format.volume(JAR_TEST_GAL) : 'one pint';
   return jarTest.length === 0
     ? []

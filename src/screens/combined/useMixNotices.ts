@@ -1,11 +1,12 @@
 import type { Worded } from '../../components/calculator/Notices';
+import { useLawnNotices } from '../../components/calculator/useLawnNotices';
 import { isOverdose, overdoseNotice } from '../../components/calculator/warningWords';
 import { hasRoom, withRates } from '../../utils/drafts/mix/editMix';
 import { STRAIGHTS } from '../../utils/lawn/calculator/generics';
 import { scaledToLimits } from '../../utils/lawn/mix/overLimit';
-import { addBuiltIn, useMix } from '../../utils/store/calculator/mix';
+import { addBuiltIn, selectMixLog, useMix } from '../../utils/store/calculator/mix';
 import { shownMix } from '../../utils/store/calculator/worksheets';
-import { useAppDispatch } from '../../utils/store/hooks';
+import { useAppDispatch, useAppSelector } from '../../utils/store/hooks';
 import { useFormat } from '../../utils/store/records/profile';
 import { mixNotices, overLimitNotice, passedGoalNotice, shortNotice } from './mixWords';
 
@@ -14,6 +15,7 @@ export function useMixNotices(): Worded[] {
   const dispatch = useAppDispatch();
   const format = useFormat();
   const { draft, totals, solution } = useMix();
+  const lawnNotices = useLawnNotices(useAppSelector(selectMixLog));
   if (totals.dosed.length === 0) {
     return [];
   }
@@ -41,5 +43,6 @@ export function useMixNotices(): Worded[] {
       return { ...shortNotice(short, format), actions: hasRoom(draft) ? [add] : undefined };
     }),
     ...mixNotices(totals, format),
+    ...lawnNotices,
   ];
 }

@@ -87,7 +87,7 @@ export function HistoryScreen({ route, navigation }: ScreenProps<'Log'>): ReactE
               label="Season"
               options={seasonOptions}
               value={seasonId}
-              onChange={season => navigation.setParams({ season })}
+              onChange={id => navigation.setParams({ season: id })}
             />
           </Columns>
         )

@@ -1,4 +1,5 @@
-import { namesOf, overYearlyMaxWords, rateAndLimit } from '../../components/log/logWords';
+import { namesOf, overYearlyMaxWords, loggedRateAndLimit } from '../../components/log/logWords';
+import { aboveLabelWords } from '../../components/product/labelWords';
 import { formatDay } from '../../utils/base/dates';
 import { listOf, plural } from '../../utils/base/text';
 import type { LogQuestion } from '../../utils/drafts/log/logQuestions';
@@ -15,12 +16,12 @@ export function productWarningWords(
   const { product } = warning;
   switch (warning.kind) {
     case 'aboveLabelRate': {
-      const [rate, limit] = rateAndLimit(warning.per1k, warning.labelPer1k, product, format);
+      const [rate, limit] = loggedRateAndLimit(warning.per1k, warning.labelPer1k, product, format);
       const summed =
         warning.rows > 1 ? `${product.name} is in ${warning.rows} rows. Together, ` : '';
       return {
         tone: 'danger',
-        text: `${summed}${rate} is above the label’s ${limit}. Never apply more than the label says.`,
+        text: summed + aboveLabelWords(rate, limit),
       };
     }
     case 'overYearlyMax':

@@ -17,7 +17,7 @@ export interface TankLoad extends Fill {
   measures: Measure[];
 }
 
-export interface Sheet {
+export interface MixSheet {
   areaSqFt: number;
   spread: Portion[];
   readyToSpray: Portion[];
@@ -32,7 +32,7 @@ function placeInOrder({ formulation, material }: Row): number {
   return formulationSchema.options.indexOf(formulation ?? assumed);
 }
 
-export function sheetFor({ areaSqFt, portions, sprayGal, fills }: MixAmounts): Sheet {
+export function sheetFor({ areaSqFt, portions, sprayGal, fills }: MixAmounts): MixSheet {
   const tank = portions.filter(isInTank).sort((a, b) => placeInOrder(a) - placeInOrder(b));
   const measuresFor = (share: number): Measure[] =>
     tank.map(row => ({ row, amount: row.amount * share }));

@@ -3,7 +3,7 @@ import { sum } from '../../base/numbers';
 import { hundredths, known, likelyRainIn, type Reading } from '../weather/readings';
 
 /** A figure over a span of hours. With a gap in the span, the true one is at least `value`. */
-export interface Measure {
+interface Measure {
   value: Reading;
   whole: boolean;
 }

@@ -3,6 +3,7 @@ import type { SingleDraft, SprayerDraft } from '../../../types/calculatorDraft';
 import type { Form } from '../../../types/records/product';
 import type { Area } from '../../drafts/area';
 import { questionOf } from '../../drafts/single/readSingle';
+import { singleToLog } from '../../drafts/toLog';
 import { calculate, type Outcome, type Question } from '../../lawn/calculator/calculate';
 import type { Blocker } from '../../lawn/calculator/problems';
 import { useAppSelector } from '../hooks';
@@ -39,6 +40,11 @@ export const selectCalculation = createSelector(
 export function useCalculation(): Calculation {
   return useAppSelector(selectCalculation);
 }
+
+/** What "Log this" would log. Null while there is no answer. */
+export const selectSingleLog = createSelector([selectCalculation], ({ draft, outcome, area }) =>
+  outcome.kind === 'blocked' ? null : singleToLog(draft, outcome, area.zones),
+);
 
 export function selectBlocker(state: AppState): Blocker | null {
   const { outcome } = selectCalculation(state);

@@ -13,6 +13,7 @@ import {
 import { readMix, type Mix } from '../../drafts/mix/readMix';
 import { singleOf } from '../../drafts/single/editSingle';
 import { readSprayer } from '../../drafts/sprayer';
+import { mixToLog } from '../../drafts/toLog';
 import type { Generic } from '../../lawn/calculator/generics';
 import { totalsOf, type Totals } from '../../lawn/mix/totals';
 import { productFromGeneric } from '../../product/convert';
@@ -56,6 +57,13 @@ export const selectMix = createSelector(
 export function useMix(): LiveMix {
   return useAppSelector(selectMix);
 }
+
+/** What "Log this" would log. Null while there are no amounts. */
+export const selectMixLog = createSelector([selectMix], ({ draft, totals, area }) =>
+  totals.amounts.kind === 'blocked'
+    ? null
+    : mixToLog(draft, totals.amounts, totals.incomplete, area.zones),
+);
 
 export function lockRow(id: string, locked: boolean): AppThunk<void> {
   return (dispatch, getState) => {

@@ -1,6 +1,7 @@
 import type { Place } from '../../../types/place';
 import type { UnitSystem } from '../../../types/records/profile';
 import type { Zone } from '../../../types/records/zone';
+import { pickedArea } from '../../drafts/area';
 import { persistedArea } from '../calculator/drafts';
 import type { AppThunk } from '../store';
 import { selectProfile } from './profile';
@@ -34,7 +35,7 @@ export function setUpAccount(
       ]),
     );
     // The calculator opens on the lawn that was just measured.
-    dispatch(persistedArea.update(area => ({ ...area, zoneIds: [zone.id] })));
+    dispatch(persistedArea.update(() => pickedArea([zone.id])));
     return true;
   };
 }

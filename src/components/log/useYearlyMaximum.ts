@@ -1,4 +1,3 @@
-import React, { type ReactNode } from 'react';
 import type { LogDraft } from '../../types/logDraft';
 import { plural, saidOnce } from '../../utils/base/text';
 import { allowanceOf, summedPer1k } from '../../utils/drafts/log/logWarnings';
@@ -9,15 +8,14 @@ import { yearlyAllowance } from '../../utils/lawn/log/yearly';
 import { isDry } from '../../utils/lawn/products';
 import { useFormat } from '../../utils/store/records/profile';
 import type { Format } from '../../utils/units/format';
-import { Stack } from '../ui/Layout';
-import { Notice } from '../ui/Notice';
-import { overYearlyMaxWords, productName, rateAndLimit } from './logWords';
+import type { Worded } from '../calculator/Notices';
+import { overYearlyMaxWords, productName, loggedRateAndLimit } from './logWords';
 import { useDraftInYear } from './useDraftInYear';
 
 interface Line {
   name: string;
   text: string;
-  tone: 'water' | 'caution' | 'danger';
+  tone: Worded['tone'];
 }
 
 function zoneLine(
@@ -31,7 +29,7 @@ function zoneLine(
   }
   const { product } = rows[0]!;
   const { over, uncounted } = allowance;
-  const [left, max] = rateAndLimit(allowance.left, allowance.max, product, format);
+  const [left, max] = loggedRateAndLimit(allowance.left, allowance.max, product, format);
   const sentences =
     over && !logged
       ? [
@@ -69,7 +67,7 @@ function unzonedLine(rows: readonly LogRow[], format: Format): Line | [] {
 }
 
 /** What is left of each label's yearly maximum on the calculation's zones. It warns before one is passed. */
-export function YearlyMaximum({ draft }: { draft: LogDraft }): ReactNode {
+export function useYearlyMaximum(draft: LogDraft): Worded[] {
   const format = useFormat();
   const { rows, years } = useDraftInYear(draft);
   const lines = rowsByProduct(rows).flatMap(own =>
@@ -77,13 +75,9 @@ export function YearlyMaximum({ draft }: { draft: LogDraft }): ReactNode {
       ? saidOnce(years.flatMap(year => zoneLine(own, year, format)))
       : unzonedLine(own, format),
   );
-  return (
-    lines.length > 0 && (
-      <Stack gap="s">
-        {lines.map(({ name, text, tone }, index) => (
-          <Notice key={index} tone={tone} text={name ? `${name}: ${text}` : text} />
-        ))}
-      </Stack>
-    )
-  );
+  return lines.map(({ name, text, tone }) => ({
+    tone,
+    flag: tone === 'danger' ? 'Over the label’s yearly maximum' : 'Near the yearly maximum',
+    text: name ? `${name}: ${text}` : text,
+  }));
 }
