@@ -18,7 +18,7 @@ test('the browser build can be installed, and then opens with no network', async
   await context.setOffline(true);
   await page.goto('/combined?area=1000&rows=20-0-0:2');
   await fill(page, { Area: '5000' });
-  await expect(result(page)).toContainText('10 lb of 20-0-0');
+  await expect(result(page).getByRole('group', { name: '10 lb of 20-0-0' })).toBeVisible();
 });
 
 test.describe('with no service worker, as over plain http', () => {

@@ -112,6 +112,7 @@ test('a mix follows a correction in the library, and is held to its label', asyn
   app,
   page,
 }) => {
+  await app.makePro();
   await app.seed([{ type: 'product', data: WEED_KILLER }]);
   await app.open('/combined');
   await fill(page, { Area: '4000' });
