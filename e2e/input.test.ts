@@ -107,6 +107,12 @@ test('a setting saved for one brand is never given as another’s', async ({ app
   await expect(page.getByText('Set it to')).toBeHidden();
   await page.goto(`${link}&name=Turf%20Food`);
   await expect(page.getByText('Set it to 3½')).toBeVisible();
+  await page.goto('/combined?area=5000&rows=32-0-4:2.5:name=Turf%20Food,0-0-50:1.5');
+  await press(page, 'Mix sheet');
+  await expect(page.getByRole('button', { name: /^Spreader for/ })).toContainText([
+    'Set it to 3½',
+    'No setting is saved',
+  ]);
   await page.goto(`${link}&name=Store%20Brand`);
   await expect(page.getByRole('button', { name: 'Save my setting' })).toBeVisible();
   await expect(page.getByText('3½')).toBeHidden();

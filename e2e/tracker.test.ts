@@ -256,6 +256,7 @@ test('a second 0.55 oz against a yearly 0.83 warns in the log and in the calcula
   await page.goto('/history/first');
   await press(page, 'Open in the calculator');
   await expect(page.getByText(OVER)).toContainText('Only 0.28 oz');
+  await expect(page.getByTestId('flag')).toContainText('Over the label’s yearly maximum');
 });
 
 test('a mix is saved by name, opened after a restart, and deleted', async ({ app, page }) => {

@@ -206,6 +206,8 @@ test('new seed gets light watering, and weed killer warns of it', async ({ page,
   await show(page, 'Spray days');
   await page.getByRole('radio', { name: 'Weed killer' }).click();
   await expect(page.getByRole('alert')).toContainText('weed killer can kill seedlings');
+  await page.goto('/calculator?mode=liquid&pesticide=herbicide&by=rate&value=1.5');
+  await expect(page.getByTestId('flag')).toContainText('This can harm new seed');
 });
 
 test('catch cans share one unit, and an impossible rate is not saved', async ({ page, app }) => {

@@ -1,9 +1,14 @@
 import React, { useState, type ReactElement } from 'react';
 import { spreaderParams } from '../../utils/drafts/spreaderLink';
-import { knownSettings, type SpreadProduct } from '../../utils/lawn/calculator/spreader';
+import {
+  knownSettings,
+  type KnownSettings,
+  type SpreadProduct,
+} from '../../utils/lawn/calculator/spreader';
 import { useProfile } from '../../utils/store/records/profile';
 import { useRecords } from '../../utils/store/records/selectors';
 import { Button } from '../ui/Button';
+import { Fold } from '../ui/Fold';
 import { Section } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { useNavigate } from '../useNavigate';
@@ -15,24 +20,29 @@ interface Props {
   lbPer1k: number;
 }
 
-/** Where to set the dial. It repeats only settings that the user saved, and invents none. */
-export function SpreaderSection({ product, lbPer1k }: Props): ReactElement {
+function useKnownSettings({ product, lbPer1k }: Props): KnownSettings {
+  return knownSettings(useRecords('spreaderSetting'), product, lbPer1k);
+}
+
+function CalibrateButton({ product, lbPer1k }: Props): ReactElement {
   const navigation = useNavigate();
+  return (
+    <Button
+      kind="plain"
+      label="Calibrate"
+      accessibilityLabel="Calibrate my spreader"
+      onPress={() => navigation.navigate('CalibrateSpreader', spreaderParams(product, lbPer1k))}
+    />
+  );
+}
+
+/** Where to set the dial. It repeats only settings that the user saved, and invents none. */
+function Advice(spread: Props): ReactElement {
   const hasAccount = useProfile() !== undefined;
-  const known = knownSettings(useRecords('spreaderSetting'), product, lbPer1k);
+  const known = useKnownSettings(spread);
   const [saving, setSaving] = useState(false);
   return (
-    <Section
-      title="Spreader"
-      action={
-        <Button
-          kind="plain"
-          label="Calibrate"
-          accessibilityLabel="Calibrate my spreader"
-          onPress={() => navigation.navigate('CalibrateSpreader', spreaderParams(product, lbPer1k))}
-        />
-      }
-    >
+    <>
       {!known.match && (
         <>
           <Text>For the label’s own rate, use the label’s setting for your spreader.</Text>
@@ -51,14 +61,29 @@ export function SpreaderSection({ product, lbPer1k }: Props): ReactElement {
           onPress={() => setSaving(true)}
         />
       )}
-      {saving && (
-        <SettingSheet
-          product={product}
-          lbPer1k={lbPer1k}
-          calibrated={false}
-          onClose={() => setSaving(false)}
-        />
-      )}
+      {saving && <SettingSheet {...spread} calibrated={false} onClose={() => setSaving(false)} />}
+    </>
+  );
+}
+
+export function SpreaderSection(spread: Props): ReactElement {
+  return (
+    <Section title="Spreader" action={<CalibrateButton {...spread} />}>
+      <Advice {...spread} />
     </Section>
+  );
+}
+
+/** For one of several products. */
+export function SpreaderFold({ name, ...spread }: Props & { name: string }): ReactElement {
+  const { match } = useKnownSettings(spread);
+  return (
+    <Fold
+      title={`Spreader for ${name}`}
+      summary={match ? `Set it to ${match.setting}` : 'No setting is saved for this rate.'}
+    >
+      <Advice {...spread} />
+      <CalibrateButton {...spread} />
+    </Fold>
   );
 }

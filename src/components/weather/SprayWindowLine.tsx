@@ -34,7 +34,7 @@ export function SprayWindowLine({ jobs }: { jobs: readonly Job[] }): ReactElemen
     const best = bestWindow(days);
     // The local rule has a line of its own beside this one.
     const why = best?.verdict.closure
-      ? 'The season is closed.'
+      ? 'A local rule bans fertilizer now.'
       : sprayAnswer(best, today, format).reason;
     const reason = good ? '' : why;
     detail = `${reason}${caveatOf(weather, now)} ${weather.sample ? '' : CREDIT}`.trim();

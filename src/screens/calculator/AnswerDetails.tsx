@@ -10,8 +10,9 @@ import { Text } from '../../components/ui/Text';
 import { SpreaderSection } from '../../components/spreader/SpreaderSection';
 import { productInUse } from '../../utils/drafts/single/readSingle';
 import { singleToLink } from '../../utils/drafts/single/singleLink';
+import { spreadProductOf } from '../../utils/drafts/spreaderLink';
 import type { Answer, SpotAnswer } from '../../utils/lawn/calculator/calculate';
-import { gradeOf, nameOf } from '../../utils/product/readProduct';
+import { nameOf } from '../../utils/product/readProduct';
 import { selectSingleLog, useCalculation } from '../../utils/store/calculator/calculation';
 import { useAppSelector } from '../../utils/store/hooks';
 import { useFormat } from '../../utils/store/records/profile';
@@ -66,15 +67,7 @@ export function AnswerDetails(): ReactNode {
         <Button label="Share" icon="share-variant" onPress={shareAnswer} />
       </NextSteps>
       {answer && draft.form === 'granular' && (
-        <SpreaderSection
-          product={{
-            productId: draft.productId,
-            genericId: draft.genericId,
-            name: draft.name,
-            grade: gradeOf(draft),
-          }}
-          lbPer1k={answer.per1k}
-        />
+        <SpreaderSection product={spreadProductOf(draft)} lbPer1k={answer.per1k} />
       )}
       {answer && <Details answer={answer} zones={area.zones} />}
       <Fold title="Show the math">

@@ -52,7 +52,7 @@ test('with several fills the headline is one fill’s measure, never the total',
   });
   expect([headline, line, ...tables]).toEqual([
     'Add 8 fl oz per fill',
-    'Fill to 4 gal · 3 fills, the last less',
+    'Fill to 4 gal · 3 fills, the last smaller',
     'Each of the first 2 fills: product 8 fl oz · fill with water to 4 gal · covers 4,000 sq ft',
     'The last fill: product 4 fl oz · fill with water to 2 gal · covers 2,000 sq ft',
     'In all, on 10,000 sq ft: product 20 fl oz · spray 10 gal · strength 2 fl oz per gallon',

@@ -65,7 +65,7 @@ function sprayWords(
   return count > 1
     ? tankWords(`${each} per fill`, material, [
         level,
-        `${plural(count, 'fill')}${fills.length > 1 ? ', the last less' : ''}`,
+        `${plural(count, 'fill')}${fills.length > 1 ? ', the last smaller' : ''}`,
       ])
     : tankWords(batchWords(answer, format), material, [
         level,

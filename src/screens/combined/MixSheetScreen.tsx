@@ -1,10 +1,12 @@
 import React, { type ReactElement } from 'react';
+import { View } from 'react-native';
 import { blockerHeadline } from '../../components/calculator/blockerWords';
 import { Notices, noticeText } from '../../components/calculator/Notices';
 import { useOpenMode } from '../../components/calculator/useOpenMode';
 import { useShare } from '../../components/calculator/useShare';
 import { ZoneCheckpoints } from '../../components/calculator/ZoneCheckpoints';
 import { nutrientsLine } from '../../components/product/nutrientWords';
+import { SpreaderFold } from '../../components/spreader/SpreaderSection';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Fold } from '../../components/ui/Fold';
@@ -16,6 +18,7 @@ import { Text } from '../../components/ui/Text';
 import { useNavigate } from '../../components/useNavigate';
 import { mixToLink } from '../../utils/drafts/mix/mixLink';
 import { isPlanningYear } from '../../utils/drafts/mix/readRows';
+import { spreadProductOf } from '../../utils/drafts/spreaderLink';
 import { isCalibrated } from '../../utils/drafts/sprayer';
 import { filledGal } from '../../utils/lawn/calculator/fills';
 import { fingerprintOf, sheetFor } from '../../utils/lawn/mix/sheet';
@@ -26,7 +29,6 @@ import { useAppSelector } from '../../utils/store/hooks';
 import { useFormat } from '../../utils/store/records/profile';
 import { Checklists } from './Checklists';
 import { MixNextSteps } from './MixNextSteps';
-import { amountsLine } from './mixWords';
 import { checklistLines, jarTestSteps, LABEL_FIRST, sheetWords } from './sheetWords';
 import { useMixNotices } from './useMixNotices';
 
@@ -42,9 +44,10 @@ function FilledSheet({ amounts }: { amounts: MixAmounts }): ReactElement {
   const notices = useMixNotices();
   const sprayer = useAppSelector(state => selectSprayer(state, 'combined'));
   const sheet = sheetFor(amounts);
-  const summary = [amountsLine(amounts, format), nutrientsLine(totals.nutrients, format)].filter(
-    Boolean,
-  );
+  const summary = [
+    `For ${format.area(amounts.areaSqFt)}`,
+    nutrientsLine(totals.nutrients, format),
+  ].filter(Boolean);
   const words = sheetWords(sheet, format);
   const jarTest = jarTestSteps(sheet, format);
 
@@ -85,6 +88,18 @@ function FilledSheet({ amounts }: { amounts: MixAmounts }): ReactElement {
         <Text variant="small" tone="muted">
           {LABEL_FIRST}
         </Text>
+      )}
+      {sheet.spread.length > 0 && (
+        <View>
+          {sheet.spread.map(({ id, name, per1k }) => (
+            <SpreaderFold
+              key={id}
+              name={name}
+              product={spreadProductOf(draft.rows.find(row => row.id === id)!)}
+              lbPer1k={per1k}
+            />
+          ))}
+        </View>
       )}
       {sheet.spread.map(({ id, name, amount }) => (
         <ZoneCheckpoints

@@ -1,5 +1,12 @@
+import type { ProductDraft } from '../../types/productDraft';
 import type { SpreaderParams } from '../../types/routes/tools';
 import type { SpreadProduct } from '../lawn/calculator/spreader';
+import { gradeOf } from '../product/readProduct';
+
+export function spreadProductOf(draft: ProductDraft): SpreadProduct {
+  const { productId, genericId, name } = draft;
+  return { productId, genericId, name, grade: gradeOf(draft) };
+}
 
 /** The product and rate that a spreader is to be calibrated for, as its screen's link has them. */
 export function spreaderParams(product: SpreadProduct, lbPer1k: number): SpreaderParams {

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { PROFILE, proUntil } from '../../../../test/account';
@@ -26,6 +27,22 @@ async function repacked(change) {
 const replacing = (from, to) => files =>
   files.map(([name, bytes]) => [name, strToU8(strFromU8(bytes, true).replace(from, to), true)]);
 const without = lost => files => files.filter(([name]) => name !== lost);
+
+test('a file of this version opens whole', async () => {
+  const bytes = readFileSync('test/fixtures/v2/backup.zip');
+  const files = unzipSync(bytes);
+  const saved = Object.entries(files)
+    .filter(([name]) => name.startsWith('records/'))
+    .flatMap(([name, page]) =>
+      JSON.parse(strFromU8(page)).map(data => ({ type: name.split('/')[1], data })),
+    );
+  const { records, photos } = await contentsOf(bytes);
+  expect(saved).toHaveLength(14);
+  expect(records).toMatchObject(saved);
+  expect(photos).toEqual({
+    'photos/leaf.jpg': Buffer.from(files['photos/leaf.jpg']).toString('base64'),
+  });
+});
 
 test('every record type round-trips', async () => {
   expect(new Set(CONTENTS.records.map(({ type }) => type))).toEqual(

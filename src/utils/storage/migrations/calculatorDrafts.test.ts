@@ -1,14 +1,18 @@
 import { fakeBackend } from '../../../../test/fakeBackend';
 import device from '../../../../test/fixtures/v1/calculations.json';
+import deviceV2 from '../../../../test/fixtures/v2/calculations.json';
 import { answerTo, entry } from '../../../../test/questions';
 import { singleDraftSchema } from '../../../types/calculatorDraft';
 import { storage } from '../../device/storage';
 import { isCalibrated } from '../../drafts/sprayer';
+import { fingerprintOf } from '../../lawn/mix/sheet';
 import { materialOf } from '../../product/readProduct';
 import { selectCalculation } from '../../store/calculator/calculation';
-import { persistedMode } from '../../store/calculator/drafts';
+import { persistedMode, persistedSprayer } from '../../store/calculator/drafts';
 import { selectMix } from '../../store/calculator/mix';
+import { closeOpened } from '../../store/calculator/open';
 import { persistedShapes } from '../../store/calculator/shapes';
+import { persistedSheetProgress } from '../../store/calculator/sheetProgress';
 import { selectSprayer } from '../../store/calculator/sprayer';
 import { persistedLogDraft } from '../../store/log/logDraft';
 import { selectUnreadable } from '../../store/persisted';
@@ -19,22 +23,27 @@ import { enter, signOut } from '../../store/session/account';
 import { createStore } from '../../store/store';
 import { migrateSingle, migrateSprayer } from './calculatorDrafts';
 
-const ACCOUNT = Object.keys(device)[0].split('/')[0];
-const saved = name => JSON.parse(device[`${ACCOUNT}/kept/calculator.${name}`]);
+const accountOf = fixture => Object.keys(fixture)[0].split('/')[0];
+const saved = name => JSON.parse(device[`${accountOf(device)}/kept/calculator.${name}`]);
 
 const store = createStore();
-afterAll(() => store.dispatch(signOut()));
+afterEach(() => store.dispatch(signOut()));
 
-test('every calculation that version 1 saved opens with the answer that it had', async () => {
-  await storage.setMany(device);
+async function openOffline(fixture) {
+  await storage.setMany(fixture);
   fakeBackend().replies['/sync'] = 503;
   await store.dispatch(
-    enter({ token: 't', userId: ACCOUNT, email: 'version1@example.com', profile: null }),
+    enter({ token: 't', userId: accountOf(fixture), email: 'a@example.com', profile: null }),
   );
-  const answerIn = mode => {
-    store.dispatch(persistedMode.update(() => mode));
-    return selectCalculation(store.getState()).outcome;
-  };
+}
+
+function answerIn(mode) {
+  store.dispatch(persistedMode.update(() => mode));
+  return selectCalculation(store.getState()).outcome;
+}
+
+test('every calculation that version 1 saved opens with the answer that it had', async () => {
+  await openOffline(device);
   expect(selectUnreadable(store.getState())).toBeUndefined();
   expect(persistedMode.select(store.getState())).toBe('combined');
   expect(answerIn('granular')).toMatchObject({
@@ -74,6 +83,27 @@ test('every calculation that version 1 saved opens with the answer that it had',
     selectRecord(store.getState(), 'zone', 'front').name,
     selectUnsentCount(store.getState()),
   ]).toEqual(['Front yard', 1]);
+});
+
+test('so does all that version 2 saves, with an open link and a sheet half done', async () => {
+  await openOffline(deviceV2);
+  expect(selectUnreadable(store.getState())).toBeUndefined();
+  expect(answerIn('readyToSpray').amount).toBe(0.5);
+  store.dispatch(closeOpened('readyToSpray'));
+  expect(answerIn('granular')).toMatchObject({
+    amount: expect.closeTo(20.8333, 4),
+    nutrients: { fe: expect.closeTo(0.0833, 4), s: expect.closeTo(0.2083, 4) },
+  });
+  expect(answerIn('liquid')).toMatchObject({ amount: 1.25, spray: { sprayGal: 7.5 } });
+  expect(persistedSprayer.select(store.getState()).hoseCarrier.typed).toBe('5');
+
+  const { amounts } = selectMix(store.getState()).totals;
+  expect(amounts.portions.map(({ amount }) => amount)).toEqual([200, 2.5]);
+  expect(persistedSheetProgress.select(store.getState())).toMatchObject({
+    measures: fingerprintOf(amounts),
+    fill: 2,
+    done: [{ text: 'Spread 200 lb of Lime' }],
+  });
 });
 
 test('a hose-end’s water doesn’t stay behind as the tank sprayer’s', () =>
