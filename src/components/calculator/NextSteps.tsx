@@ -1,18 +1,43 @@
 import React, { type ReactElement, type ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
 import type { LogDraft } from '../../types/logDraft';
 import type { Zone } from '../../types/records/zone';
 import { jobOf } from '../../utils/lawn/jobs';
 import type { Dose } from '../../utils/lawn/limits';
+import { useAppDispatch, useAppSelector } from '../../utils/store/hooks';
+import { persistedLogDraft } from '../../utils/store/log/logDraft';
 import { useProfile } from '../../utils/store/records/profile';
+import type { AppState } from '../../utils/store/store';
 import { LocalRuleLine } from '../localRules/LocalRuleLine';
-import { useStartLog } from '../log/useStartLog';
 import { YearlyNitrogen } from '../log/YearlyNitrogen';
 import { Button } from '../ui/Button';
 import { Columns, Stack } from '../ui/Layout';
+import { useNavigate } from '../useNavigate';
 import { SprayWindowLine } from '../weather/SprayWindowLine';
 
-interface Props {
-  draft: LogDraft;
+interface Source {
+  selectLog(state: AppState): LogDraft | null;
+}
+
+function LogButton({ selectLog }: Source): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigate();
+  const startLog = (): void => {
+    dispatch((_, getState) => dispatch(persistedLogDraft.update(() => selectLog(getState()))));
+    navigation.navigate('LogApplication', { from: 'calculator' });
+  };
+  return <Button kind="main" label="Log this" icon="clipboard-check-outline" onPress={startLog} />;
+}
+
+function BestTime({ selectLog }: Source): ReactElement {
+  const jobs = useAppSelector(
+    state => selectLog(state)?.rows.map(({ product }) => jobOf(product)) ?? [],
+    shallowEqual,
+  );
+  return <SprayWindowLine jobs={jobs} />;
+}
+
+interface Props extends Source {
   doses: readonly Dose[];
   zones: readonly Zone[];
   /** A button to stand beside "Log this". */
@@ -20,10 +45,9 @@ interface Props {
 }
 
 /** Joins a calculation to the local rules, the weather and the log. */
-export function NextSteps({ draft, doses, zones, children }: Props): ReactElement {
-  const startLog = useStartLog();
+export function NextSteps({ selectLog, doses, zones, children }: Props): ReactElement {
   const signedIn = useProfile() !== undefined;
-  const jobs = draft.rows.map(({ product }) => jobOf(product));
+  const draft = useAppSelector(selectLog);
   return (
     <Stack>
       <LocalRuleLine
@@ -33,18 +57,11 @@ export function NextSteps({ draft, doses, zones, children }: Props): ReactElemen
         zones={zones}
       />
       <Columns>
-        {signedIn && (
-          <Button
-            kind="main"
-            label="Log this"
-            icon="clipboard-check-outline"
-            onPress={() => startLog(draft)}
-          />
-        )}
+        {signedIn && <LogButton selectLog={selectLog} />}
         {children}
       </Columns>
-      <SprayWindowLine jobs={jobs} />
-      <YearlyNitrogen draft={draft} />
+      <BestTime selectLog={selectLog} />
+      {draft && <YearlyNitrogen draft={draft} />}
     </Stack>
   );
 }

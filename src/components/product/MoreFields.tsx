@@ -1,6 +1,8 @@
 import React, { type ReactElement } from 'react';
 import { MINOR_NUTRIENTS } from '../../types/nutrients';
+import type { LabelFigure, LabelFigures } from '../../types/productDraft';
 import type { Formulation, Ingredient } from '../../types/records/product';
+import { withFigure } from '../../utils/product/editProduct';
 import { perAreaUnits } from '../../utils/product/fieldUnits';
 import { measureOf } from '../../utils/product/readProduct';
 import { AnyOf } from '../fields/Choices';
@@ -9,7 +11,7 @@ import { optionsOf } from '../fields/options';
 import { QuantityField } from '../fields/QuantityField';
 import { SelectField } from '../fields/SelectField';
 import { Columns } from '../ui/Layout';
-import { setterOf, type ProductFieldsProps } from './figureFields';
+import type { ProductFieldsProps } from './figureFields';
 import { NUTRIENT_LABELS } from './nutrientWords';
 import { FORMULATION_LABELS, INGREDIENT_LABELS } from './productWords';
 
@@ -41,14 +43,15 @@ function IngredientsField({
 
 /** The figures that most doses can do without. */
 export function MoreFields({ draft, edit, errors }: ProductFieldsProps): ReactElement {
-  const set = setterOf(edit);
+  const set = <Key extends LabelFigure>(figure: Key, value: LabelFigures[Key]): void =>
+    edit(old => withFigure(old, figure, value));
   return (
     <>
       <NumberField
         label="Price"
         suffix="$"
         value={draft.price}
-        onChange={set('price')}
+        onChange={value => set('price', value)}
         error={errors.price}
       />
       <NumberField
@@ -56,7 +59,7 @@ export function MoreFields({ draft, edit, errors }: ProductFieldsProps): ReactEl
         suffix="%"
         hint="As the label prints it: 15% in a 30-5-10 is half the N."
         value={draft.slowN}
-        onChange={set('slowN')}
+        onChange={value => set('slowN', value)}
         error={errors.slowN}
       />
       <Columns minWidth={110}>
@@ -66,7 +69,7 @@ export function MoreFields({ draft, edit, errors }: ProductFieldsProps): ReactEl
             label={NUTRIENT_LABELS[nutrient]}
             suffix="%"
             value={draft[nutrient]}
-            onChange={set(nutrient)}
+            onChange={value => set(nutrient, value)}
           />
         ))}
       </Columns>
@@ -75,7 +78,7 @@ export function MoreFields({ draft, edit, errors }: ProductFieldsProps): ReactEl
         hint="If the label sets a yearly maximum."
         units={perAreaUnits(measureOf(draft))}
         value={draft.yearlyMax}
-        onChange={set('yearlyMax')}
+        onChange={value => set('yearlyMax', value)}
         error={errors.yearlyMax}
       />
       {draft.form === 'liquid' && (
@@ -85,9 +88,12 @@ export function MoreFields({ draft, edit, errors }: ProductFieldsProps): ReactEl
             hint="Sets its place in a mix’s order."
             options={FORMULATIONS}
             value={draft.formulation}
-            onChange={set('formulation')}
+            onChange={value => set('formulation', value)}
           />
-          <IngredientsField value={draft.ingredients} onChange={set('ingredients')} />
+          <IngredientsField
+            value={draft.ingredients}
+            onChange={value => set('ingredients', value)}
+          />
         </>
       )}
     </>

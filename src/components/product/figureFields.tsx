@@ -1,5 +1,5 @@
 import React, { type ReactElement } from 'react';
-import type { LabelFigure, LabelFigures, ProductDraft } from '../../types/productDraft';
+import type { ProductDraft } from '../../types/productDraft';
 import { MAX_NAME_LENGTH } from '../../types/records/product';
 import { isDry, isPesticide } from '../../utils/lawn/products';
 import { withFigure, type ProductEdit } from '../../utils/product/editProduct';
@@ -20,12 +20,6 @@ export interface ProductFieldsProps {
   errors: FieldErrors;
 }
 
-type Setter = <Key extends LabelFigure>(figure: Key) => (value: LabelFigures[Key]) => void;
-
-export function setterOf(edit: ProductFieldsProps['edit']): Setter {
-  return figure => value => edit(draft => withFigure(draft, figure, value));
-}
-
 export function NameField({
   draft,
   edit,
@@ -36,28 +30,27 @@ export function NameField({
       label="Name"
       maxLength={MAX_NAME_LENGTH}
       value={draft.name}
-      onChange={setterOf(edit)('name')}
+      onChange={name => edit(old => withFigure(old, 'name', name))}
       error={error}
     />
   );
 }
 
 export function BagFields({ draft, edit, errors }: ProductFieldsProps): ReactElement {
-  const set = setterOf(edit);
   return (
     <Columns minWidth={135}>
       <QuantityField
         label={isDry(draft) ? 'Bag size' : 'Bottle size'}
         units={amountUnits(draft)}
         value={draft.bag}
-        onChange={set('bag')}
+        onChange={bag => edit(old => withFigure(old, 'bag', bag))}
         error={errors.bag}
       />
       <QuantityField
         label="It covers"
         units={AREA_UNITS}
         value={draft.covers}
-        onChange={set('covers')}
+        onChange={covers => edit(old => withFigure(old, 'covers', covers))}
         error={errors.covers}
       />
     </Columns>
@@ -71,7 +64,7 @@ export function CceField({ draft, edit, errors }: ProductFieldsProps): ReactElem
       suffix="%"
       hint="For lime only: its calcium carbonate equivalent, from the bag."
       value={draft.cce}
-      onChange={setterOf(edit)('cce')}
+      onChange={cce => edit(old => withFigure(old, 'cce', cce))}
       error={errors.cce}
     />
   );
@@ -100,7 +93,7 @@ export function RateField({
       fractions
       units={perGallon ? perGallonUnits(draft) : rateUnits(draft)}
       value={rate}
-      onChange={setterOf(edit)('rate')}
+      onChange={entry => edit(old => withFigure(old, 'rate', entry))}
       hint={differs ? `The rate saved for this product is ${entryWords(savedRate, format)}.` : hint}
       error={errors.rate}
     />

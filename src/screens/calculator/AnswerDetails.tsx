@@ -14,7 +14,6 @@ import { spreadProductOf } from '../../utils/drafts/spreaderLink';
 import type { Answer, SpotAnswer } from '../../utils/lawn/calculator/calculate';
 import { nameOf } from '../../utils/product/readProduct';
 import { selectSingleLog, useCalculation } from '../../utils/store/calculator/calculation';
-import { useAppSelector } from '../../utils/store/hooks';
 import { useFormat } from '../../utils/store/records/profile';
 import { answerWords } from './answerWords';
 import { Details } from './Details';
@@ -41,8 +40,7 @@ export function AnswerDetails(): ReactNode {
   const format = useFormat();
   const share = useShare('calculator');
   const notices = useAnswerNotices();
-  const log = useAppSelector(selectSingleLog);
-  if (outcome.kind === 'blocked' || !log) {
+  if (outcome.kind === 'blocked') {
     return null;
   }
   const answer = outcome.kind === 'answer' ? outcome : null;
@@ -63,7 +61,7 @@ export function AnswerDetails(): ReactNode {
     <>
       <Notices notices={notices} />
       {answer?.spray && <SprayTables answer={answer} spray={answer.spray} />}
-      <NextSteps draft={log} doses={answer ? [answer] : []} zones={area.zones}>
+      <NextSteps selectLog={selectSingleLog} doses={answer ? [answer] : []} zones={area.zones}>
         <Button label="Share" icon="share-variant" onPress={shareAnswer} />
       </NextSteps>
       {answer && draft.form === 'granular' && (

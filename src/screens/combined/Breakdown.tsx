@@ -1,5 +1,6 @@
 import React, { type ReactNode } from 'react';
 import { View } from 'react-native';
+import { NextSteps } from '../../components/calculator/NextSteps';
 import { Notices } from '../../components/calculator/Notices';
 import { rateWords } from '../../components/product/measureWords';
 import { nutrientFigures } from '../../components/product/nutrientWords';
@@ -8,16 +9,18 @@ import { Figure, Section } from '../../components/ui/Layout';
 import { Text } from '../../components/ui/Text';
 import { useNavigate } from '../../components/useNavigate';
 import { dotted } from '../../utils/base/text';
-import { useMix } from '../../utils/store/calculator/mix';
+import { selectMixLog, useMix } from '../../utils/store/calculator/mix';
 import { useFormat } from '../../utils/store/records/profile';
-import { MixNextSteps } from './MixNextSteps';
 import { useMixNotices } from './useMixNotices';
 
 /** The warnings, the way on to the mix sheet and the log, and what each product brings. */
 export function Breakdown(): ReactNode {
   const navigation = useNavigate();
   const format = useFormat();
-  const { amounts } = useMix().totals;
+  const {
+    totals: { amounts },
+    area: { zones },
+  } = useMix();
   const notices = useMixNotices();
   if (amounts.kind === 'blocked' || amounts.portions.length === 0) {
     return <Notices notices={notices} />;
@@ -26,13 +29,13 @@ export function Breakdown(): ReactNode {
   return (
     <>
       <Notices notices={notices} />
-      <MixNextSteps amounts={amounts}>
+      <NextSteps selectLog={selectMixLog} doses={amounts.portions} zones={zones}>
         <Button
           label="Mix sheet"
           icon="format-list-checks"
           onPress={() => navigation.navigate('MixSheet')}
         />
-      </MixNextSteps>
+      </NextSteps>
       <Section title="What each brings">
         {amounts.portions.map(({ id, name, per1k, material, nutrients, cost }) => (
           <View key={id}>

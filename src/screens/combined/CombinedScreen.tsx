@@ -9,23 +9,20 @@ import { OpenLink } from '../../components/calculator/OpenLink';
 import { SprayerFields } from '../../components/calculator/SprayerFields';
 import { StartOver } from '../../components/calculator/StartOver';
 import { CompareBags } from '../../components/compare/CompareBags';
-import { SavedMixes } from '../../components/log/SavedMixes';
 import { Screen } from '../../components/ui/Screen';
 import type { ScreenProps } from '../../types/routes';
-import { isMixLink, mixFromLink, mixToLink } from '../../utils/drafts/mix/mixLink';
+import { isMixLink, mixFromLink } from '../../utils/drafts/mix/mixLink';
 import { isPlanningYear } from '../../utils/drafts/mix/readRows';
 import { isInTank } from '../../utils/lawn/mix/totals';
-import { paramsOf, queryOf } from '../../utils/product/linkValues';
-import { nameOf } from '../../utils/product/readProduct';
 import { persistedMode } from '../../utils/store/calculator/drafts';
 import { selectMix, selectRates, useMix } from '../../utils/store/calculator/mix';
-import { openLink } from '../../utils/store/calculator/open';
 import { shownMix } from '../../utils/store/calculator/worksheets';
 import { useAppDispatch, useAppSelector } from '../../utils/store/hooks';
 import { useFormat } from '../../utils/store/records/profile';
 import { Breakdown } from './Breakdown';
 import { GoalFields } from './GoalFields';
 import { Rows } from './Rows';
+import { SavedMixes } from './SavedMixes';
 import { ShownYearDetails, ShownYearSummary } from './ShownYear';
 import { TotalsPanel } from './TotalsPanel';
 
@@ -51,16 +48,11 @@ function Fields(): ReactElement {
 
 /** What holds for one feed and for a year alike. */
 function Shelf(): ReactElement {
-  const dispatch = useAppDispatch();
-  const { draft, rows, area } = useMix();
-  const named = draft.rows.some(row => nameOf(row) !== '' || row.rate.typed !== '');
+  const { rows, area } = useMix();
   return (
     <View>
       <CompareBags products={rows} areaSqFt={area.sqFt} />
-      <SavedMixes
-        query={named ? queryOf(mixToLink(draft, null, null)) : null}
-        onOpen={query => dispatch(openLink(own => mixFromLink(paramsOf(query), own), 'saved'))}
-      />
+      <SavedMixes />
     </View>
   );
 }

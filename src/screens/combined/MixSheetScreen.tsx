@@ -1,6 +1,7 @@
 import React, { type ReactElement } from 'react';
 import { View } from 'react-native';
 import { blockerHeadline } from '../../components/calculator/blockerWords';
+import { NextSteps } from '../../components/calculator/NextSteps';
 import { Notices, noticeText } from '../../components/calculator/Notices';
 import { useOpenMode } from '../../components/calculator/useOpenMode';
 import { useShare } from '../../components/calculator/useShare';
@@ -23,12 +24,11 @@ import { isCalibrated } from '../../utils/drafts/sprayer';
 import { filledGal } from '../../utils/lawn/calculator/fills';
 import { fingerprintOf, sheetFor } from '../../utils/lawn/mix/sheet';
 import type { MixAmounts } from '../../utils/lawn/mix/totals';
-import { useMix } from '../../utils/store/calculator/mix';
+import { selectMixLog, useMix } from '../../utils/store/calculator/mix';
 import { selectSprayer } from '../../utils/store/calculator/sprayer';
 import { useAppSelector } from '../../utils/store/hooks';
 import { useFormat } from '../../utils/store/records/profile';
 import { Checklists } from './Checklists';
-import { MixNextSteps } from './MixNextSteps';
 import { checklistLines, jarTestSteps, LABEL_FIRST, sheetWords } from './sheetWords';
 import { useMixNotices } from './useMixNotices';
 
@@ -119,9 +119,9 @@ function FilledSheet({ amounts }: { amounts: MixAmounts }): ReactElement {
           print={format.water}
         />
       )}
-      <MixNextSteps amounts={amounts}>
+      <NextSteps selectLog={selectMixLog} doses={amounts.portions} zones={zones}>
         <Button label="Share" icon="share-variant" onPress={shareSheet} />
-      </MixNextSteps>
+      </NextSteps>
     </Screen>
   );
 }

@@ -52,7 +52,8 @@ export function gapsIn(
       why: isTooLittle(target, lbPer1k, plan) ? 'tooLittle' : 'noDates',
     };
     let left = lbPer1k;
-    for (const id of BUILT_INS[target]) {
+    // A goal that is in doubt needs checking, and not another product.
+    for (const id of doubtfulGoals(plan).includes(target) ? [] : BUILT_INS[target]) {
       if (left === 0) {
         break;
       }

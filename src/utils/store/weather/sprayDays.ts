@@ -3,8 +3,15 @@ import type { Job } from '../../../types/job';
 import type { Weather } from '../../../types/weather';
 import { sprayDays, type SprayDay } from '../../lawn/spray/sprayDays';
 
-/** Rating a week takes milliseconds, and the calculator names its jobs anew on each keystroke. */
-export const sharedSprayDays = lruMemoize(
-  (weather: Weather, now: number, ...jobs: Job[]): SprayDay[] => sprayDays(weather, now, jobs),
+const MINUTE_MS = 60_000;
+
+const atMinute = lruMemoize(
+  (weather: Weather, minute: number, ...jobs: Job[]): SprayDay[] =>
+    sprayDays(weather, minute * MINUTE_MS, jobs),
   { maxSize: 8 },
 );
+
+/** Rating a week takes milliseconds, and a keystroke in the calculator can ask for it anew. */
+export function sharedSprayDays(weather: Weather, now: number, ...jobs: Job[]): SprayDay[] {
+  return atMinute(weather, Math.floor(now / MINUTE_MS), ...jobs);
+}

@@ -5,10 +5,10 @@ import { newId } from '../../utils/base/ids';
 import { isSameName } from '../../utils/lawn/log/identity';
 import { useRecords } from '../../utils/store/records/selectors';
 import { useWrite } from '../../utils/store/records/write';
-import { FormText } from '../form/FormFields';
-import { FormSheet } from '../form/FormSheet';
-import { useRecordForm } from '../form/useRecordForm';
-import { Notice } from '../ui/Notice';
+import { FormText } from '../../components/form/FormFields';
+import { FormSheet } from '../../components/form/FormSheet';
+import { useRecordForm } from '../../components/form/useRecordForm';
+import { Notice } from '../../components/ui/Notice';
 
 /** Asks for a name. Giving a saved mix's name replaces that mix. */
 export function SaveMixSheet({ query, onClose }: { query: string; onClose(): void }): ReactElement {
