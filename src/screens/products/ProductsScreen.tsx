@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import React, { useState, type ReactElement } from 'react';
 import { CompareBags } from '../../components/compare/CompareBags';
 import { TextField } from '../../components/fields/TextField';
@@ -39,16 +40,31 @@ function ProductRow({ product }: { product: Product }): ReactElement {
 const wordsOf = (product: Product): string =>
   `${product.name} ${analysisText(product)} ${CATEGORY_LABELS[product.category]} ${product.notes}`;
 
+const selectSearch = createSelector([selectProducts], products =>
+  searchIn(
+    [...products].sort((a, b) => Number(a.archived) - Number(b.archived)),
+    wordsOf,
+  ),
+);
+
+function LibraryBags(): ReactElement {
+  const inUse = useAppSelector(selectProducts).filter(product => !product.archived);
+  return (
+    <CompareBags
+      products={inUse.map(product => ({
+        name: product.name,
+        material: materialOfProduct(product),
+      }))}
+      areaSqFt={zonesAreaSqFt(useActiveZones()) || null}
+    />
+  );
+}
+
 export function ProductsScreen(): ReactElement {
   const navigation = useNavigate();
   const products = useAppSelector(selectProducts);
   const [query, setQuery] = useState('');
-  const search = searchIn(
-    [...products].sort((a, b) => Number(a.archived) - Number(b.archived)),
-    wordsOf,
-  );
-  const areaSqFt = zonesAreaSqFt(useActiveZones()) || null;
-  const inUse = products.filter(product => !product.archived);
+  const search = useAppSelector(selectSearch);
   return (
     <ListScreen
       title="Product Library"
@@ -62,13 +78,7 @@ export function ProductsScreen(): ReactElement {
               value={query}
               onChange={setQuery}
             />
-            <CompareBags
-              products={inUse.map(product => ({
-                name: product.name,
-                material: materialOfProduct(product),
-              }))}
-              areaSqFt={areaSqFt}
-            />
+            <LibraryBags />
           </>
         )
       }

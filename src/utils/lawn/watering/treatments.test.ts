@@ -112,6 +112,15 @@ describe('only water that came after the product counts', () => {
     expect(waterInOf(answered(true, 9)).orderUnknown).toBe(true);
   });
 
+  test('with two products that day, it has to come after the later, in whichever order they are listed', () => {
+    const waterings = confirmed(planWith(afternoon), afternoon.now);
+    const both = [applied('barrier', 0, 16.5), applied('barrier', 0, 18)];
+    for (const applications of [both, [...both].reverse()]) {
+      expect(waterInOf({ ...later(0, 19), applications, waterings }).orderUnknown).toBe(true);
+    }
+    expect(waterInOf({ ...later(0, 19), applications: [both[0]], waterings })).toBeUndefined();
+  });
+
   test('“I watered” does it, and keeps the morning’s watering too', () => {
     const morning = confirmed(planWith());
     const evening = confirmed(planWith({ ...afternoon, waterings: morning }), afternoon.now);

@@ -2,6 +2,7 @@ import type { Job } from '../../../types/job';
 import type { Application } from '../../../types/records/application';
 import type { Aftercare, Product } from '../../../types/records/product';
 import type { WateringOf } from '../../../types/records/watering';
+import { groupBy } from '../../base/lists';
 import { aftercareOf, aftercareOfJob, jobOf } from '../jobs';
 import { DAY_HOURS, timeOf, type Calendar } from './calendar';
 
@@ -26,13 +27,23 @@ export function plannedTreatments(
   return jobs.map(job => ({ day, downBy: timeOf(day, hour), job, aftercare: aftercareOfJob(job) }));
 }
 
+/** Water that comes after the last of them comes after them all. */
+function asOne(alike: readonly Treatment[]): Treatment {
+  return alike.reduce((one, other) => ({
+    ...one,
+    downBy: Math.max(one.downBy, other.downBy),
+    loggedAt: (other.loggedAt ?? '') > (one.loggedAt ?? '') ? other.loggedAt : one.loggedAt,
+  }));
+}
+
+/** Products that need the same care on one zone and day make one treatment. */
 export function loggedTreatments(
   calendar: Calendar,
   applications: readonly Application[],
   products: readonly Product[],
 ): Treatment[] {
   const productsById = new Map(products.map(product => [product.id, product]));
-  return applications
+  const each = applications
     .filter(({ date }) => date >= calendar.dates[0]!)
     .flatMap(({ productId, zoneId, date, loggedAt }) => {
       const product = productsById.get(productId);
@@ -45,6 +56,8 @@ export function loggedTreatments(
         ? [{ day, downBy, loggedAt, job: jobOf(product), aftercare: aftercareOf(product), zoneId }]
         : [];
     });
+  const alike = groupBy(each, one => `${one.zoneId} ${one.day} ${one.job} ${one.aftercare}`);
+  return [...alike.values()].map(asOne);
 }
 
 /** A keep-dry product holds watering to the end of the next day. */
