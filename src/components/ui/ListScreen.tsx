@@ -9,7 +9,7 @@ interface Props<Item> extends Pick<ComponentProps<typeof Screen>, 'title' | 'act
   /** Above the list, scrolling with it: a search field or filters. */
   header?: ReactNode;
   items: readonly Item[];
-  keyOf(item: Item): string;
+  keyOf(item: Item, index: number): string;
   renderRow(item: Item): ReactElement;
   empty: ReactElement;
 }

@@ -83,7 +83,8 @@ export function ProductsScreen(): ReactElement {
         )
       }
       items={search(query)}
-      keyOf={product => product.id}
+      // By position, so that a search rewrites the rows and doesn't build new ones.
+      keyOf={(_, index) => String(index)}
       renderRow={product => <ProductRow product={product} />}
       empty={
         products.length > 0 ? (
