@@ -106,7 +106,10 @@ export function applicationsDue(
   logs: readonly Application[],
   products: ReadonlyMap<string, Product>,
 ): ApplicationDue[] {
-  const mixes = groupBy(logs, log => log.mixId);
+  const mixes = groupBy(
+    logs.filter(log => log.mixId),
+    log => log.mixId,
+  );
   return [...groupBy(dates, ({ log }) => log.mixId ?? log.id).values()].map(parts => {
     const { id, targetType, targetId, logId, dueDate, log } = [...parts].sort(byDueDate)[0]!;
     const zones = unique(parts.map(part => part.zone));

@@ -36,8 +36,7 @@ function over<Row>(
   return { value: values.length > 0 ? combine(values) : null, whole: values.length === count };
 }
 
-export function hourConditions(hourly: readonly WeatherHour[], index: number): Conditions {
-  const ahead = hourly.slice(index, index + 72);
+function conditionsAtStartOf(ahead: readonly WeatherHour[]): Conditions {
   const hour = ahead[0]!;
   return {
     windMph: single(hour.windMph),
@@ -52,6 +51,15 @@ export function hourConditions(hourly: readonly WeatherHour[], index: number): C
     rainIn48h: over(ahead, 48, ({ rainIn }) => rainIn, total),
     likelyRainIn3Days: total(ahead.map(likelyRainIn)),
   };
+}
+
+/** They are the same for every job, and Home rates a job for each of its reminders. */
+const workedOut = new WeakMap<readonly WeatherHour[], Conditions[]>();
+
+export function hourConditions(hourly: readonly WeatherHour[], index: number): Conditions {
+  const byHour = workedOut.get(hourly) ?? [];
+  workedOut.set(hourly, byHour);
+  return (byHour[index] ??= conditionsAtStartOf(hourly.slice(index, index + 72)));
 }
 
 /** For a day with no hours, its row stands in. `ahead` begins with that day. */
