@@ -6,6 +6,7 @@ import { Section } from '../components/ui/Layout';
 import { ListRow } from '../components/ui/ListRow';
 import { Notice } from '../components/ui/Notice';
 import { Screen } from '../components/ui/Screen';
+import { PanelText } from '../components/ui/PanelText';
 import { Text } from '../components/ui/Text';
 import { useAttempt, useToast } from '../components/ui/Toast';
 import type { BillingStatus, Plan } from '../types/billing';
@@ -70,9 +71,9 @@ export function PaywallScreen(): ReactElement {
       title="Pro"
       panel={
         <>
-          <Text variant="answer" tone="marking">
+          <PanelText variant="answer" tone="marking">
             Keep the record
-          </Text>
+          </PanelText>
           <Text tone="onEnamel">{statusWords(status)}</Text>
         </>
       }

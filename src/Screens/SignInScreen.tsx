@@ -6,6 +6,7 @@ import { Button } from '../components/ui/Button';
 import { Stack } from '../components/ui/Layout';
 import { Notice } from '../components/ui/Notice';
 import { Screen } from '../components/ui/Screen';
+import { PanelText } from '../components/ui/PanelText';
 import { Text } from '../components/ui/Text';
 import { addressSchema, signInSchema, signUpSchema } from '../types/auth';
 import { fieldsOf } from '../types/records/check';
@@ -84,9 +85,9 @@ export function SignInScreen(): ReactElement {
       title="Lawn Calculator"
       panel={
         <>
-          <Text variant="answer" tone="marking">
+          <PanelText variant="answer" tone="marking">
             The right amount, on the right day
-          </Text>
+          </PanelText>
           <Text tone="onEnamel">
             How much to put down, when to spray and water, and the record of it. Your data is never
             sold or shared.

@@ -77,7 +77,7 @@ const useStyles = themedStyles(colors => ({
   cell: { flexGrow: 1 },
   figure: { fontSize: 18, lineHeight: 22 },
   name: { fontSize: 13, lineHeight: 16 },
-  basis: { fontSize: 11, lineHeight: 13, textAlign: 'right', paddingTop: 2 },
+  basis: { fontSize: 11, lineHeight: 13, textAlign: 'right', paddingTop: 2, marginLeft: 'auto' },
   track: {
     flexDirection: 'row',
     height: 5,

@@ -43,7 +43,7 @@ export function WarningFlag({ notices }: { notices: readonly Worded[] }): ReactE
 
 const useStyles = themedStyles(colors => ({
   // The target reaches into the panel's own padding, so that it costs the fields less.
-  target: { marginBottom: -space.s - 2, marginTop: -2 },
+  target: { marginBottom: -space.s - 2, marginTop: -2, paddingVertical: space.s },
   flag: {
     flexDirection: 'row',
     alignItems: 'center',

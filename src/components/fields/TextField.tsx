@@ -78,7 +78,8 @@ const useStyles = themedStyles(colors => ({
   input: {
     flex: 1,
     minWidth: 0,
-    paddingHorizontal: space.m,
+    paddingLeft: space.m,
+    paddingRight: space.xs,
     paddingVertical: space.s,
     fontSize: 18,
     color: colors.text,

@@ -1,5 +1,4 @@
 import React, { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Typed } from '../../types/entry';
 import { NPK, type MajorNutrient } from '../../types/nutrients';
 import { MAX_NAME_LENGTH } from '../../types/records/product';
@@ -10,7 +9,6 @@ import { NumberField } from '../fields/NumberField';
 import { Button } from '../ui/Button';
 import { Columns, Stack } from '../ui/Layout';
 import { Text } from '../ui/Text';
-import { space } from '../ui/theme';
 import type { ProductFieldsProps } from './figureFields';
 import { NUTRIENT_LABELS } from './nutrientWords';
 
@@ -39,17 +37,15 @@ function PercentField({ nutrient, value, edit }: PercentProps): ReactElement {
     edit(found ? withCandidate(found) : draft => withGrade(draft, { [nutrient]: typed }));
   };
   return (
-    <View style={styles.field}>
-      <NumberField
-        label={NUTRIENT_LABELS[nutrient]}
-        suffix="%"
-        keys={nutrient === 'n' ? 'grade' : undefined}
-        value={value}
-        shown={whole?.mine === value ? whole.text : undefined}
-        onChange={type}
-        onBlur={() => setWhole(null)}
-      />
-    </View>
+    <NumberField
+      label={NUTRIENT_LABELS[nutrient]}
+      suffix="%"
+      keys={nutrient === 'n' ? 'grade' : undefined}
+      value={value}
+      shown={whole?.mine === value ? whole.text : undefined}
+      onChange={type}
+      onBlur={() => setWhole(null)}
+    />
   );
 }
 
@@ -65,11 +61,11 @@ export function GradeFields({ draft, edit, errors }: ProductFieldsProps): ReactE
       : errors.analysis;
   return (
     <Stack gap="xs">
-      <View style={styles.row}>
+      <Columns minWidth={80}>
         <PercentField nutrient="n" value={draft.n} edit={edit} />
         <PercentField nutrient="p" value={draft.p} edit={edit} />
         <PercentField nutrient="k" value={draft.k} edit={edit} />
-      </View>
+      </Columns>
       <Text variant="small" tone={error ? 'danger' : 'muted'}>
         {error ??
           'The label’s three numbers, such as 24-0-6: nitrogen, phosphate (P₂O₅) and potash (K₂O).'}
@@ -87,8 +83,3 @@ export function GradeFields({ draft, edit, errors }: ProductFieldsProps): ReactE
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.s },
-  field: { flex: 1 },
-});

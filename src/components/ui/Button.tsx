@@ -38,7 +38,11 @@ export function Button(props: Props): ReactElement {
       ) : (
         icon && <Icon name={icon} tone={tone} />
       )}
-      <Text variant="heading" tone={tone} style={styles.label}>
+      <Text
+        variant="heading"
+        tone={tone}
+        style={[styles.label, kind !== 'plain' && styles.centered]}
+      >
         {label}
       </Text>
     </Tappable>
@@ -90,6 +94,7 @@ const useStyles = themedStyles(colors => ({
   outline: { borderColor: colors.action },
   danger: { borderColor: colors.danger },
   plain: { borderWidth: 0, paddingHorizontal: 0, alignSelf: 'flex-start' },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1 },
+  centered: { textAlign: 'center' },
   square: { width: shape.target, height: shape.target, margin: 0, borderRadius: shape.radius },
 }));

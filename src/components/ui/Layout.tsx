@@ -1,5 +1,5 @@
 import React, { Children, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from './Text';
 import { shape, space, themedStyles } from './theme';
 
@@ -15,17 +15,18 @@ export function Stack({
   return <View style={{ gap: space[gap] }}>{children}</View>;
 }
 
-/** Children in equal columns, which stack when narrower than `minWidth`. */
+/** Children in equal columns, which stack when narrower than `minWidth`. That grows with the text. */
 export function Columns({
   minWidth = 130,
   children,
 }: Parent & { minWidth?: number }): ReactElement {
   const styles = useStyles();
+  const flexBasis = minWidth * useWindowDimensions().fontScale;
   return (
     <View style={styles.columns}>
       {Children.map(
         children,
-        child => child && <View style={[styles.column, { flexBasis: minWidth }]}>{child}</View>,
+        child => child && <View style={[styles.column, { flexBasis }]}>{child}</View>,
       )}
     </View>
   );

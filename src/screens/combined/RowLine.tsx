@@ -77,16 +77,18 @@ export function RowLine({ id, index, open, onOpen }: Props): ReactNode {
         style={[styles.line, styles.grow]}
       >
         <RowBadge index={index} />
-        <Text variant="label" style={styles.grow}>
-          {name}
-        </Text>
-        <Text
-          variant={complete ? 'heading' : 'small'}
-          tone={complete ? 'text' : 'caution'}
-          style={styles.status}
-        >
-          {status}
-        </Text>
+        <View style={styles.words}>
+          <Text variant="label" style={styles.name}>
+            {name}
+          </Text>
+          <Text
+            variant={complete ? 'heading' : 'small'}
+            tone={complete ? 'text' : 'caution'}
+            style={styles.status}
+          >
+            {status}
+          </Text>
+        </View>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} tone="action" />
       </Tappable>
       {lock && (
@@ -111,6 +113,15 @@ export function RowLine({ id, index, open, onOpen }: Props): ReactNode {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
   grow: { flex: 1 },
-  status: { maxWidth: '56%', textAlign: 'right' },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.s,
+    paddingVertical: space.m,
+  },
+  name: { flexShrink: 1 },
+  status: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
   lock: { alignItems: 'center', marginHorizontal: -space.s },
 });

@@ -5,6 +5,7 @@ import { Section } from '../../components/ui/Layout';
 import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
+import { PanelText } from '../../components/ui/PanelText';
 import { Text } from '../../components/ui/Text';
 import {
   degreeDays,
@@ -84,9 +85,9 @@ export function GddScreen(): ReactElement {
       title={TITLE}
       panel={
         <>
-          <Text variant="answer" tone="marking">
+          <PanelText variant="answer" tone="marking">
             {gddTotal(gdd, format)}
-          </Text>
+          </PanelText>
           <Text tone="onEnamel">{gddBasis(format)}, through yesterday.</Text>
           <Text variant="small" tone="onEnamelMuted">
             {placeAndAge(weather, now)}

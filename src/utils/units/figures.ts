@@ -12,7 +12,7 @@ const UNIT = [
 const DAY = String.raw`\b(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec) \d\d?(?:–\d\d?)?\b`;
 
 const FIGURE = new RegExp(
-  String.raw`(${NUMBER}(?:(?: [ap]m)?[-–]${NUMBER}){0,2}(?: (?:${UNIT})(?![A-Za-z]))?|fl oz|sq ft|${DAY})`,
+  String.raw`(${NUMBER}(?:(?: [ap]m)?[-–]${NUMBER}){0,2}(?: (?:${UNIT})(?![A-Za-z]))?|fl oz|sq ft|N-P-K|${DAY})`,
 );
 
 export interface Run {

@@ -1,6 +1,7 @@
 import React, { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/ui/Icon';
+import { PanelText } from '../../../components/ui/PanelText';
 import { Text } from '../../../components/ui/Text';
 import { space } from '../../../components/ui/theme';
 import { orUnknown, skyOf } from '../../../components/weather/skyWords';
@@ -18,9 +19,9 @@ export function NowPanel({ weather, now }: { weather: Weather; now: number }): R
       <View style={styles.now}>
         <Icon name={sky.icon} tone="onEnamel" size={64} />
         <View style={styles.words}>
-          <Text variant="answer" tone="marking">
+          <PanelText variant="answer" tone="marking">
             {tempF === null ? 'Temperature unknown' : format.temperature(tempF)}
-          </Text>
+          </PanelText>
           <Text variant="heading" tone="onEnamel">
             {sky.words}
           </Text>

@@ -1,5 +1,5 @@
 import React, { type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../../components/ui/Icon';
 import { Tappable } from '../../../components/ui/Tappable';
 import { Text } from '../../../components/ui/Text';
@@ -25,15 +25,19 @@ interface Props {
   children: ReactNode;
 }
 
+/** Room for "Wednesday". With less, the rating moves to the next line. */
+const NAME_WIDTH = 90;
+
 export function SprayDayRow(props: Props): ReactElement {
   const { day, today, axis, best, open, onToggle, children } = props;
   const { forecast, hours, window } = day;
   const styles = useStyles();
   const format = useFormat();
+  const { fontScale } = useWindowDimensions();
   const name = (
     <>
       <Icon name={skyOf(forecast.weatherCode).icon} tone="muted" size={24} />
-      <View style={styles.name}>
+      <View style={[styles.name, { flexBasis: NAME_WIDTH * fontScale }]}>
         <Text variant="heading">{capital(dayWord(forecast.date, today))}</Text>
         <Text variant="small" tone="muted">
           {degrees(forecast.tmaxF, format)} / {degrees(forecast.tminF, format)}
@@ -89,7 +93,6 @@ const useStyles = themedStyles(colors => ({
   name: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 90,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
