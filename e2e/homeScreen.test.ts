@@ -54,6 +54,6 @@ test.describe('with no service worker, as over plain http', () => {
     await page.waitForTimeout(1000);
     await context.setOffline(true);
     await tab(page, 'More');
-    await expect(page.getByText('Area converter and sprinkler test')).toBeVisible();
+    await expect(page.getByText('Measure and convert areas')).toBeVisible();
   });
 });

@@ -30,7 +30,7 @@ export const SCREENS = [
   ['/products', 'Turf Food'],
   ['/product?id=food', 'Reapply every'],
   ['/pro', 'No money is taken'],
-  ['/more', 'Area converter and sprinkler test'],
+  ['/more', 'Measure and convert areas'],
   ['/zones', 'Tall fescue'],
   ['/zone?id=front', 'Sprinkler timer'],
   ['/tools', '80% uniform'],

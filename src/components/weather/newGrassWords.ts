@@ -28,7 +28,7 @@ function riskOfTreating(risk: NewGrassRisk, zoneName: string): string {
   const { control, planting, first, safeFrom } = risk;
   const advice =
     first === 'planting'
-      ? `Wait there until ${shortDay(safeFrom)} and three mowings`
+      ? `Skip it there until ${shortDay(safeFrom)}, and until it has been mowed three times`
       : `Skip it there, or put off planting until ${shortDay(safeFrom)}`;
   return `${zoneName} has new ${planting.kind} as of ${shortDay(planting.date)}, and ${JOB_NAMES[control]} ${HARMS[control][planting.kind]}. ${advice}, ${LABEL_WINS}.`;
 }

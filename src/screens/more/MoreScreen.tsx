@@ -14,7 +14,7 @@ const ROWS = [
   ['Products', 'Product Library', 'Your bags and bottles', 'sack'],
   ['SoilPh', 'Soil pH', 'Readings and their trend', 'test-tube'],
   ['Trees', 'Trees', 'Care log, reminders and photos', 'tree'],
-  ['Tools', 'Tools', 'Area converter and sprinkler test, measuring and calibration', 'tools'],
+  ['Tools', 'Tools', 'Measure and convert areas, and test your equipment', 'tools'],
   ['Seasons', 'Seasons', 'Close a year and export it', 'calendar-check'],
   ['Backup', 'Backup', 'Save or restore everything', 'archive-arrow-down'],
   ['Settings', 'Settings', 'ZIP code, units and account', 'cog'],
