@@ -49,7 +49,7 @@ function bundle(platform, entry, name) {
 /** The tree as a fresh clone has it on a Mac: one folder, spelled Screens. */
 function bundleMergedTree() {
   const merged = join(OUT, 'merged');
-  for (const path of ['index.js', 'App.tsx', 'app.json', 'src', 'web']) {
+  for (const path of ['index.js', 'App.tsx', 'app.json', 'tsconfig.json', 'src', 'web']) {
     cpSync(path, join(merged, path), {
       recursive: true,
       filter: source => source !== join('src', 'screens'),
