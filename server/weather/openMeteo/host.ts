@@ -1,11 +1,10 @@
 import pLimit from 'p-limit';
 import * as z from 'zod';
-import { DAY_MS, HOUR_MS } from '../../../src/utils/base/dates';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/utils/base/dates';
 import { readJson, retryAfterMs } from '../../providerReply';
 import { ProviderFailure } from '../provider';
 
 const MAX_WAITING = 100;
-const MINUTE_MS = 60_000;
 
 /** How often each of Open-Meteo's counters clears, by the first word of its refusal. */
 const LIMIT_PERIODS_MS: Partial<Record<string, number>> = {

@@ -1,11 +1,12 @@
 import React, { type ReactElement, type ReactNode } from 'react';
-import { shallowEqual } from 'react-redux';
+import { shallowEqual, useStore } from 'react-redux';
 import type { LogDraft } from '../../types/logDraft';
 import type { Zone } from '../../types/records/zone';
 import { jobOf } from '../../utils/lawn/jobs';
 import type { Dose } from '../../utils/lawn/limits';
-import { useAppDispatch, useAppSelector } from '../../utils/store/hooks';
+import { useAppSelector } from '../../utils/store/hooks';
 import { persistedLogDraft } from '../../utils/store/log/logDraft';
+import { useSetPersisted } from '../../utils/store/persisted';
 import { useProfile } from '../../utils/store/records/profile';
 import type { AppState } from '../../utils/store/store';
 import { LocalRuleLine } from '../localRules/LocalRuleLine';
@@ -20,10 +21,11 @@ interface Source {
 }
 
 function LogButton({ selectLog }: Source): ReactElement {
-  const dispatch = useAppDispatch();
+  const store = useStore<AppState>();
+  const setLogDraft = useSetPersisted(persistedLogDraft);
   const navigation = useNavigate();
   const startLog = (): void => {
-    dispatch((_, getState) => dispatch(persistedLogDraft.update(() => selectLog(getState()))));
+    setLogDraft(selectLog(store.getState()));
     navigation.navigate('LogApplication', { from: 'calculator' });
   };
   return <Button kind="main" label="Log this" icon="clipboard-check-outline" onPress={startLog} />;

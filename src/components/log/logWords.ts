@@ -1,5 +1,4 @@
 import type { LoggedProduct } from '../../types/logDraft';
-import { NUTRIENTS } from '../../types/nutrients';
 import { listOf } from '../../utils/base/text';
 import { asMeasured } from '../../utils/lawn/log/asMeasured';
 import type { TotalDelivered } from '../../utils/lawn/log/delivered';
@@ -7,13 +6,11 @@ import type { Allowance } from '../../utils/lawn/log/yearly';
 import { materialOfProduct } from '../../utils/lawn/productRecord';
 import type { Format } from '../../utils/units/format';
 import { rateAndLimit } from '../product/labelWords';
-import { NUTRIENT_NAMES } from '../product/nutrientWords';
+import { nutrientFigures } from '../product/nutrientWords';
 
 /** "0.6 lb N, 0.15 lb K₂O per 1,000 sq ft". Empty where nothing is known to have been delivered. */
 export function deliveredLine(lbPer1k: TotalDelivered['lbPer1k'], format: Format): string {
-  const each = NUTRIENTS.filter(nutrient => lbPer1k[nutrient] > 0).map(
-    nutrient => `${format.nutrient(lbPer1k[nutrient])} ${NUTRIENT_NAMES[nutrient]}`,
-  );
+  const each = nutrientFigures(lbPer1k, format);
   return each.length > 0 ? `${each.join(', ')} per ${format.nutrientBasis}` : '';
 }
 

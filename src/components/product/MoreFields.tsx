@@ -1,8 +1,7 @@
 import React, { type ReactElement } from 'react';
 import { MINOR_NUTRIENTS } from '../../types/nutrients';
-import type { LabelFigure, LabelFigures } from '../../types/productDraft';
 import type { Formulation, Ingredient } from '../../types/records/product';
-import { withFigure } from '../../utils/product/editProduct';
+import { figureEdit } from '../../utils/product/editProduct';
 import { perAreaUnits } from '../../utils/product/fieldUnits';
 import { measureOf } from '../../utils/product/readProduct';
 import { AnyOf } from '../fields/Choices';
@@ -43,15 +42,13 @@ function IngredientsField({
 
 /** The figures that most doses can do without. */
 export function MoreFields({ draft, edit, errors }: ProductFieldsProps): ReactElement {
-  const set = <Key extends LabelFigure>(figure: Key, value: LabelFigures[Key]): void =>
-    edit(old => withFigure(old, figure, value));
   return (
     <>
       <NumberField
         label="Price"
         suffix="$"
         value={draft.price}
-        onChange={value => set('price', value)}
+        onChange={value => edit(figureEdit('price', value))}
         error={errors.price}
       />
       <NumberField
@@ -59,7 +56,7 @@ export function MoreFields({ draft, edit, errors }: ProductFieldsProps): ReactEl
         suffix="%"
         hint="As the label prints it: 15% in a 30-5-10 is half the N."
         value={draft.slowN}
-        onChange={value => set('slowN', value)}
+        onChange={value => edit(figureEdit('slowN', value))}
         error={errors.slowN}
       />
       <Columns minWidth={110}>
@@ -69,7 +66,7 @@ export function MoreFields({ draft, edit, errors }: ProductFieldsProps): ReactEl
             label={NUTRIENT_LABELS[nutrient]}
             suffix="%"
             value={draft[nutrient]}
-            onChange={value => set(nutrient, value)}
+            onChange={value => edit(figureEdit(nutrient, value))}
           />
         ))}
       </Columns>
@@ -78,7 +75,7 @@ export function MoreFields({ draft, edit, errors }: ProductFieldsProps): ReactEl
         hint="If the label sets a yearly maximum."
         units={perAreaUnits(measureOf(draft))}
         value={draft.yearlyMax}
-        onChange={value => set('yearlyMax', value)}
+        onChange={value => edit(figureEdit('yearlyMax', value))}
         error={errors.yearlyMax}
       />
       {draft.form === 'liquid' && (
@@ -88,11 +85,11 @@ export function MoreFields({ draft, edit, errors }: ProductFieldsProps): ReactEl
             hint="Sets its place in a mix’s order."
             options={FORMULATIONS}
             value={draft.formulation}
-            onChange={value => set('formulation', value)}
+            onChange={value => edit(figureEdit('formulation', value))}
           />
           <IngredientsField
             value={draft.ingredients}
-            onChange={value => set('ingredients', value)}
+            onChange={value => edit(figureEdit('ingredients', value))}
           />
         </>
       )}

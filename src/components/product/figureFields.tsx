@@ -2,7 +2,7 @@ import React, { type ReactElement } from 'react';
 import type { ProductDraft } from '../../types/productDraft';
 import { MAX_NAME_LENGTH } from '../../types/records/product';
 import { isDry, isPesticide } from '../../utils/lawn/products';
-import { withFigure, type ProductEdit } from '../../utils/product/editProduct';
+import { figureEdit, type ProductEdit } from '../../utils/product/editProduct';
 import { amountUnits, perGallonUnits, rateUnits } from '../../utils/product/fieldUnits';
 import { useFormat } from '../../utils/store/records/profile';
 import { storedOf } from '../../utils/units/entries';
@@ -30,7 +30,7 @@ export function NameField({
       label="Name"
       maxLength={MAX_NAME_LENGTH}
       value={draft.name}
-      onChange={name => edit(old => withFigure(old, 'name', name))}
+      onChange={name => edit(figureEdit('name', name))}
       error={error}
     />
   );
@@ -43,14 +43,14 @@ export function BagFields({ draft, edit, errors }: ProductFieldsProps): ReactEle
         label={isDry(draft) ? 'Bag size' : 'Bottle size'}
         units={amountUnits(draft)}
         value={draft.bag}
-        onChange={bag => edit(old => withFigure(old, 'bag', bag))}
+        onChange={bag => edit(figureEdit('bag', bag))}
         error={errors.bag}
       />
       <QuantityField
         label="It covers"
         units={AREA_UNITS}
         value={draft.covers}
-        onChange={covers => edit(old => withFigure(old, 'covers', covers))}
+        onChange={covers => edit(figureEdit('covers', covers))}
         error={errors.covers}
       />
     </Columns>
@@ -64,7 +64,7 @@ export function CceField({ draft, edit, errors }: ProductFieldsProps): ReactElem
       suffix="%"
       hint="For lime only: its calcium carbonate equivalent, from the bag."
       value={draft.cce}
-      onChange={cce => edit(old => withFigure(old, 'cce', cce))}
+      onChange={cce => edit(figureEdit('cce', cce))}
       error={errors.cce}
     />
   );
@@ -93,7 +93,7 @@ export function RateField({
       fractions
       units={perGallon ? perGallonUnits(draft) : rateUnits(draft)}
       value={rate}
-      onChange={entry => edit(old => withFigure(old, 'rate', entry))}
+      onChange={entry => edit(figureEdit('rate', entry))}
       hint={differs ? `The rate saved for this product is ${entryWords(savedRate, format)}.` : hint}
       error={errors.rate}
     />

@@ -32,7 +32,7 @@ export function SprayWindowLine({ jobs }: { jobs: readonly Job[] }): ReactElemen
       ? `Good for ${name}: ${windowWord(good, today)}`
       : `No good day for ${name} this week`;
     const best = bestWindow(days);
-    // The local rule has a line of its own beside this one.
+    // The calculator gives the rule in full, just above this line.
     const why = best?.verdict.closure
       ? 'A local rule bans fertilizer now.'
       : sprayAnswer(best, today, format).reason;

@@ -132,3 +132,10 @@ export function withPicked<Draft extends ProductDraft>(
 
 /** Any of the edits above, ready to apply to whatever holds the product. */
 export type ProductEdit = <Draft extends ProductDraft>(draft: Draft) => Draft;
+
+export function figureEdit<Key extends LabelFigure>(
+  figure: Key,
+  value: LabelFigures[Key],
+): ProductEdit {
+  return draft => withFigure(draft, figure, value);
+}

@@ -1,9 +1,8 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import type { Job } from '../../../types/job';
 import type { Weather } from '../../../types/weather';
+import { MINUTE_MS } from '../../base/dates';
 import { sprayDays, type SprayDay } from '../../lawn/spray/sprayDays';
-
-const MINUTE_MS = 60_000;
 
 const atMinute = lruMemoize(
   (weather: Weather, minute: number, ...jobs: Job[]): SprayDay[] =>
