@@ -13,6 +13,8 @@ export type Gap = { target: Target; lbPer1k: number } & (
 const CLOSE_ENOUGH_LB_PER_1K: Record<Target, number> = { n: 0.1, p: 0.1, k: 0.1, lime: 2 };
 /** The N in the lightest even spread of a common bag. */
 const LIGHTEST_N_LB_PER_1K = 0.35;
+/** The K₂O in that of sulfate of potash. Triple superphosphate's P₂O₅ is about the same. */
+const LIGHTEST_PK_LB_PER_1K = 0.75;
 
 /** The ids of the built-in products to try, the plainest first. */
 const BUILT_INS: Record<Target, readonly string[]> = {
@@ -32,7 +34,7 @@ function isTooLittle(target: Target, lbPer1k: number, plan: YearPlan): boolean {
   // Phosphate and potash can join a feed that is already planned. More nitrogen needs a date of its own.
   return target === 'n'
     ? lbPer1k < LIGHTEST_N_LB_PER_1K && plan.feeds.filter(isFeed).length < dates
-    : target !== 'lime' && dates > 0;
+    : target !== 'lime' && lbPer1k < LIGHTEST_PK_LB_PER_1K && dates > 0;
 }
 
 /** What a plan falls short of. A built-in is offered only after planning with it has shown that it helps. */

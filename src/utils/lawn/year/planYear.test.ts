@@ -258,6 +258,15 @@ describe('what can’t be met', () => {
     expect(gaps('newBrunswick', 'cool', [UREA])).toEqual([['n', 3, 'scu']]);
   });
 
+  test.each([
+    ['is in doubt', [UREA], 37],
+    ['is more than its feeds can carry', [UREA, BUILT_INS.sop], 7.9],
+  ])('potash that falls far short of a goal that %s is not called too little', (_, bags, k) => {
+    expect(gaps('columbus', 'cool', bags, { n: 1, k }, { today: '2027-10-25' })).toEqual([
+      ['k', expect.any(Number), 'noDates'],
+    ]);
+  });
+
   test('no product is offered where the calendar is what falls short', () => {
     expect(
       gaps('columbus', 'cool', [FOOD, lime(100)], { lime: 80 }, { today: '2027-10-25' }),
