@@ -29,10 +29,11 @@ export function plannedTreatments(
 
 /** Water that comes after the last of them comes after them all. */
 function asOne(alike: readonly Treatment[]): Treatment {
+  const loggedMs = ({ loggedAt }: Treatment): number => (loggedAt ? Date.parse(loggedAt) : 0);
   return alike.reduce((one, other) => ({
     ...one,
     downBy: Math.max(one.downBy, other.downBy),
-    loggedAt: (other.loggedAt ?? '') > (one.loggedAt ?? '') ? other.loggedAt : one.loggedAt,
+    loggedAt: loggedMs(other) > loggedMs(one) ? other.loggedAt : one.loggedAt,
   }));
 }
 
