@@ -15,6 +15,19 @@ export async function signIn(page, { token, userId, email }) {
   await expect(page.getByText('Everything is synced.')).toBeVisible();
 }
 
+/** Runs in the page. A draft is written just after its frame, and a read queues behind that write. */
+async function writesFinished() {
+  const done = (target, event) => new Promise(resolve => target.addEventListener(event, resolve));
+  await new Promise(resolve => setTimeout(resolve));
+  for (const { name } of await indexedDB.databases()) {
+    const opening = indexedDB.open(name);
+    await done(opening, 'success');
+    const reading = opening.result.transaction([...opening.result.objectStoreNames]);
+    await done(reading, 'complete');
+    opening.result.close();
+  }
+}
+
 export const test = base.extend({
   units: ['imperial', { option: true }],
   server: [
@@ -38,6 +51,9 @@ export const test = base.extend({
         !/^Failed to load resource/.test(message.text()) &&
         errors.push(message.text()),
     );
+    // A test can reload within milliseconds of a keystroke, as no person does.
+    const reload = page.reload.bind(page);
+    page.reload = options => page.evaluate(writesFinished).then(() => reload(options));
     await provide(page);
     expect(errors).toEqual([]);
   },
